@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'VALIDATION_FAILED',
+  'UNAUTHENTICATED',
+  'INVALID_CREDENTIALS',
+  'SMS_CODE_INVALID',
+  'SMS_CODE_EXPIRED',
+  'SMS_VERIFICATION_REQUIRED',
+  'NOT_FOUND',
+  'IDEMPOTENCY_CONFLICT',
+  'PAYROLL_CONFLICT',
+  'BILL_NOT_EDITABLE',
+  'BILL_NOT_PAYABLE',
+  'BOLETO_ALREADY_PAID',
+  'BOLETO_REQUIRED',
+  'AMOUNT_CHANGED',
+  'PAYLOAD_TOO_LARGE',
+  'EMPLOYMENT_NOT_LINKED',
+  'BENEFIT_DISABLED',
+  'BENEFITS_PAUSED',
+  'PAYROLL_CUTOFF',
+  'LIMIT_REACHED',
+  'AMOUNT_TOO_LOW',
+  'INSUFFICIENT_BALANCE',
+  'DESTINATION_MISSING',
+  'FEE_CHANGED',
+  'RATE_LIMITED',
+  'INTERNAL_ERROR',
+  'SERVICE_UNAVAILABLE',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+const fieldErrorSchema = z.object({
+  index: z.int().optional().describe('Zero-based index of the row in a batch'),
+  field: z.string(),
+  reason: z.string(),
+});
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+export const errorResponseSchema = z.object({
+  code: errorCodeSchema,
+  message: z.string(),
+  errors: z.array(fieldErrorSchema).optional(),
+});

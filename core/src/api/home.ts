@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { commissionStatusSchema } from '../balances/totals';
+import { balanceSchema } from '../eligibility';
+import { employmentSummarySchema } from '../employmentSummary';
+import { upcomingBillSchema } from './bills';
+import type { EndpointTable } from './endpoint';
+import {
+  currencySchema,
+  dateSchema,
+  monthSchema,
+  timestampSchema,
+} from './fields';
+import { guidanceCardSchema } from './guidance';
+
+/** Home is an `EmploymentSummary`, so the app can pass it to every rule in this package. */
+const homeSchema = employmentSummarySchema.extend({
+  currency: currencySchema,
+  updatedAt: timestampSchema,
+  balances: z.array(balanceSchema),
+  nextBills: z.array(upcomingBillSchema),
+  guidanceCard: guidanceCardSchema.nullable(),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+const commissionSchema = z.object({
+  id: z.string(),
+  saleDate: dateSchema,
+  payrollMonth: monthSchema,
+  amountCents: z.int(),
+  status: commissionStatusSchema,
+  isDue: z.boolean().describe('It counts toward the balance'),
+});
+export type Commission = z.infer<typeof commissionSchema>;
+
+const commissionListSchema = z.object({
+  currency: currencySchema,
+  commissions: z.array(commissionSchema),
+  reportedOn: dateSchema
+    .nullable()
+    .describe("Payroll's last report of any listed commission"),
+});
+export type CommissionList = z.infer<typeof commissionListSchema>;
+
+export const homeEndpoints = {
+  getHome: {
+    method: 'get',
+    path: '/home',
+    summary:
+      'Read the balances with their inputs, the next 3 bills and a guidance card.',
+    status: 200,
+    response: homeSchema,
+  },
+  getCommissions: {
+    method: 'get',
+    path: '/commissions',
+    summary: 'List the sales of the current and later payrolls, newest first.',
+    status: 200,
+    response: commissionListSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { advanceTypeSchema, withdrawalTypeSchema } from '../agreement';
+import {
+  destinationKindSchema,
+  maskedDestinationSchema,
+} from '../employmentSummary';
+import { payrollReferenceSchema } from '../payroll/deductions';
+import type { EndpointTable } from './endpoint';
+import {
+  centsSchema,
+  currencySchema,
+  idParamsSchema,
+  timestampSchema,
+  uuidSchema,
+} from './fields';
+
+export const withdrawalStatusSchema = z.enum([
+  'requested',
+  'processing',
+  'paid',
+  'failed',
+  'repaid',
+]);
+export type WithdrawalStatus = z.infer<typeof withdrawalStatusSchema>;
+
+const deductionSchema = payrollReferenceSchema.extend({ amountCents: z.int() });
+export type Deduction = z.infer<typeof deductionSchema>;
+
+/** An advance or a bill payment. */
+export const withdrawalSchema = z.object({
+  id: uuidSchema,
+  type: withdrawalTypeSchema,
+  status: withdrawalStatusSchema.describe(
+    'A bill payment is never requested or repaid'
+  ),
+  currency: currencySchema,
+  amountCents: z.int(),
+  feeCents: z.int(),
+  netCents: z.int(),
+  authCode: z.string().nullable(),
+  failureCode: z.literal('PROVIDER_REJECTED').nullable(),
+  createdAt: timestampSchema,
+  processingAt: timestampSchema.nullable(),
+  settledAt: timestampSchema
+    .nullable()
+    .describe('When it was paid or rejected'),
+  employerName: z.string(),
+  destination: maskedDestinationSchema
+    .nullable()
+    .describe('Null for a bill payment'),
+  billId: uuidSchema.nullable(),
+  payee: z.string().nullable(),
+  boletoLine: z.string().nullable(),
+  deductions: z
+    .array(deductionSchema)
+    .describe('What closed payrolls deducted, oldest first'),
+  nextDeduction: deductionSchema
+    .nullable()
+    .describe('The outstanding amount and the payroll expected to deduct it'),
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
+const advanceRequestSchema = z.object({
+  employmentId: uuidSchema,
+  type: advanceTypeSchema,
+  amountCents: centsSchema,
+  expectedFeeCents: centsSchema,
+  destination: destinationKindSchema,
+});
+export type AdvanceRequest = z.infer<typeof advanceRequestSchema>;
+
+const upcomingDeductionSchema = deductionSchema.extend({
+  employmentId: uuidSchema,
+  employerName: z.string(),
+});
+export type UpcomingDeduction = z.infer<typeof upcomingDeductionSchema>;
+
+const activityPageSchema = z.object({
+  currency: currencySchema,
+  items: z.array(withdrawalSchema),
+  nextCursor: z.string().nullable(),
+  upcomingDeductions: z
+    .array(upcomingDeductionSchema)
+    .describe(
+      'The total owed to each payroll, earliest first, whatever the filter and cursor'
+    ),
+});
+export type ActivityPage = z.infer<typeof activityPageSchema>;
+
+export const withdrawalEndpoints = {
+  createAdvance: {
+    method: 'post',
+    path: '/advances',
+    summary: 'Request an advance. The idempotency key becomes its id.',
+    requiresIdempotencyKey: true,
+    body: advanceRequestSchema,
+    status: 201,
+    response: withdrawalSchema,
+  },
+  getAdvance: {
+    method: 'get',
+    path: '/advances/:id',
+    summary: 'Read an advance.',
+    params: idParamsSchema,
+    status: 200,
+    response: withdrawalSchema,
+  },
+  getBillPayment: {
+    method: 'get',
+    path: '/bill-payments/:id',
+    summary: 'Read a bill payment.',
+    params: idParamsSchema,
+    status: 200,
+    response: withdrawalSchema,
+  },
+  getActivity: {
+    method: 'get',
+    path: '/activity',
+    summary: 'List advances and bill payments, newest first.',
+    query: z.object({
+      status: withdrawalStatusSchema
+        .optional()
+        .describe('processing includes requested'),
+      cursor: uuidSchema.optional().describe('nextCursor of the previous page'),
+    }),
+    status: 200,
+    response: activityPageSchema,
+  },
+} as const satisfies EndpointTable;

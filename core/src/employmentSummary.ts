@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { agreementSchema } from './agreement';
+import { dateSchema, monthSchema, uuidSchema } from './api/fields';
+
+export const employmentStatusSchema = z.enum([
+  'active',
+  'suspended',
+  'terminated',
+]);
+export type EmploymentStatus = z.infer<typeof employmentStatusSchema>;
+
+export const destinationKindSchema = z.enum(['pix', 'bankAccount']);
+export type DestinationKind = z.infer<typeof destinationKindSchema>;
+
+export const maskedDestinationSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('pix'),
+    keyType: z.enum(['cpf', 'cnpj', 'email', 'phone', 'evp']),
+    maskedKey: z.string(),
+  }),
+  z.object({
+    kind: z.literal('bankAccount'),
+    bank: z.string(),
+    branch: z.string(),
+    maskedNumber: z.string(),
+  }),
+]);
+export type MaskedDestination = z.infer<typeof maskedDestinationSchema>;
+
+const payrollStateSchema = z.object({
+  oldestUnclosedMonth: monthSchema,
+  isMonthlyRunOpen: z
+    .boolean()
+    .describe('The run of oldestUnclosedMonth is open'),
+  openThirteenthRun: z
+    .enum(['thirteenthFirst', 'thirteenthFinal'])
+    .nullable()
+    .describe('The kind of an open 13th run that covers the employment'),
+  isThirteenthFinalClosed: z
+    .boolean()
+    .describe("This year's final run is closed"),
+  thirteenthPaidCents: z
+    .int()
+    .describe("Gross instalments in this year's closed runs"),
+});
+export type PayrollState = z.infer<typeof payrollStateSchema>;
+
+const workDaysSchema = z.object({
+  daysWorked: z.int(),
+  daysInMonth: z.int(),
+  absences: z.int(),
+  prepaidCents: z.int(),
+  reportedOn: dateSchema
+    .nullable()
+    .describe('Null until payroll reports this month'),
+});
+export type WorkDays = z.infer<typeof workDaysSchema>;
+
+const commissionTotalsSchema = z.object({
+  dueCents: z
+    .int()
+    .describe(
+      'Confirmed, and paid by the payroll that would deduct an advance'
+    ),
+  laterCents: z.int().describe('Confirmed, and paid by a later payroll'),
+  pendingCents: z.int(),
+});
+export type CommissionTotals = z.infer<typeof commissionTotalsSchema>;
+
+const withdrawalTotalsSchema = z.object({
+  advanceCount: z.int().describe('Advances of all types this month'),
+  salaryAdvancedCents: z.int().describe('This month'),
+  billsPaidCents: z.int().describe('This month'),
+  carriedOverCents: z.int(),
+  thirteenthAdvancedCents: z.int().describe('This year'),
+  thirteenthOutstandingCents: z.int().describe('This year'),
+  commissionOutstandingCents: z.int(),
+  paycheckDeductionCents: z
+    .int()
+    .describe(
+      "Owed to the monthly payroll that would deduct today's withdrawal"
+    ),
+});
+export type WithdrawalTotals = z.infer<typeof withdrawalTotalsSchema>;
+
+/** Every input of the balance, eligibility and estimate rules, as of `today`. */
+export const employmentSummarySchema = z.object({
+  today: dateSchema.describe("In the employer's time zone"),
+  employment: z.object({
+    id: uuidSchema,
+    employeeName: z.string(),
+    status: employmentStatusSchema,
+    admissionDate: dateSchema,
+    grossMonthlySalaryCents: z.int(),
+    netMonthlySalaryCents: z.int(),
+  }),
+  agreement: agreementSchema,
+  destinations: z.array(maskedDestinationSchema),
+  payroll: payrollStateSchema,
+  workDays: workDaysSchema.describe('This month'),
+  daysWorkedByMonth: z
+    .array(z.int().nullable())
+    .describe(
+      'From January to the month before this one; null where not reported'
+    ),
+  lastReportedOn: dateSchema
+    .nullable()
+    .describe("Payroll's last work-day report of this year"),
+  commissions: commissionTotalsSchema,
+  withdrawals: withdrawalTotalsSchema,
+});
+export type EmploymentSummary = z.infer<typeof employmentSummarySchema>;

@@ -1,0 +1,58 @@
+/** R$ 10,000,000.00: products of an amount, a day count and a percentage stay below 2^53. */
+export const MAX_AMOUNT_CENTS = 1_000_000_000;
+
+/** Each pattern captures the reais and then the optional cents. */
+const AMOUNT_PATTERNS = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/, // 1234  1234,5  1234.56
+  /^([1-9]\d{0,2}(?:[.\s]\d{3})+)(?:,(\d{0,2}))?$/, // 1.234  1.234,56  1 234,56
+  /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{1,2})$/, // 1,234.56
+];
+
+/** Returns the cents that `text` denotes, or null if it is malformed or ambiguous ("1,234"). */
+export function parseMoney(text: string): number | null {
+  const amountText = text.trim().replace(/^r?\$\s*|\s*reais$/gi, '');
+  const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(amountText)).find(
+    Boolean
+  );
+  if (!match || !/\d/.test(amountText)) return null;
+
+  const [, reais = '', fraction = ''] = match;
+  const cents = Number(reais.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  return Number.isSafeInteger(cents) ? cents : null;
+}
+
+/** Formats non-negative `cents` with no currency symbol: 123456 gives "1.234,56". */
+export function formatDecimal(cents: number): string {
+  const digits = String(cents).padStart(3, '0');
+  const reais = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, '.');
+  return `${reais},${digits.slice(-2)}`;
+}
+
+/** Formats `cents` as "R$ 1.234,56" or "− R$ 5,00", with no-break spaces. */
+export function formatMoney(cents: number): string {
+  const sign = cents < 0 ? '−\u00a0' : '';
+  return `${sign}R$\u00a0${formatDecimal(Math.abs(cents))}`;
+}
+
+/** Formats the fee as a share of a positive amount: 500 of 20000 gives "2,5%". */
+export function formatFeePercentage(
+  feeCents: number,
+  amountCents: number
+): string {
+  const basisPoints = Math.round((feeCents * 10_000) / amountCents);
+  if (basisPoints === 0 && feeCents > 0) return '<\u00a00,01%';
+  return `${String(basisPoints / 100).replace('.', ',')}%`;
+}
+
+/** Returns floor(cents × numerator / denominator). One division of integers loses no cent. */
+export function prorateCents(
+  cents: number,
+  numerator: number,
+  denominator: number
+): number {
+  return Math.floor((cents * numerator) / denominator);
+}
+
+export function sumAmounts(items: readonly { amountCents: number }[]): number {
+  return items.reduce((total, item) => total + item.amountCents, 0);
+}

@@ -1,0 +1,155 @@
+import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
+import { z } from 'zod';
+import { agreementSchema } from '../agreement';
+import type { EndpointTable } from '../api/endpoint';
+import {
+  centsSchema,
+  cpfSchema,
+  createNormalizingSchema,
+  createTextSchema,
+  dateSchema,
+  monthSchema,
+  phoneSchema,
+  timestampSchema,
+} from '../api/fields';
+import { commissionStatusSchema } from '../balances/totals';
+import { employmentStatusSchema } from '../employmentSummary';
+import {
+  createRowsSchema,
+  EMPLOYER_PATH,
+  employerParamsSchema,
+  externalIdSchema,
+} from './fields';
+
+const MAX_BATCH_ROWS = 10_000;
+
+/** Payroll exports write a missing value as null or as blank text. */
+function allowBlank<Schema extends z.ZodType>(schema: Schema) {
+  return z
+    .preprocess(
+      (value) =>
+        typeof value === 'string' && value.trim() === '' ? null : value,
+      schema.nullable()
+    )
+    .optional();
+}
+
+const agreementRequestSchema = agreementSchema.extend({
+  timeZone: z
+    .string()
+    .regex(
+      /^(UTC|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/,
+      'must be an IANA time zone name'
+    )
+    .default('America/Sao_Paulo'),
+});
+export type AgreementRequest = z.infer<typeof agreementRequestSchema>;
+
+const pixKeySchema = createNormalizingSchema(
+  getPixKeyInfo,
+  'must be a CPF, CNPJ, e-mail address, mobile number or random Pix key'
+);
+export type PixKey = z.infer<typeof pixKeySchema>;
+
+const bankAccountSchema = z.object({
+  bank: createTextSchema(60),
+  branch: createTextSchema(20),
+  number: createTextSchema(30),
+});
+export type BankAccount = z.infer<typeof bankAccountSchema>;
+
+const employmentRowSchema = z.object({
+  id: externalIdSchema,
+  cpf: cpfSchema,
+  name: createTextSchema(200),
+  phone: allowBlank(phoneSchema),
+  pixKey: allowBlank(pixKeySchema),
+  bankAccount: allowBlank(bankAccountSchema),
+  grossMonthlySalaryCents: centsSchema,
+  netMonthlySalaryCents: centsSchema,
+  admissionDate: dateSchema,
+  status: employmentStatusSchema,
+  updatedAt: timestampSchema,
+});
+export type EmploymentRow = z.infer<typeof employmentRowSchema>;
+
+const workDayRowSchema = z.object({
+  employmentId: externalIdSchema,
+  month: monthSchema,
+  daysWorked: z
+    .int()
+    .min(0)
+    .max(31)
+    .describe('Calendar days employed so far, net of absences'),
+  daysInMonth: z.int().min(28).max(31),
+  absences: z.int().min(0).max(31),
+  prepaidCents: centsSchema
+    .default(0)
+    .describe('Mid-month "vale" or vacation pay'),
+  updatedAt: timestampSchema,
+});
+export type WorkDayRow = z.infer<typeof workDayRowSchema>;
+
+const commissionRowSchema = z.object({
+  id: externalIdSchema,
+  employmentId: externalIdSchema,
+  saleDate: dateSchema,
+  payrollMonth: monthSchema.describe('The payroll that pays the commission'),
+  amountCents: centsSchema,
+  status: commissionStatusSchema,
+  updatedAt: timestampSchema,
+});
+export type CommissionRow = z.infer<typeof commissionRowSchema>;
+
+const batchResultSchema = z.object({
+  storedCount: z.int(),
+  ignoredCount: z
+    .int()
+    .describe(
+      'Rows older than the stored row, or than another row of the batch'
+    ),
+});
+export type BatchResult = z.infer<typeof batchResultSchema>;
+
+const BATCH_ENDPOINT = {
+  method: 'put',
+  params: employerParamsSchema,
+  bodyLimit: '10mb',
+  status: 200,
+  response: batchResultSchema,
+} as const;
+
+export const batchEndpoints = {
+  putAgreement: {
+    method: 'put',
+    path: `${EMPLOYER_PATH}/agreement`,
+    summary: 'Create the employer or replace its agreement.',
+    params: employerParamsSchema,
+    body: agreementRequestSchema,
+    status: 204,
+  },
+  putEmployments: {
+    ...BATCH_ENDPOINT,
+    path: `${EMPLOYER_PATH}/employments`,
+    summary: 'Upsert employments.',
+    body: z.object({
+      employments: createRowsSchema(employmentRowSchema, MAX_BATCH_ROWS),
+    }),
+  },
+  putWorkDays: {
+    ...BATCH_ENDPOINT,
+    path: `${EMPLOYER_PATH}/work-days`,
+    summary: 'Upsert the days worked per employment and month.',
+    body: z.object({
+      workDays: createRowsSchema(workDayRowSchema, MAX_BATCH_ROWS),
+    }),
+  },
+  putCommissions: {
+    ...BATCH_ENDPOINT,
+    path: `${EMPLOYER_PATH}/commissions`,
+    summary: 'Upsert commissions.',
+    body: z.object({
+      commissions: createRowsSchema(commissionRowSchema, MAX_BATCH_ROWS),
+    }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { createTextSchema } from '../api/fields';
+
+export const EMPLOYER_PATH = '/provider/employers/:employerId';
+
+export const externalIdSchema = createTextSchema(100).describe(
+  "The provider's own id"
+);
+export const employerParamsSchema = z.object({ employerId: externalIdSchema });
+
+/** The length is checked first, so an oversized array is refused without validating its rows. */
+export function createRowsSchema<Row extends z.ZodType>(
+  rowSchema: Row,
+  maxRowCount: number
+) {
+  return z.preprocess((rows, context) => {
+    if (Array.isArray(rows) && rows.length > maxRowCount) {
+      context.addIssue(`has ${rows.length} rows; the limit is ${maxRowCount}`);
+    }
+    return rows;
+  }, z.array(rowSchema).max(maxRowCount));
+}

@@ -1,0 +1,8 @@
+// A separate entry point keeps the provider's schemas out of the app's bundle.
+import { batchEndpoints } from './batches';
+import { payrollRunEndpoints } from './payrollRuns';
+
+export type * from './batches';
+export type * from './payrollRuns';
+
+export const providerEndpoints = { ...batchEndpoints, ...payrollRunEndpoints };
