@@ -1,0 +1,27 @@
+export const ui = {
+  loading: 'Carregando',
+  retry: 'Tentar de novo',
+  cancel: 'Cancelar',
+  loadFailed: 'Não deu para carregar',
+  offlineTitle: 'Sem internet',
+  offlineMessage: 'Esta tela carrega sozinha quando a conexão voltar.',
+  dates: {
+    full: '{{day}}/{{month}}/{{year}}',
+    dayAndMonth: '{{day}}/{{month}}',
+    monthAndYear: '{{monthName}} de {{year}}',
+    monthNames: [
+      'janeiro',
+      'fevereiro',
+      'março',
+      'abril',
+      'maio',
+      'junho',
+      'julho',
+      'agosto',
+      'setembro',
+      'outubro',
+      'novembro',
+      'dezembro',
+    ],
+  },
+};

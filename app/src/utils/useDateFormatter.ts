@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createDateFormatter } from './dateFormatter';
+
+export function useDateFormatter() {
+  const { t } = useTranslation('ui');
+  return useMemo(() => createDateFormatter(t), [t]);
+}
