@@ -1,0 +1,43 @@
+import type { errors as portuguese } from '../pt-BR/errors';
+
+export const errors: typeof portuguese = {
+  VALIDATION_FAILED:
+    'Some details were not accepted. Check them and try again.',
+  UNAUTHENTICATED: 'Your sign-in has expired. Sign in again to continue.',
+  INVALID_CREDENTIALS:
+    'Wrong e-mail or password. Check them, or sign in with an SMS code.',
+  SMS_CODE_INVALID: 'Wrong code. Check the SMS and try again.',
+  SMS_CODE_EXPIRED: 'This code is no longer valid. Ask for a new one.',
+  SMS_VERIFICATION_REQUIRED: 'To continue, confirm it is you with an SMS code.',
+  NOT_FOUND: 'We could not find this item. It may have been deleted.',
+  IDEMPOTENCY_CONFLICT:
+    'This request was already sent with other details. Check Activity before trying again.',
+  PAYROLL_CONFLICT: 'Your employer is updating payroll. Try again later.',
+  BILL_NOT_EDITABLE: 'This bill is paid or being paid, and cannot be changed.',
+  BILL_NOT_PAYABLE: 'This bill is already paid or being paid.',
+  BOLETO_ALREADY_PAID:
+    'This boleto was already paid through Fôlego. Check Activity.',
+  BOLETO_REQUIRED: 'Enter the boleto line to pay this bill.',
+  AMOUNT_CHANGED:
+    'The bill amount has changed. Check the new amount and confirm again.',
+  PAYLOAD_TOO_LARGE: 'The text is too long. Shorten it and try again.',
+  EMPLOYMENT_NOT_LINKED: 'Your account is no longer linked to this employer.',
+  BENEFIT_DISABLED: 'Your employer does not offer this benefit at the moment.',
+  BENEFITS_PAUSED: 'Benefits paused by your employer',
+  PAYROLL_CUTOFF:
+    'Payroll is being closed. Advances return as soon as it closes.',
+  LIMIT_REACHED: "Limit reached: you have used all of this month's advances.",
+  AMOUNT_TOO_LOW: 'The amount must be at least R$ 20,00 and more than the fee.',
+  INSUFFICIENT_BALANCE: 'Insufficient balance: the amount exceeds available.',
+  DESTINATION_MISSING:
+    'This Pix key or account is no longer registered. Choose where to receive.',
+  FEE_CHANGED: 'The fee has changed. Check the new amount and confirm again.',
+  RATE_LIMITED: 'Too many attempts in a row. Wait up to an hour and try again.',
+  INTERNAL_ERROR: 'Something failed on our side. Try again in a moment.',
+  SERVICE_UNAVAILABLE:
+    'Fôlego is unavailable right now. Try again in a few minutes.',
+  PROVIDER_REJECTED:
+    'The provider rejected the payment. Nothing will be deducted from your pay.',
+  NETWORK_ERROR: 'We could not connect. Check your internet and try again.',
+  UNKNOWN_ERROR: 'Something went wrong. Try again.',
+};

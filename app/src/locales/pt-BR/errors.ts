@@ -1,0 +1,53 @@
+import type { RequestErrorCode } from '../../services/requestError';
+
+export const errors = {
+  VALIDATION_FAILED: 'Algum dado não foi aceito. Confira e tente de novo.',
+  UNAUTHENTICATED: 'Seu acesso expirou. Entre de novo para continuar.',
+  INVALID_CREDENTIALS:
+    'E-mail ou senha incorretos. Confira ou entre com um código por SMS.',
+  SMS_CODE_INVALID: 'Código incorreto. Confira o SMS e tente de novo.',
+  SMS_CODE_EXPIRED: 'Esse código não vale mais. Peça um novo.',
+  SMS_VERIFICATION_REQUIRED:
+    'Para continuar, confirme que é você com um código por SMS.',
+  NOT_FOUND: 'Não encontramos esse item. Ele pode ter sido excluído.',
+  IDEMPOTENCY_CONFLICT:
+    'Esse pedido já foi enviado com outros dados. Confira o Extrato antes de tentar de novo.',
+  PAYROLL_CONFLICT:
+    'Sua empresa está atualizando a folha. Tente de novo mais tarde.',
+  BILL_NOT_EDITABLE:
+    'Essa conta já foi paga ou está em pagamento e não pode ser alterada.',
+  BILL_NOT_PAYABLE: 'Essa conta já foi paga ou está em pagamento.',
+  BOLETO_ALREADY_PAID:
+    'Esse boleto já foi pago pelo Fôlego. Confira o Extrato.',
+  BOLETO_REQUIRED: 'Informe o código do boleto para pagar essa conta.',
+  AMOUNT_CHANGED:
+    'O valor da conta mudou. Confira o novo valor e confirme de novo.',
+  PAYLOAD_TOO_LARGE: 'O texto é longo demais. Encurte e tente de novo.',
+  EMPLOYMENT_NOT_LINKED: 'Sua conta não está mais vinculada a essa empresa.',
+  BENEFIT_DISABLED: 'Sua empresa não oferece esse benefício no momento.',
+  BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
+  PAYROLL_CUTOFF:
+    'A folha está em fechamento. As antecipações voltam assim que ela fechar.',
+  LIMIT_REACHED:
+    'Limite atingido: você já usou todas as antecipações deste mês.',
+  AMOUNT_TOO_LOW:
+    'O valor precisa ser de pelo menos R$ 20,00 e maior que a tarifa.',
+  INSUFFICIENT_BALANCE: 'Saldo insuficiente: o valor excede o disponível.',
+  DESTINATION_MISSING:
+    'Essa chave Pix ou conta não está mais cadastrada. Escolha onde receber.',
+  FEE_CHANGED: 'A tarifa mudou. Confira o novo valor e confirme de novo.',
+  RATE_LIMITED:
+    'Muitas tentativas seguidas. Espere até uma hora e tente de novo.',
+  INTERNAL_ERROR:
+    'Tivemos um problema do nosso lado. Tente de novo em instantes.',
+  SERVICE_UNAVAILABLE:
+    'O Fôlego está fora do ar agora. Tente de novo em alguns minutos.',
+  PROVIDER_REJECTED:
+    'O banco recusou o pagamento. Nada será descontado de você.',
+  NETWORK_ERROR:
+    'Não foi possível conectar. Confira sua internet e tente de novo.',
+  UNKNOWN_ERROR: 'Algo deu errado. Tente de novo.',
+} satisfies Record<
+  RequestErrorCode | 'PROVIDER_REJECTED' | 'UNKNOWN_ERROR',
+  string
+>;

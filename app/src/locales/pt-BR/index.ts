@@ -1,0 +1,15 @@
+export { activity } from './activity';
+export { advance } from './advance';
+export { alerts } from './alerts';
+export { auth } from './auth';
+export { balance } from './balance';
+export { bills } from './bills';
+export { common } from './common';
+export { employment } from './employment';
+export { errors } from './errors';
+export { guidance } from './guidance';
+export { home } from './home';
+export { lock } from './lock';
+export { profile } from './profile';
+export { ui } from './ui';
+export { withdrawal } from './withdrawal';
