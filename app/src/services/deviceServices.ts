@@ -24,21 +24,21 @@ export interface KeyValueStore {
 }
 
 export type DeviceAuthenticationResult =
-  | 'success'
-  | 'cancelled'
-  | 'lockedOut'
-  | 'noScreenLock';
+  'success' | 'cancelled' | 'lockedOut' | 'noScreenLock';
 
 /** The system prompt for biometrics or the device PIN. */
 export interface DeviceAuthenticator {
   authenticateUser(prompt: {
     title: string;
     cancelLabel: string;
+    /** The iOS button that switches from biometrics to the device passcode. */
+    passcodeLabel: string;
   }): Promise<DeviceAuthenticationResult>;
 }
 
 export interface PermissionService {
   requestCameraPermission(): Promise<PermissionStatus>;
+  /** Android reports `blocked` only in reply to a request. */
   getNotificationPermission(): Promise<PermissionStatus>;
   requestNotificationPermission(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;

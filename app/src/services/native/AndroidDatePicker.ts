@@ -1,0 +1,35 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { useEffect, useEffectEvent } from 'react';
+import type { DatePickerProps } from '../deviceServices';
+
+/**
+ * Uses the imperative API, because the library's component resets the selected
+ * date whenever a render gives it new callbacks.
+ */
+export function AndroidDatePicker({
+  initialDate,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleCancel = useEffectEvent(onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseISO(initialDate),
+      positiveButton: { label: confirmLabel },
+      negativeButton: { label: cancelLabel },
+      onValueChange: (_event, date) =>
+        handleConfirm(formatISO(date, { representation: 'date' })),
+      onDismiss: () => handleCancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [initialDate, confirmLabel, cancelLabel]);
+
+  return null;
+}

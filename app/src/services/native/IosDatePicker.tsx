@@ -1,0 +1,43 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, SheetModal } from '../../components/ui';
+import { colors } from '../../theme';
+import { useDateFormatter } from '../../utils/useDateFormatter';
+import type { DatePickerProps } from '../deviceServices';
+
+/** The iOS picker is only a view, so the sheet and its buttons are the app's. */
+export function IosDatePicker({
+  initialDate,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
+  const { formatDate } = useDateFormatter();
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+
+  return (
+    <SheetModal visible title={formatDate(selectedDate)} onClose={onCancel}>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        themeVariant="dark"
+        accentColor={colors.accent}
+        style={styles.calendar}
+        value={parseISO(selectedDate)}
+        onValueChange={(_event, date) =>
+          setSelectedDate(formatISO(date, { representation: 'date' }))
+        }
+      />
+      <Button label={confirmLabel} onPress={() => onConfirm(selectedDate)} />
+      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { alignSelf: 'center' },
+});

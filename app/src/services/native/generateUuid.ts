@@ -1,0 +1,7 @@
+// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export function generateUuid(): string {
+  return v4();
+}
