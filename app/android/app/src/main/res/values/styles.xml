@@ -1,0 +1,16 @@
+<resources>
+    <!-- Not DayNight: pickers and dialogs stay dark under a light system theme. -->
+    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
+        <item name="colorBackgroundFloating">@color/card</item>
+        <item name="android:colorBackgroundFloating">@color/card</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:navigationBarColor">@color/page</item>
+        <item name="android:statusBarColor">@color/page</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
+</resources>

@@ -1,0 +1,47 @@
+// Gradle and Xcode run this in release builds, because react-native-config
+// builds successfully with a missing or invalid settings file.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const SETTING_RULES = [
+  {
+    name: 'API_URL',
+    pattern: /^https:\/\/[\w.:-]+(\/[\w.~-]+)*$/,
+    expected: 'an https:// URL with no credentials, query or trailing slash',
+  },
+  {
+    name: 'SUPPORT_URL',
+    pattern: /^(https:\/\/|mailto:|tel:)[^\s"'\\]+$/,
+    expected: 'an https:, mailto: or tel: URL',
+  },
+];
+
+/** Unlike Node's parser, react-native-config keeps an inline comment in the value. */
+function readSetting(lines, name) {
+  const prefix = `${name}=`;
+  const assignment = lines.findLast((line) => line.startsWith(prefix));
+  return assignment?.slice(prefix.length) ?? '';
+}
+
+function findErrors(settingsPath) {
+  if (!fs.existsSync(settingsPath)) {
+    return ['file not found; create it from app/.env.example'];
+  }
+  const lines = fs.readFileSync(settingsPath, 'utf8').split(/\r?\n/);
+  return SETTING_RULES.flatMap(({ name, pattern, expected }) => {
+    const value = readSetting(lines, name);
+    return pattern.test(value) && URL.canParse(value)
+      ? []
+      : [`${name} must be ${expected}, unquoted; received '${value}'`];
+  });
+}
+
+const settingsPath = path.resolve(
+  __dirname,
+  '..',
+  process.env.ENVFILE || '.env'
+);
+for (const error of findErrors(settingsPath)) {
+  console.error(`error: ${settingsPath}: ${error}`);
+  process.exitCode = 1;
+}
