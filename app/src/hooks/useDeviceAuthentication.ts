@@ -13,11 +13,15 @@ export function useDeviceAuthentication(): (
   title: string
 ) => Promise<AuthenticationOutcome> {
   const appLock = useAppLock();
-  const { t } = useTranslation(['lock', 'common']);
+  const { t } = useTranslation(['lock', 'ui']);
   return useCallback(
     async (title) => {
       const result = await appLock
-        .authenticateUser({ title, cancelLabel: t('common:cancel') })
+        .authenticateUser({
+          title,
+          cancelLabel: t('ui:cancel'),
+          passcodeLabel: t('usePasscode'),
+        })
         .catch(() => 'unavailable' as const);
       const hasFailed = result !== 'success' && result !== 'cancelled';
       return {

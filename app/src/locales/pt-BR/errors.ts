@@ -23,7 +23,7 @@ export const errors = {
   AMOUNT_CHANGED:
     'O valor da conta mudou. Confira o novo valor e confirme de novo.',
   PAYLOAD_TOO_LARGE: 'O texto é longo demais. Encurte e tente de novo.',
-  EMPLOYMENT_NOT_LINKED: 'Sua conta não está mais vinculada a essa empresa.',
+  EMPLOYMENT_NOT_LINKED: 'Seu cadastro não está mais vinculado a essa empresa.',
   BENEFIT_DISABLED: 'Sua empresa não oferece esse benefício no momento.',
   BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
   PAYROLL_CUTOFF:

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../../theme';
+import { RowLabel } from '../../ui';
+
+interface IconListItemProps {
+  icon: LucideIcon;
+  label: string;
+  description: string;
+}
+
+export function IconListItem({
+  icon: Icon,
+  label,
+  description,
+}: IconListItemProps) {
+  return (
+    <View accessible style={styles.item}>
+      <Icon color={colors.accent} />
+      <RowLabel label={label} description={description} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});

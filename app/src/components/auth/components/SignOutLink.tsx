@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextLink } from '../../ui';
+import { SignOutModal } from './SignOutModal';
+
+export function SignOutLink() {
+  const { t } = useTranslation('auth');
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <TextLink
+        label={t('signOut.action')}
+        centered
+        onPress={() => setIsConfirming(true)}
+      />
+      <SignOutModal
+        visible={isConfirming}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+export { EmailField } from './components/EmailField';
+export { IconListItem } from './components/IconListItem';
+export { Logo } from './components/Logo';
+export { PasswordField } from './components/PasswordField';
+export { SignOutLink } from './components/SignOutLink';
+export { SignOutModal } from './components/SignOutModal';
+export { SupportLink } from './components/SupportLink';
+export { SignInContext, type SignInContextValue } from './hooks/useSignIn';
+export { useValidatedForm } from './hooks/useValidatedForm';
+export { PasswordSignInScreen } from './PasswordSignInScreen';
+export { SmsCodeScreen } from './SmsCodeScreen';
+export { SmsSignInScreen } from './SmsSignInScreen';
+export { SmsVerificationModal } from './SmsVerificationModal';
+export { validateEmail, validateNewPassword } from './utils/validators';
+export { WelcomeScreen } from './WelcomeScreen';

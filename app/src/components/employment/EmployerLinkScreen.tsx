@@ -1,0 +1,97 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AppScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { Logo, SignOutLink, SupportLink } from '../auth';
+import {
+  AppText,
+  Button,
+  QueryPlaceholder,
+  Screen,
+  ScreenTitle,
+  TextLink,
+} from '../ui';
+import { EmploymentList } from './components/EmploymentList';
+import { LinkEmploymentButton } from './components/LinkEmploymentButton';
+import { PayrollIdentityCard } from './components/PayrollIdentityCard';
+import { useEmploymentSelection } from './hooks/useEmploymentSelection';
+
+export function EmployerLinkScreen({
+  navigation,
+}: AppScreenProps<'EmployerLink'>) {
+  const { t } = useTranslation(['employment', 'profile']);
+  const selection = useEmploymentSelection();
+  const { matchQuery, employments } = selection;
+  const hasMatch = employments.length > 0;
+
+  return (
+    <Screen
+      variant="fullScreen"
+      onRefresh={matchQuery.refetch}
+      footer={
+        hasMatch ? (
+          <LinkEmploymentButton
+            label={t('link.submit')}
+            selection={selection}
+          />
+        ) : (
+          !matchQuery.isLoading && (
+            <Button
+              label={t('notPartner.openGuidance')}
+              icon={Lightbulb}
+              onPress={() => navigation.navigate('MainTabs')}
+            />
+          )
+        )
+      }
+    >
+      <View style={styles.header}>
+        <Logo />
+        <SignOutLink />
+      </View>
+      {!matchQuery.data && <QueryPlaceholder query={matchQuery} />}
+      {hasMatch && (
+        <>
+          <ScreenTitle title={t('link.title')} />
+          <AppText color="secondaryText">
+            {t(
+              employments.length === 1 ? 'link.oneMatch' : 'link.severalMatches'
+            )}
+          </AppText>
+          <EmploymentList selection={selection} />
+        </>
+      )}
+      {matchQuery.data && !hasMatch && (
+        <>
+          <ScreenTitle title={t('notPartner.title')} />
+          <AppText color="secondaryText">{t('notPartner.message')}</AppText>
+          <PayrollIdentityCard
+            title={t('notPartner.identityTitle')}
+            selection={selection}
+          />
+        </>
+      )}
+      <View style={styles.links}>
+        <SupportLink />
+        <TextLink
+          label={t('profile:deletion.action')}
+          color="secondaryText"
+          centered
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.md,
+  },
+  links: { marginTop: 'auto' },
+});

@@ -1,0 +1,2 @@
+export { EmployerLinkScreen } from './EmployerLinkScreen';
+export { EmploymentSwitchScreen } from './EmploymentSwitchScreen';

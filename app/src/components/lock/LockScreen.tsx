@@ -1,0 +1,84 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDeviceAuthentication } from '../../hooks/useDeviceAuthentication';
+import { useSession } from '../../hooks/useSession';
+import { Logo } from '../auth';
+import { Banner, Button, EmptyState, Screen, TextLink } from '../ui';
+
+export function LockScreen() {
+  const { t } = useTranslation(['lock', 'auth', 'ui']);
+  const { signOut } = useSession();
+  const authenticateUser = useDeviceAuthentication();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const [failureText, setFailureText] = useState<string | null>(null);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  const requestUnlock = useCallback(async () => {
+    setIsPromptOpen(true);
+    const outcome = await authenticateUser(t('promptTitle'));
+    setFailureText(outcome.failureText);
+    setIsPromptOpen(false);
+  }, [authenticateUser, t]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    void requestUnlock();
+  }, [requestUnlock]);
+
+  // The confirmation replaces this screen because a Modal would open underneath it on iOS.
+  if (isConfirmingSignOut) {
+    return (
+      <Screen
+        variant="fullScreen"
+        footer={
+          <>
+            <Button
+              label={t('auth:signOut.confirm')}
+              variant="destructive"
+              onPress={() => signOut('requested')}
+            />
+            <Button
+              label={t('ui:cancel')}
+              variant="secondary"
+              onPress={() => setIsConfirmingSignOut(false)}
+            />
+          </>
+        }
+      >
+        <Logo />
+        <EmptyState
+          icon={LogOut}
+          title={t('auth:signOut.title')}
+          message={t('auth:signOut.message')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      variant="fullScreen"
+      footer={
+        <>
+          {failureText && <Banner tone="warning" message={failureText} />}
+          <Button
+            label={t('unlock')}
+            busy={isPromptOpen}
+            onPress={requestUnlock}
+          />
+          <TextLink
+            label={t('auth:signOut.action')}
+            centered
+            onPress={() => setIsConfirmingSignOut(true)}
+          />
+        </>
+      }
+    >
+      <Logo />
+      <EmptyState icon={Lock} title={t('title')} message={t('message')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import type { TabScreenProps } from '../../navigation/routes';
+import { SupportLink } from '../auth';
+import { Card, NavigationRow, OfflineBanner, Screen, ScreenTitle } from '../ui';
+import { AccountActionsCard } from './components/AccountActionsCard';
+import { DestinationsCard } from './components/DestinationsCard';
+import { EmployerCard } from './components/EmployerCard';
+import { NotificationsCard } from './components/NotificationsCard';
+import { PersonalDataCard } from './components/PersonalDataCard';
+
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
+  const { t } = useTranslation(['profile', 'common']);
+  const { data: account, refetch } = useAccount();
+
+  // The tab stays mounted, and the agreement can change while another tab is open.
+  useEffect(
+    () =>
+      navigation.addListener(
+        'focus',
+        () => void refetch({ cancelRefetch: false })
+      ),
+    [navigation, refetch]
+  );
+
+  if (!account) return null;
+  const { employment } = account;
+
+  return (
+    <Screen variant="tab" onRefresh={refetch}>
+      <ScreenTitle title={t('common:routes.Profile')} />
+      <OfflineBanner message={t('offline')} />
+      <PersonalDataCard account={account} />
+      {employment ? (
+        <>
+          <EmployerCard
+            employment={employment}
+            onSwitch={() => navigation.navigate('EmploymentSwitch')}
+          />
+          <DestinationsCard destinations={employment.destinations} />
+          <NotificationsCard settings={account.notifications} />
+        </>
+      ) : (
+        <Card>
+          <NavigationRow
+            icon={Building2}
+            label={t('employer.unlinked')}
+            description={t('employer.unlinkedDescription')}
+            onPress={() => navigation.popTo('EmployerLink')}
+          />
+        </Card>
+      )}
+      <AccountActionsCard email={account.email} />
+      <SupportLink />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { MaskedDestination } from '@folego/core';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { IconListItem } from '../../auth';
+import { AppText, Card } from '../../ui';
+import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+
+const DESTINATION_ICONS = { pix: KeyRound, bankAccount: Landmark };
+
+interface DestinationsCardProps {
+  destinations: MaskedDestination[];
+}
+
+export function DestinationsCard({ destinations }: DestinationsCardProps) {
+  const { t } = useTranslation('profile');
+  const { formatDestination, formatDestinationKind } = useWithdrawalTexts();
+  return (
+    <Card title={t('destination.title')}>
+      {destinations.map((destination) => (
+        <IconListItem
+          key={destination.kind}
+          icon={DESTINATION_ICONS[destination.kind]}
+          label={formatDestinationKind(destination)}
+          description={formatDestination(destination)}
+        />
+      ))}
+      <AppText variant="detail">{t('destination.hint')}</AppText>
+    </Card>
+  );
+}

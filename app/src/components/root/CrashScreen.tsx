@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { QUERY_CACHE_KEY } from '../../services/queryPersistence';
+import { SupportLink } from '../auth';
+import { Button, EmptyState, Screen } from '../ui';
+
+interface CrashScreenProps {
+  onRestart: () => void;
+}
+
+export function CrashScreen({ onRestart }: CrashScreenProps) {
+  const { t } = useTranslation('common');
+  const { keyValueStore } = useServices();
+
+  // Cached data that caused the crash would cause it again.
+  const handleRestart = () =>
+    keyValueStore.removeItem(QUERY_CACHE_KEY).then(onRestart, onRestart);
+
+  return (
+    <Screen
+      variant="fullScreen"
+      footer={
+        <>
+          <Button label={t('crash.restart')} onPress={handleRestart} />
+          <SupportLink />
+        </>
+      }
+    >
+      <EmptyState
+        icon={CircleAlert}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
+    </Screen>
+  );
+}

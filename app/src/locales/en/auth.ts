@@ -1,0 +1,84 @@
+import type { auth as portuguese } from '../pt-BR/auth';
+
+export const auth: typeof portuguese = {
+  signIn: 'Sign in',
+  offline: 'Connect to sign in.',
+  welcome: {
+    headline: 'You have earned it. Get it when you need it.',
+    summary:
+      'A benefit from your employer for when a bill arrives before payday.',
+    features: {
+      advance: {
+        label: 'Advance salary, 13th and commissions',
+        description: 'You see the fee first, and payroll deducts the amount.',
+      },
+      bills: {
+        label: 'Organise and pay your bills',
+        description: 'With an alert before the due date.',
+      },
+      guidance: {
+        label: 'Look after your money',
+        description: 'Short articles for your situation.',
+      },
+    },
+    signInWithSms: 'Sign in with CPF and phone',
+    signInWithPassword: 'Sign in with password',
+    accountDeleted: 'Your account was deleted.',
+  },
+  fields: {
+    cpf: 'CPF',
+    phone: 'Mobile number',
+    email: 'E-mail',
+    password: 'Password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+  },
+  validation: {
+    cpfIncomplete: 'Enter the 11 digits of your CPF.',
+    cpfInvalid: 'Invalid CPF. Check the digits.',
+    phoneInvalid: 'Enter the area code and the 9 digits of your mobile number.',
+    codeIncomplete: 'Enter the 6 digits of the code.',
+    emailInvalid: 'Enter a full e-mail address, such as name@example.com.',
+    passwordMissing: 'Enter your password.',
+    passwordTooShort: 'The password needs at least {{length}} characters.',
+    passwordTooLong: 'The password can have up to {{length}} characters.',
+  },
+  sms: {
+    instructions:
+      'We will send you a code by SMS. This is also how you sign in for the first time.',
+    phoneHint: 'With the area code. Use the number that you gave to HR.',
+    submit: 'Send code',
+  },
+  code: {
+    sentTo: 'We sent an SMS to',
+    changePhone: 'Change the number',
+    label: '6-digit code',
+    hint: 'The code lasts 5 minutes. Do not share it with anyone.',
+    sentHint: 'Code sent. It lasts 5 minutes.',
+    resend: 'Resend code',
+    resendDelay: 'Resend code in {{seconds}} s',
+  },
+  password: {
+    forgottenTitle: 'Forgot your password, or have none yet?',
+    forgottenMessage:
+      'Sign in with an SMS code, then set a new password in Profile.',
+    useSms: 'Sign in with an SMS code',
+  },
+  verification: {
+    title: 'Confirm it is you',
+    message:
+      'Because you signed in with a password, we need the code sent by SMS to {{phone}}.',
+    submit: 'Confirm code',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out on this phone?',
+    message:
+      'Reminders stop, and bills that have not been synced yet are erased. Your history is kept.',
+    confirm: 'Yes, sign out',
+  },
+  support: {
+    action: 'Contact support',
+    failure: 'We could not open support. The address is {{supportUrl}}',
+  },
+};

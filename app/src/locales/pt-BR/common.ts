@@ -1,0 +1,33 @@
+export const common = {
+  routes: {
+    Welcome: 'Fôlego',
+    SmsSignIn: 'Entrar com CPF',
+    SmsCode: 'Digite o código',
+    PasswordSignIn: 'Entrar com e-mail',
+    MainTabs: 'Fôlego',
+    Home: 'Início',
+    Bills: 'Contas',
+    Activity: 'Extrato',
+    Guidance: 'Dicas',
+    Profile: 'Perfil',
+    BalanceDetail: 'Seu saldo',
+    AdvanceRequest: 'Antecipar',
+    AdvanceConfirm: 'Confirmar',
+    Receipt: 'Comprovante',
+    BillEditor: 'Conta',
+    PayBill: 'Pagar conta',
+    Quiz: 'Seu perfil financeiro',
+    Article: 'Dica',
+    EmployerLink: 'Sua empresa',
+    EmploymentSwitch: 'Trocar de empresa',
+    Credentials: 'E-mail e senha',
+    Privacy: 'Dados que guardamos',
+    AccountDeletion: 'Excluir cadastro',
+  },
+  crash: {
+    title: 'O Fôlego parou de funcionar',
+    message:
+      'Reabra o app para continuar. Se você estava confirmando um pedido, confira o Extrato antes de pedir de novo.',
+    restart: 'Reabrir o app',
+  },
+};

@@ -1,0 +1,98 @@
+export const profile = {
+  offline: 'Conecte-se para alterar seus dados.',
+  personal: {
+    title: 'Seus dados',
+    hint: 'Para mudar o nome ou o celular, fale com o RH.',
+  },
+  employer: {
+    benefitsTitle: 'Benefícios liberados',
+    noBenefits: 'Nenhum benefício liberado no momento.',
+    benefits: {
+      salary: 'Antecipação de salário',
+      thirteenth: 'Antecipação do 13º',
+      commission: 'Antecipação de comissões',
+      billPay: 'Pagamento de boletos, sem tarifa',
+    },
+    cap: 'Limite da empresa',
+    capValue: '{{percentage}}% do acumulado',
+    fee: 'Tarifa por antecipação',
+    monthlyLimit: 'Antecipações por mês',
+    cutoff: 'Fechamento da folha',
+    cutoffValue: 'Dia {{day}}',
+    unlinked: 'Vincular minha empresa',
+    unlinkedDescription: 'Para antecipar e pagar contas',
+  },
+  destination: {
+    title: 'Onde você recebe',
+    hint: 'Para sua segurança, só o RH pode cadastrar outra conta ou chave.',
+  },
+  notifications: {
+    title: 'Avisos',
+    billReminders: {
+      label: 'Vencimento de contas',
+      description: 'Às 9h, no dia do lembrete e no vencimento',
+    },
+    paymentUpdates: {
+      label: 'Antecipações e pagamentos',
+      description: 'Quando um pedido é pago ou recusado',
+    },
+  },
+  credentials: {
+    notSet: 'Crie uma senha para entrar sem SMS',
+    message:
+      'Com e-mail e senha, você entra sem esperar o SMS. Ao salvar, os outros celulares conectados ao seu cadastro saem do Fôlego.',
+    newPassword: 'Nova senha',
+    passwordHint: 'Pelo menos {{length}} caracteres.',
+    submit: 'Salvar',
+    savedTitle: 'E-mail e senha salvos',
+    savedMessage: 'Agora você também pode entrar com {{email}}.',
+    close: 'Voltar ao perfil',
+  },
+  privacy: {
+    message: 'O Fôlego trata cinco tipos de dados ligados a você.',
+    kinds: {
+      financial: {
+        label: 'Financeiros',
+        description:
+          'Salário, dias trabalhados, comissões, contas, pedidos e onde você recebe. Servem para calcular seus saldos e fazer os pagamentos.',
+      },
+      contact: {
+        label: 'Contato',
+        description:
+          'Nome, celular e e-mail. Servem para você entrar e receber avisos.',
+      },
+      identifiers: {
+        label: 'Identificação',
+        description:
+          'CPF e os códigos do seu cadastro e deste celular. Servem para achar você na folha e entregar os avisos.',
+      },
+      usage: {
+        label: 'Uso',
+        description:
+          'Seu perfil financeiro e as dicas que você leu. Servem para escolher as próximas dicas.',
+      },
+      diagnostics: {
+        label: 'Diagnóstico',
+        description:
+          'Registros de acessos e de falhas. Servem para barrar abusos e corrigir erros.',
+      },
+    },
+    employerTitle: 'O que sua empresa vê',
+    employerMessage:
+      'Os valores a descontar na folha, com o tipo e a data de cada pedido. Ela não vê para quem você pagou nem o seu perfil financeiro.',
+  },
+  deletion: {
+    action: 'Excluir meu cadastro',
+    offline: 'Conecte-se para excluir o cadastro.',
+    erasedTitle: 'O que é apagado',
+    erasedMessage:
+      'Seu e-mail e senha, seus avisos, seu perfil financeiro, as dicas lidas e as contas que você não pagou pelo Fôlego.',
+    keptTitle: 'O que continua',
+    keptMessage:
+      'As antecipações e os boletos já pagos ficam registrados e ainda serão descontados na folha. Um novo cadastro não zera saldos nem limites.',
+    confirmTitle: 'Excluir seu cadastro?',
+    confirmMessage:
+      'Não dá para desfazer. Você sai do Fôlego em todos os celulares.',
+    confirm: 'Excluir de vez',
+  },
+};
