@@ -1,0 +1,51 @@
+import { employeeEndpoints } from '@folego/core';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { registerActivityRoutes } from './activity/routes';
+import { registerAdvanceRoutes } from './advances/routes';
+import type { ServerContext } from './context';
+import { registerHomeRoutes } from './home/routes';
+import { ApiError, createErrorHandler } from './http/errors';
+import { createRouteRegistry } from './http/routeRegistry';
+import { registerPayrollRoutes } from './payroll/routes';
+import { registerProviderRoutes } from './provider/routes';
+
+export interface HttpSettings {
+  providerApiKey: string;
+  /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
+  trustedProxyCount: number;
+}
+
+export function createApp(
+  context: ServerContext,
+  settings: HttpSettings
+): Express {
+  const app = express();
+  app.set('trust proxy', settings.trustedProxyCount);
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // The phone's HTTP cache would keep salary data after sign-out.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+
+  const routes = createRouteRegistry(app, context, settings.providerApiKey);
+  routes.addPublicRoute(employeeEndpoints.getHealth, async () => {
+    await context.pool.query('SELECT 1');
+  });
+  registerHomeRoutes(routes, context);
+  registerAdvanceRoutes(routes, context);
+  registerActivityRoutes(routes, context);
+  registerProviderRoutes(routes, context);
+  registerPayrollRoutes(routes, context);
+
+  app.use((request) => {
+    throw new ApiError(
+      'NOT_FOUND',
+      `No route matches ${request.method} ${request.path}`
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,49 @@
+import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+
+/** The pool, or the client of an open transaction. */
+export type Queryable = Pick<PoolClient, 'query'>;
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  poolSize = 10
+): Pool {
+  const typeOverrides = new TypeOverrides();
+  typeOverrides.setTypeParser(types.builtins.INT8, Number);
+  typeOverrides.setTypeParser(types.builtins.DATE, String);
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    types: typeOverrides,
+    max: poolSize,
+    // These bound how long after its arrival a request can still move money.
+    connectionTimeoutMillis: 5_000,
+    lock_timeout: 10_000,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // Without both listeners, a dropped connection would terminate the process.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export async function runInTransaction<Result>(
+  pool: Pool,
+  callback: (client: PoolClient) => Promise<Result>
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // Releasing with an error destroys the connection.
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+}

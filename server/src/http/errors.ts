@@ -1,0 +1,89 @@
+import type { ErrorCode, FieldError } from '@folego/core';
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../database/errors';
+
+const STATUS_BY_CODE: Record<ErrorCode, number> = {
+  VALIDATION_FAILED: 400,
+  UNAUTHENTICATED: 401,
+  INVALID_CREDENTIALS: 401,
+  SMS_CODE_INVALID: 401,
+  SMS_CODE_EXPIRED: 401,
+  SMS_VERIFICATION_REQUIRED: 403,
+  NOT_FOUND: 404,
+  IDEMPOTENCY_CONFLICT: 409,
+  PAYROLL_CONFLICT: 409,
+  BILL_NOT_EDITABLE: 409,
+  BILL_NOT_PAYABLE: 409,
+  BOLETO_ALREADY_PAID: 409,
+  PAYLOAD_TOO_LARGE: 413,
+  BOLETO_REQUIRED: 422,
+  AMOUNT_CHANGED: 422,
+  EMPLOYMENT_NOT_LINKED: 422,
+  BENEFIT_DISABLED: 422,
+  BENEFITS_PAUSED: 422,
+  PAYROLL_CUTOFF: 422,
+  LIMIT_REACHED: 422,
+  AMOUNT_TOO_LOW: 422,
+  INSUFFICIENT_BALANCE: 422,
+  DESTINATION_MISSING: 422,
+  FEE_CHANGED: 422,
+  RATE_LIMITED: 429,
+  INTERNAL_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
+};
+
+export class ApiError extends Error {
+  override name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: { errors?: FieldError[]; retryAfterSeconds?: number } = {}
+  ) {
+    super(message);
+  }
+}
+
+/** Express and its body parser set `status` on the errors that the request caused. */
+function convertToApiError(
+  error: Error & { status?: number; limit?: number }
+): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.status === 413) {
+    return new ApiError(
+      'PAYLOAD_TOO_LARGE',
+      `The request body exceeds ${error.limit} bytes`
+    );
+  }
+  if (error.status === 400 || error.status === 415) {
+    return new ApiError(
+      'VALIDATION_FAILED',
+      `The request is malformed: ${error.message}`
+    );
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError(
+      'SERVICE_UNAVAILABLE',
+      'The database is unavailable; repeat the request'
+    );
+  }
+  return new ApiError('INTERNAL_ERROR', 'The request failed unexpectedly');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, request, response, _next) => {
+    const { code, message, details } = convertToApiError(error);
+    const status = STATUS_BY_CODE[code];
+    if (status >= 500) {
+      logger.error(
+        { error, method: request.method, route: request.route?.path },
+        'Request failed'
+      );
+    }
+    if (details.retryAfterSeconds !== undefined) {
+      response.set('Retry-After', String(details.retryAfterSeconds));
+    }
+    response.status(status).json({ code, message, errors: details.errors });
+  };
+}
