@@ -1,0 +1,71 @@
+import {
+  getDeductingPayroll,
+  type ActivityPage,
+  type UpcomingDeduction,
+  type WithdrawalStatus,
+} from '@folego/core';
+import type { Session } from '../auth/session';
+import {
+  loadAllSnapshots,
+  type EmploymentSnapshot,
+} from '../balances/snapshot';
+import type { ServerContext } from '../context';
+import { selectWithdrawalPage } from '../withdrawals/repository';
+import { serializeWithdrawals } from '../withdrawals/serialization';
+
+const PAGE_SIZE = 20;
+
+export async function getActivityPage(
+  { pool, clock }: ServerContext,
+  session: Session,
+  { status, cursor }: { status?: WithdrawalStatus; cursor?: string }
+): Promise<ActivityPage> {
+  const [rows, snapshots] = await Promise.all([
+    selectWithdrawalPage(pool, session, {
+      statuses: status ? expandStatusFilter(status) : null,
+      cursor: cursor ?? null,
+      limit: PAGE_SIZE + 1,
+    }),
+    loadAllSnapshots(pool, session, clock.getTime()),
+  ]);
+  const lastRowBeforeNextPage =
+    rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    currency: 'BRL',
+    items: serializeWithdrawals(rows.slice(0, PAGE_SIZE), snapshots),
+    nextCursor: lastRowBeforeNextPage?.id ?? null,
+    upcomingDeductions: snapshots
+      .flatMap(sumDeductionsByPayroll)
+      .sort((first, second) => first.month.localeCompare(second.month)),
+  };
+}
+
+/** The app shows `requested` as processing. */
+function expandStatusFilter(status: WithdrawalStatus): WithdrawalStatus[] {
+  return status === 'processing' ? ['requested', 'processing'] : [status];
+}
+
+function sumDeductionsByPayroll({
+  summary,
+  withdrawals,
+}: EmploymentSnapshot): UpcomingDeduction[] {
+  const totals = new Map<string, UpcomingDeduction>();
+  for (const withdrawal of withdrawals) {
+    if (withdrawal.outstandingCents === 0) continue;
+    const { kind, month } = getDeductingPayroll(
+      withdrawal,
+      summary,
+      summary.employment.status
+    );
+    const key = `${kind} ${month}`;
+    totals.set(key, {
+      kind,
+      month,
+      amountCents:
+        (totals.get(key)?.amountCents ?? 0) + withdrawal.outstandingCents,
+      employmentId: summary.employment.id,
+      employerName: summary.agreement.employerName,
+    });
+  }
+  return [...totals.values()];
+}

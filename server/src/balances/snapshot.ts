@@ -1,0 +1,110 @@
+import {
+  buildMonth,
+  countDaysInMonth,
+  getMonth,
+  getMonthNumber,
+  getYear,
+  shiftMonth,
+  summarizeCommissions,
+  summarizeWithdrawals,
+  type EmploymentSummary,
+  type PayrollState,
+  type WithdrawalEntry,
+} from '@folego/core';
+import {
+  createNotLinkedError,
+  requireLinkedEmployment,
+  type Session,
+} from '../auth/session';
+import type { Queryable } from '../database/pool';
+import {
+  listDestinations,
+  maskDestination,
+  type AdvanceDestination,
+} from '../withdrawals/destinations';
+import {
+  selectAllSnapshots,
+  selectSnapshot,
+  type SnapshotRow,
+} from './repository';
+
+/** An employment's financial state at one instant. */
+export interface EmploymentSnapshot {
+  summary: EmploymentSummary;
+  /** Unmasked; never sent to the app. */
+  destinations: AdvanceDestination[];
+  /** The withdrawals that still affect a balance. */
+  withdrawals: WithdrawalEntry[];
+}
+
+export async function loadLinkedSnapshot(
+  database: Queryable,
+  session: Session,
+  now: Date
+): Promise<EmploymentSnapshot> {
+  const row = await selectSnapshot(
+    database,
+    session,
+    requireLinkedEmployment(session).id,
+    now
+  );
+  if (!row) throw createNotLinkedError();
+  return buildSnapshot(row, session);
+}
+
+/** Loads every employment that the account can use, linked or not. */
+export async function loadAllSnapshots(
+  database: Queryable,
+  session: Session,
+  now: Date
+): Promise<EmploymentSnapshot[]> {
+  const rows = await selectAllSnapshots(database, session, now);
+  return rows.map((row) => buildSnapshot(row, session));
+}
+
+function buildSnapshot(row: SnapshotRow, session: Session): EmploymentSnapshot {
+  const { today } = row;
+  const payroll = buildPayrollState(row);
+  const withdrawals = row.withdrawals ?? [];
+  const destinations = listDestinations(row, session);
+
+  const summary: EmploymentSummary = {
+    today,
+    payroll,
+    employment: row.employment,
+    agreement: row.agreement,
+    destinations: destinations.map(maskDestination),
+    workDays: row.currentWorkDays ?? {
+      daysWorked: 0,
+      daysInMonth: countDaysInMonth(getMonth(today)),
+      absences: 0,
+      prepaidCents: 0,
+      reportedOn: null,
+    },
+    daysWorkedByMonth: Array.from(
+      { length: getMonthNumber(today) - 1 },
+      (_, index) =>
+        row.daysWorkedByMonth?.[buildMonth(getYear(today), index + 1)] ?? null
+    ),
+    lastReportedOn: row.lastReportedOn,
+    commissions: summarizeCommissions(row.commissions ?? [], {
+      today,
+      payroll,
+    }),
+    withdrawals: summarizeWithdrawals(withdrawals, { today, payroll }),
+  };
+  return { summary, destinations, withdrawals };
+}
+
+function buildPayrollState(row: SnapshotRow): PayrollState {
+  const run = row.latestMonthlyRun;
+  return {
+    oldestUnclosedMonth: run
+      ? shiftMonth(run.month, run.isOpen ? 0 : 1)
+      : row.agreement.firstPayrollMonth,
+    isMonthlyRunOpen: run?.isOpen ?? false,
+    openThirteenthRun: row.openThirteenthRun,
+    isThirteenthFinalClosed: row.isThirteenthFinalClosed,
+    thirteenthPaidCents: row.thirteenthPaidCents,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Commission } from '@folego/core';
+import type { Queryable } from '../database/pool';
+
+interface CommissionRow extends Omit<Commission, 'isDue'> {
+  /** The latest report of any selected row. */
+  lastReportedOn: string;
+}
+
+export async function selectCommissions(
+  database: Queryable,
+  employmentId: string,
+  minPayrollMonth: string
+): Promise<CommissionRow[]> {
+  const { rows } = await database.query<CommissionRow>(
+    `SELECT commission.external_id AS id, sale_date AS "saleDate", payroll_month AS "payrollMonth",
+            amount_cents AS "amountCents", status,
+            timezone(employer.time_zone, max(updated_at) OVER ())::date AS "lastReportedOn"
+     FROM commissions commission
+     JOIN employers employer ON employer.id = commission.employer_id
+     WHERE employment_id = $1 AND payroll_month >= $2
+     ORDER BY sale_date DESC, commission.external_id`,
+    [employmentId, minPayrollMonth]
+  );
+  return rows;
+}

@@ -1,0 +1,75 @@
+import {
+  getDeductingPayroll,
+  sumAmounts,
+  type Deduction,
+  type EmploymentSummary,
+  type Withdrawal,
+} from '@folego/core';
+import type { EmploymentSnapshot } from '../balances/snapshot';
+import { maskDestination } from './destinations';
+import type { WithdrawalRow } from './repository';
+
+/** Omits a row whose employment is not in `snapshots`: the account has just lost access to it. */
+export function serializeWithdrawals(
+  rows: WithdrawalRow[],
+  snapshots: EmploymentSnapshot[]
+): Withdrawal[] {
+  return rows.flatMap((row) => {
+    const snapshot = snapshots.find(
+      ({ summary }) => summary.employment.id === row.employmentId
+    );
+    return snapshot ? serializeWithdrawal(row, snapshot.summary) : [];
+  });
+}
+
+/** `summary` is that of the withdrawal's employment. */
+export function serializeWithdrawal(
+  row: WithdrawalRow,
+  summary: EmploymentSummary
+): Withdrawal {
+  const { destination } = row;
+  const isBoleto = destination.kind === 'boleto';
+  const deductions = row.runs.flatMap(({ kind, month, deductedCents }) =>
+    deductedCents ? [{ kind, month, amountCents: deductedCents }] : []
+  );
+  return {
+    id: row.id,
+    type: row.type,
+    status: row.status,
+    currency: 'BRL',
+    amountCents: row.amountCents,
+    feeCents: row.feeCents,
+    netCents: row.amountCents - row.feeCents,
+    authCode: row.authCode,
+    failureCode: row.status === 'failed' ? 'PROVIDER_REJECTED' : null,
+    createdAt: row.createdAt.toISOString(),
+    processingAt: row.processingAt?.toISOString() ?? null,
+    settledAt: row.settledAt?.toISOString() ?? null,
+    employerName: summary.agreement.employerName,
+    destination: isBoleto ? null : maskDestination(destination),
+    billId: row.billId,
+    payee: isBoleto ? destination.payee : null,
+    boletoLine: isBoleto ? destination.line : null,
+    deductions,
+    nextDeduction: getNextDeduction(
+      row,
+      row.amountCents - sumAmounts(deductions),
+      summary
+    ),
+  };
+}
+
+function getNextDeduction(
+  row: WithdrawalRow,
+  outstandingCents: number,
+  summary: EmploymentSummary
+): Deduction | null {
+  if (row.status === 'failed' || outstandingCents === 0) return null;
+  const openRun = row.runs.find((run) => run.deductedCents === null) ?? null;
+  const { kind, month } = getDeductingPayroll(
+    { ...row, outstandingCents, openRun },
+    summary,
+    summary.employment.status
+  );
+  return { kind, month, amountCents: outstandingCents };
+}
