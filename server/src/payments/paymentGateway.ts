@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { postToGateway, type GatewaySettings } from '../http/gatewayClient';
+import type { Destination } from '../withdrawals/destinations';
+
+export interface PaymentOrder {
+  /** The gateway's idempotency key: it pays an id at most once, and never changes a final outcome. */
+  id: string;
+  /** Net of the fee. */
+  amountCents: number;
+  employeeCpf: string;
+  destination: Destination;
+}
+
+const paymentOutcomeSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('paid'), reference: z.string() }),
+  z.object({ status: z.literal('rejected') }),
+  z.object({ status: z.literal('pending') }),
+]);
+export type PaymentOutcome = z.infer<typeof paymentOutcomeSchema>;
+
+export interface PaymentGateway {
+  /** A rejected promise means that the outcome is unknown. */
+  submitPayment(order: PaymentOrder): Promise<PaymentOutcome>;
+}
+
+export function createHttpPaymentGateway(
+  settings: GatewaySettings
+): PaymentGateway {
+  return {
+    async submitPayment(order) {
+      const headers = { 'Idempotency-Key': order.id };
+      const text = await postToGateway(
+        settings,
+        { ...order, currency: 'BRL' },
+        headers
+      );
+      return paymentOutcomeSchema.parse(JSON.parse(text));
+    },
+  };
+}
