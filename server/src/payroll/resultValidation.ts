@@ -1,0 +1,81 @@
+import type { FieldError } from '@folego/core';
+import type { RunDeduction, RunResult } from '@folego/core/provider';
+import {
+  describeUnknownEmployment,
+  type StoredEmployment,
+} from '../provider/employmentLookup';
+import { isThirteenthRun, type RunRow } from './runRepository';
+
+/** Every key is the provider's id of an employment. */
+export interface RunContents {
+  run: RunRow;
+  deductions: Map<string, RunDeduction>;
+  members: Set<string>;
+  employments: Map<string, StoredEmployment>;
+}
+
+export function validateResults(
+  contents: RunContents,
+  results: RunResult[]
+): FieldError[] {
+  const errors: FieldError[] = [];
+  const reportedIds = new Set<string>();
+
+  results.forEach((result, index) => {
+    const { employmentId } = result;
+    const error = reportedIds.has(employmentId)
+      ? {
+          index,
+          field: 'employmentId',
+          reason: `"${employmentId}" is repeated`,
+        }
+      : validateResult(contents, result, index);
+    if (error) errors.push(error);
+    reportedIds.add(employmentId);
+  });
+
+  // Every employment that a 13th run lists receives an instalment.
+  const instalmentIds = isThirteenthRun(contents.run) ? contents.members : [];
+  for (const employmentId of new Set([
+    ...contents.deductions.keys(),
+    ...instalmentIds,
+  ])) {
+    if (reportedIds.has(employmentId)) continue;
+    errors.push({
+      field: 'results',
+      reason: `omits employment "${employmentId}", which has a deduction or an instalment`,
+    });
+  }
+  return errors;
+}
+
+function validateResult(
+  { run, deductions, members, employments }: RunContents,
+  { employmentId, deductedCents, thirteenthPaidCents }: RunResult,
+  index: number
+): FieldError | null {
+  if (!employments.has(employmentId))
+    return describeUnknownEmployment(index, employmentId);
+  if (!run.coversAllEmployments && !members.has(employmentId)) {
+    return {
+      index,
+      field: 'employmentId',
+      reason: `the run does not list "${employmentId}"`,
+    };
+  }
+
+  const frozenCents = deductions.get(employmentId)?.amountCents ?? 0;
+  if (deductedCents > frozenCents) {
+    const reason = `${deductedCents} exceeds the ${frozenCents} frozen for "${employmentId}"`;
+    return { index, field: 'deductedCents', reason };
+  }
+
+  const field = 'thirteenthPaidCents';
+  if (isThirteenthRun(run) && thirteenthPaidCents === undefined) {
+    return { index, field, reason: `is required in a ${run.kind} run` };
+  }
+  if (!isThirteenthRun(run) && thirteenthPaidCents) {
+    return { index, field, reason: `is not allowed in a ${run.kind} run` };
+  }
+  return null;
+}

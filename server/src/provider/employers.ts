@@ -1,0 +1,52 @@
+import type { PoolClient } from 'pg';
+import type { ServerContext } from '../context';
+import { lockEmployer } from '../database/locks';
+import { runInTransaction, type Queryable } from '../database/pool';
+import { ApiError } from '../http/errors';
+
+/** A transaction in which nothing else can withdraw from or write to the employer. */
+export interface EmployerTransaction {
+  client: PoolClient;
+  employerId: number;
+  firstPayrollMonth: string;
+  now: Date;
+  /** In the employer's time zone. */
+  today: string;
+}
+
+export async function requireEmployerId(
+  database: Queryable,
+  externalId: string
+): Promise<number> {
+  const { rows } = await database.query<{ id: number }>(
+    'SELECT id FROM employers WHERE external_id = $1',
+    [externalId]
+  );
+  if (rows[0]) return rows[0].id;
+  throw new ApiError(
+    'NOT_FOUND',
+    `Employer "${externalId}" is unknown; send its agreement first`
+  );
+}
+
+export function runEmployerTransaction<Result>(
+  { pool, clock }: ServerContext,
+  externalId: string,
+  callback: (transaction: EmployerTransaction) => Promise<Result>
+): Promise<Result> {
+  return runInTransaction(pool, async (client) => {
+    const employerId = await requireEmployerId(client, externalId);
+    await lockEmployer(client, employerId);
+    const now = clock.getTime();
+    const { rows } = await client.query<{
+      firstPayrollMonth: string;
+      today: string;
+    }>(
+      `SELECT first_payroll_month AS "firstPayrollMonth",
+              timezone(time_zone, $2::timestamptz)::date AS today
+       FROM employers WHERE id = $1`,
+      [employerId, now]
+    );
+    return callback({ client, employerId, now, ...rows[0]! });
+  });
+}

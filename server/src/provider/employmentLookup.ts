@@ -1,0 +1,33 @@
+import type { EmploymentStatus, FieldError } from '@folego/core';
+import type { EmployerTransaction } from './employers';
+
+export interface StoredEmployment {
+  id: string;
+  externalId: string;
+  admissionDate: string;
+  status: EmploymentStatus;
+}
+
+/** Maps each known id of `externalIds` to its employment. */
+export async function findEmployments(
+  { client, employerId }: EmployerTransaction,
+  externalIds: string[]
+): Promise<Map<string, StoredEmployment>> {
+  const { rows } = await client.query<StoredEmployment>(
+    `SELECT id, external_id AS "externalId", admission_date AS "admissionDate", status
+     FROM employments WHERE employer_id = $1 AND external_id = ANY($2)`,
+    [employerId, externalIds]
+  );
+  return new Map(rows.map((employment) => [employment.externalId, employment]));
+}
+
+export function describeUnknownEmployment(
+  index: number,
+  externalId: string
+): FieldError {
+  return {
+    index,
+    field: 'employmentId',
+    reason: `employment "${externalId}" is unknown`,
+  };
+}

@@ -1,0 +1,36 @@
+import { providerEndpoints } from '@folego/core/provider';
+import type { ServerContext } from '../context';
+import type { RouteRegistry } from '../http/routeRegistry';
+import { saveAgreement } from './agreement';
+import { storeCommissions } from './commissions';
+import { runEmployerTransaction } from './employers';
+import { storeEmployments } from './employments';
+import { storeWorkDays } from './workDays';
+
+export function registerProviderRoutes(
+  routes: RouteRegistry,
+  context: ServerContext
+): void {
+  routes.addProviderRoute(providerEndpoints.putAgreement, ({ params, body }) =>
+    saveAgreement(context, params.employerId, body)
+  );
+  routes.addProviderRoute(
+    providerEndpoints.putEmployments,
+    ({ params, body }) =>
+      runEmployerTransaction(context, params.employerId, (transaction) =>
+        storeEmployments(transaction, body.employments)
+      )
+  );
+  routes.addProviderRoute(providerEndpoints.putWorkDays, ({ params, body }) =>
+    runEmployerTransaction(context, params.employerId, (transaction) =>
+      storeWorkDays(transaction, body.workDays)
+    )
+  );
+  routes.addProviderRoute(
+    providerEndpoints.putCommissions,
+    ({ params, body }) =>
+      runEmployerTransaction(context, params.employerId, (transaction) =>
+        storeCommissions(transaction, body.commissions)
+      )
+  );
+}
