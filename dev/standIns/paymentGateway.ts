@@ -1,0 +1,65 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type {
+  PaymentGateway,
+  PaymentOrder,
+  PaymentOutcome,
+} from '../../server/src/payments/paymentGateway';
+
+export const PAYMENT_MODES = [
+  'accepting',
+  'slow',
+  'refusing',
+  'unreachable',
+] as const;
+export type PaymentMode = (typeof PAYMENT_MODES)[number];
+
+/** Longer than the 2 minutes for which the app polls. */
+const SLOW_PAYMENT_MS = 150_000;
+
+export interface PaymentGatewayStandIn extends PaymentGateway {
+  mode: PaymentMode;
+  /** The orders that were paid, oldest first. */
+  payments: PaymentOrder[];
+}
+
+/** An idempotent gateway: an id keeps its first final outcome, whatever the mode becomes. */
+export function createPaymentGatewayStandIn(
+  latencyMs = 0
+): PaymentGatewayStandIn {
+  const outcomes = new Map<string, PaymentOutcome>();
+  const firstSubmissionTimes = new Map<string, number>();
+
+  const gateway: PaymentGatewayStandIn = {
+    mode: 'accepting',
+    payments: [],
+    async submitPayment(order) {
+      const { mode } = gateway;
+      if (mode === 'unreachable')
+        throw new Error('The payment mode is "unreachable"');
+      await sleep(latencyMs);
+      return outcomes.get(order.id) ?? decideOutcome(order, mode);
+    },
+  };
+
+  function decideOutcome(
+    order: PaymentOrder,
+    mode: PaymentMode
+  ): PaymentOutcome {
+    const firstSubmissionTime =
+      firstSubmissionTimes.get(order.id) ?? Date.now();
+    firstSubmissionTimes.set(order.id, firstSubmissionTime);
+    if (mode === 'slow' && Date.now() < firstSubmissionTime + SLOW_PAYMENT_MS) {
+      return { status: 'pending' };
+    }
+
+    const outcome: PaymentOutcome =
+      mode === 'refusing'
+        ? { status: 'rejected' }
+        : { status: 'paid', reference: `stand-in-${order.id}` };
+    outcomes.set(order.id, outcome);
+    if (outcome.status === 'paid') gateway.payments.push(order);
+    return outcome;
+  }
+
+  return gateway;
+}
