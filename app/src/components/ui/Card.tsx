@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { colors, pressedStyle, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 
 interface CardProps {
   title?: string;
@@ -15,31 +16,41 @@ interface CardProps {
   action?: ReactNode;
   /** Makes the whole card one button. */
   onPress?: () => void;
+  /** The larger card that holds a screen's main amount. */
+  prominent?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ title, action, onPress, style, children }: CardProps) {
+export function Card({
+  title,
+  action,
+  onPress,
+  prominent = false,
+  style,
+  children,
+}: CardProps) {
+  const cardStyle = [styles.card, prominent && styles.prominent, style];
   const content = (
     <>
       {title ? (
-        <View style={styles.titleRow}>
+        <SplitRow>
           <AppText variant="heading" role="heading" style={styles.title}>
             {title}
           </AppText>
           {action}
-        </View>
+        </SplitRow>
       ) : null}
       {children}
     </>
   );
-  if (!onPress) return <View style={[styles.card, style]}>{content}</View>;
+  if (!onPress) return <View style={cardStyle}>{content}</View>;
 
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.card, style, pressed && pressedStyle]}
+      style={({ pressed }) => [cardStyle, pressed && pressedStyle]}
     >
       {content}
     </Pressable>
@@ -53,12 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  prominent: { padding: spacing.page, borderRadius: radii.hero },
   title: { flexShrink: 1 },
 });

@@ -4,8 +4,8 @@ import { colors, radii, spacing, type ColorName } from '../../theme';
 interface ProgressBarProps {
   value: number;
   max: number;
-  /** Read by screen readers. */
-  label: string;
+  /** Read by screen readers. Omit it where the text beside the bar says the same. */
+  label?: string;
   trackColor?: ColorName;
 }
 
@@ -18,7 +18,8 @@ export function ProgressBar({
   const percentage = max > 0 ? Math.round((100 * value) / max) : 0;
   return (
     <View
-      accessible
+      accessible={Boolean(label)}
+      aria-hidden={!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -5,6 +5,7 @@ export const ui: typeof portuguese = {
   retry: 'Try again',
   cancel: 'Cancel',
   loadFailed: "We couldn't load this",
+  refreshFailed: "We couldn't refresh this",
   offlineTitle: 'No connection',
   offlineMessage: 'This screen loads by itself once you are back online.',
   dates: {

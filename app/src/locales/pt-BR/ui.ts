@@ -3,6 +3,7 @@ export const ui = {
   retry: 'Tentar de novo',
   cancel: 'Cancelar',
   loadFailed: 'Não deu para carregar',
+  refreshFailed: 'Não deu para atualizar',
   offlineTitle: 'Sem internet',
   offlineMessage: 'Esta tela carrega sozinha quando a conexão voltar.',
   dates: {

@@ -1,0 +1,41 @@
+import { getLastRequestDate, type Balance, type Home } from '@folego/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { AppNavigation } from '../../../navigation/routes';
+import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { Card, MoneyRow, TextLink, ValueRow } from '../../ui';
+
+interface AdvanceTermsCardProps {
+  home: Home;
+  balance: Balance;
+}
+
+export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
+  const { t } = useTranslation(['advance', 'balance']);
+  const navigation = useNavigation<AppNavigation>();
+  const { formatDayAndMonth } = useDateFormatter();
+  const { agreement, withdrawals } = home;
+
+  return (
+    <Card>
+      <MoneyRow label={t('balance:available')} cents={balance.availableCents} />
+      <MoneyRow label={t('terms.fee')} cents={agreement.feePerAdvanceCents} />
+      <ValueRow
+        label={t('terms.usage')}
+        value={t('terms.usageValue', {
+          used: withdrawals.advanceCount,
+          limit: agreement.monthlyAdvanceLimit,
+        })}
+      />
+      <ValueRow
+        label={t('terms.lastDay')}
+        value={formatDayAndMonth(getLastRequestDate(home))}
+      />
+      <TextLink
+        label={t('balance:calculation')}
+        onPress={() => navigation.push('BalanceDetail', { type: balance.type })}
+        compact
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { AdvanceConfirmScreen } from './AdvanceConfirmScreen';
+export { AdvanceRequestScreen } from './AdvanceRequestScreen';

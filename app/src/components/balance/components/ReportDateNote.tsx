@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { AppText } from '../../ui';
+
+interface ReportDateNoteProps {
+  reportedOn: string | null;
+}
+
+export function ReportDateNote({ reportedOn }: ReportDateNoteProps) {
+  const { t } = useTranslation('balance');
+  const { formatDate } = useDateFormatter();
+  if (!reportedOn) return null;
+  return (
+    <AppText variant="detail">
+      {t('reportedOn', { date: formatDate(reportedOn) })}
+    </AppText>
+  );
+}

@@ -1,0 +1,56 @@
+import { formatMoney, type Balance, type Home } from '@folego/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { AppNavigation } from '../../../navigation/routes';
+import { spacing, typography } from '../../../theme';
+import { AppText, Card, estimateAmountWidth } from '../../ui';
+import { useBalanceCaption } from '../hooks/useBalanceCaption';
+import { BalanceLabel } from './BalanceLabel';
+
+/** The largest scale at which R$ 99.999,99 fits a 320 pt screen. */
+const MAX_AMOUNT_SCALE = 1.75;
+
+interface BalanceTileProps {
+  home: Home;
+  balance: Balance;
+}
+
+export function BalanceTile({ home, balance }: BalanceTileProps) {
+  const { t } = useTranslation(['home', 'balance']);
+  const navigation = useNavigation<AppNavigation>();
+  const { fontScale } = useWindowDimensions();
+  const caption = useBalanceCaption(home, balance);
+  const { type, blockedReason } = balance;
+  const amount = formatMoney(balance.availableCents);
+  // A tile takes a row of its own rather than break its amount.
+  const minWidth =
+    estimateAmountWidth(
+      amount,
+      typography.subtitle.fontSize * Math.min(fontScale, MAX_AMOUNT_SCALE)
+    ) +
+    2 * spacing.lg;
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('BalanceDetail', { type })}
+      style={[styles.tile, { minWidth }]}
+    >
+      <BalanceLabel label={t(`balance:names.${type}`)} />
+      <AppText
+        variant="subtitle"
+        maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
+        color={blockedReason ? 'secondaryText' : 'text'}
+      >
+        {amount}
+      </AppText>
+      <AppText variant="detail">
+        {blockedReason ? t(`blockedCaptions.${blockedReason}`) : caption}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs },
+});

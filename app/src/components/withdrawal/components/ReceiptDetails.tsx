@@ -1,0 +1,53 @@
+import type { Withdrawal } from '@folego/core';
+import { useTranslation } from 'react-i18next';
+import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
+import { Banner, Card, OfflineBanner, ValueRow } from '../../ui';
+import { useReceiptRows } from '../hooks/useReceiptRows';
+import { getDisplayStatus } from '../utils/withdrawalStatus';
+import { DeductionsCard } from './DeductionsCard';
+import { ReceiptHeadline } from './ReceiptHeadline';
+import { ReceiptTimeline } from './ReceiptTimeline';
+
+interface ReceiptDetailsProps {
+  withdrawal: Withdrawal;
+  hasPollingEnded: boolean;
+}
+
+export function ReceiptDetails({
+  withdrawal,
+  hasPollingEnded,
+}: ReceiptDetailsProps) {
+  const { t } = useTranslation('withdrawal');
+  const translateError = useErrorTranslator();
+  const rows = useReceiptRows(withdrawal);
+  const status = getDisplayStatus(withdrawal);
+  const title =
+    status === 'paid'
+      ? t(`paidHeadlines.${withdrawal.destination?.kind ?? 'bill'}`)
+      : t(`headlines.${status}`);
+
+  return (
+    <>
+      <ReceiptHeadline
+        status={status}
+        title={title}
+        cents={withdrawal.netCents}
+        caption={t(`types.${withdrawal.type}`)}
+      />
+      {status === 'processing' && <OfflineBanner message={t('offline')} />}
+      {status === 'processing' && hasPollingEnded && (
+        <Banner title={t('delayed.title')} message={t('delayed.accepted')} />
+      )}
+      {status === 'failed' && (
+        <Banner tone="error" message={translateError(withdrawal.failureCode)} />
+      )}
+      <ReceiptTimeline withdrawal={withdrawal} />
+      <Card>
+        {rows.map((row) => (
+          <ValueRow key={row.label} {...row} />
+        ))}
+      </Card>
+      <DeductionsCard withdrawal={withdrawal} />
+    </>
+  );
+}

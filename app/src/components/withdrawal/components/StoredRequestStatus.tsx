@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
+import { Banner, OfflineBanner } from '../../ui';
+import { getRequestAmount, type StoredRequest } from '../utils/storedRequest';
+import { ReceiptHeadline } from './ReceiptHeadline';
+
+interface StoredRequestStatusProps {
+  storedRequest: StoredRequest;
+  hasPollingEnded: boolean;
+}
+
+/** The receipt of a request for which the server has returned no withdrawal. */
+export function StoredRequestStatus({
+  storedRequest: { request, state, refusalCode },
+  hasPollingEnded,
+}: StoredRequestStatusProps) {
+  const { t } = useTranslation('withdrawal');
+  const translateError = useErrorTranslator();
+  const amountProps = {
+    cents: getRequestAmount(request),
+    caption: t(`requestedAmount.${request.kind}`),
+  };
+
+  if (state === 'notSent') {
+    return (
+      <>
+        <ReceiptHeadline
+          status="failed"
+          title={t('notSent.title')}
+          {...amountProps}
+        />
+        <Banner
+          tone="error"
+          title={t('notSent.noMoneyMoved')}
+          message={
+            refusalCode ? translateError(refusalCode) : t('notSent.expired')
+          }
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ReceiptHeadline
+        status="processing"
+        title={t('headlines.processing')}
+        {...amountProps}
+      />
+      <OfflineBanner message={t('offline')} />
+      {hasPollingEnded ? (
+        <Banner
+          tone="warning"
+          title={t('delayed.title')}
+          message={t('delayed.unacknowledged')}
+        />
+      ) : (
+        <Banner
+          title={t('unacknowledged.title')}
+          message={t('unacknowledged.message')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { advance as portuguese } from '../pt-BR/advance';
+
+export const advance: typeof portuguese = {
+  continue: 'Continue',
+  amount: {
+    label: 'How much do you want early?',
+    all: 'All',
+    range: 'Enter an amount from {{minimum}} to {{available}}.',
+    net: 'You receive {{net}} after the {{percentage}} fee.',
+    netWithoutFee: 'You receive {{net}}, with no fee.',
+    malformed: 'Use a comma only for the cents, as in 1.234,56',
+    tooLow: 'The minimum amount is {{minimum}}',
+    balanceTooLow: 'Your balance is still below the minimum of {{minimum}}',
+    exceedsAvailable: 'Amount exceeds available balance ({{available}})',
+    availableOn: 'With no absences, you reach this amount on {{date}}.',
+  },
+  terms: {
+    fee: 'Fee per advance',
+    usage: 'Advances this month',
+    usageValue: '{{used}} of {{limit}}',
+    lastDay: 'Last day to request',
+  },
+  destination: {
+    title: 'Send to',
+    missing:
+      'Your employer has not told us where you are paid. If your CPF is a Pix key at your bank, we can send the money there.',
+    useCpf: 'Use my CPF as Pix key',
+  },
+  confirm: {
+    title: 'Confirm',
+    button: 'Confirm',
+    promptNote: "We'll ask for your biometrics or device PIN.",
+    edit: 'Change request',
+    feeChanged:
+      'The fee changed from {{previous}} to {{current}}. Check the new amount before you confirm.',
+    balanceChanged:
+      'Your balance changed, and the amount now exceeds available balance ({{available}}).',
+  },
+  payout: {
+    headlines: {
+      pix: 'You receive now',
+      bankAccount: 'You receive in your bank account',
+    },
+    captions: {
+      pix: 'by Pix · {{destination}}',
+      bankAccount: '{{destination}}',
+    },
+    amount: 'Amount advanced',
+    fee: 'Fee ({{percentage}} of the amount)',
+    net: 'You receive',
+  },
+  estimate: {
+    paycheckTitle: 'Your next paycheck',
+    thirteenthTitle: 'Your next 13th instalment',
+    paycheckRepayment:
+      '{{amount}} will be deducted from next payroll ({{month}}).',
+    thirteenthRepayment: '{{amount}} will be deducted {{payroll}}.',
+    lines: {
+      netSalary: 'Net salary',
+      daysNotWorked: 'Days not worked',
+      prepaid: 'Mid-month or vacation pay',
+      commissionsDue: 'Confirmed commissions',
+      thirteenthInstalment: 'Expected instalment',
+      otherDeductions: 'Your earlier requests',
+      thisAdvance: 'This advance',
+    },
+    total: 'Estimated pay',
+    beforeTaxes:
+      'Your employer also deducts INSS and income tax from this instalment.',
+    shortfall:
+      'This payment does not cover everything: {{amount}} is left for the one after it.',
+  },
+};

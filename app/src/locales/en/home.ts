@@ -1,0 +1,27 @@
+import type { home as portuguese } from '../pt-BR/home';
+
+export const home: typeof portuguese = {
+  greeting: 'Hello, {{name}}',
+  updatedToday: 'last updated {{time}}',
+  updatedEarlier: 'last updated {{dateTime}}',
+  lastUpdated: 'Balances as of {{dateTime}}.',
+  offline: 'Go online to request an advance or pay a bill.',
+  requestBy: 'Request by {{date}}',
+  explanationHint: 'Shows how we calculate this amount',
+  captions: {
+    thirteenth: '{{months}} of 12 months',
+    pendingCommissions: '{{amount}} pending',
+    confirmedCommissions: '{{amount}} confirmed',
+    nextIncrease: 'Unlocks {{amount}} on {{date}}',
+  },
+  blockedCaptions: {
+    BENEFITS_PAUSED: 'Paused',
+    PAYROLL_CUTOFF: 'Payroll is closing',
+    LIMIT_REACHED: 'Limit reached',
+  },
+  noBenefits: {
+    title: 'No advances enabled',
+    message:
+      'Your employer offers no advances at the moment. You can organise your bills and read the guidance.',
+  },
+};

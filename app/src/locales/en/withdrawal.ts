@@ -1,0 +1,106 @@
+import type { withdrawal as portuguese } from '../pt-BR/withdrawal';
+
+export const withdrawal: typeof portuguese = {
+  title: 'Receipt',
+  close: 'Close',
+  backToHome: 'Back to Home',
+  offline: 'The status updates once you are back online.',
+  prompt: {
+    advance: 'Confirm the advance of {{amount}}',
+    billPayment: 'Confirm the payment of {{amount}}',
+  },
+  types: {
+    salary: 'Salary advance',
+    thirteenth: '13th salary advance',
+    commission: 'Commission advance',
+    billPayment: 'Bill payment',
+  },
+  statuses: {
+    processing: 'Processing',
+    paid: 'Paid',
+    repaid: 'Repaid',
+    failed: 'Failed',
+  },
+  headlines: {
+    processing: 'Processing your request',
+    repaid: 'Paid and deducted',
+    failed: 'Payment rejected',
+  },
+  paidHeadlines: {
+    pix: 'Pix sent',
+    bankAccount: 'Transfer sent',
+    bill: 'Bill paid',
+  },
+  requestedAmount: {
+    advance: 'Amount requested, before the fee',
+    billPayment: 'Bill amount',
+  },
+  timeline: {
+    received: 'Request received',
+    bankConfirmation: 'Bank confirmation',
+  },
+  rows: {
+    status: 'Status',
+    net: 'Amount',
+    date: 'Date',
+    amount: 'Amount advanced',
+    fee: 'Fee',
+    feeNotCharged: 'Not charged',
+    payee: 'Payee',
+    boletoLine: 'Boleto line',
+    authCode: 'Authentication code',
+  },
+  deductions: {
+    past: 'Deducted {{payroll}}',
+    next: 'To be deducted {{payroll}}',
+    remainder: 'Left to deduct {{payroll}}',
+  },
+  payrollNames: {
+    monthly: '{{month}} payroll',
+    thirteenthFirst: 'First instalment of the {{year}} 13th',
+    thirteenthFinal: 'Final instalment of the {{year}} 13th',
+    termination: 'Termination pay',
+  },
+  payrollPhrases: {
+    monthly: 'from the {{month}} payroll',
+    thirteenthFirst: 'from the first instalment of the {{year}} 13th',
+    thirteenthFinal: 'from the final instalment of the {{year}} 13th',
+    termination: 'from your termination pay',
+  },
+  destinationKinds: { pix: 'Pix', bankAccount: 'Bank account' },
+  pixKeyTypes: {
+    cpf: 'CPF',
+    cnpj: 'CNPJ',
+    email: 'E-mail',
+    phone: 'Phone',
+    evp: 'Random key',
+  },
+  bankAccount: 'Branch {{branch}} · account {{maskedNumber}}',
+  unacknowledged: {
+    title: 'No need to ask again',
+    message: 'There is no answer yet. We are checking your request.',
+  },
+  delayed: {
+    title: "We'll notify you",
+    accepted:
+      'The bank is taking longer than usual. We have your request, and you can close the app.',
+    unacknowledged:
+      'Your request may not have arrived. Open the app again online to check.',
+  },
+  notSent: {
+    title: 'Request not sent',
+    noMoneyMoved: 'Nothing was paid and nothing will be deducted',
+    expired:
+      'The request did not reach us in time. Make a new one if you still need it.',
+  },
+  unresolved: {
+    processing: 'Your request for {{amount}} is processing.',
+    failed: 'Your request for {{amount}} was not sent.',
+    open: 'View request',
+  },
+  sharing: {
+    button: 'Share',
+    title: 'Fôlego receipt',
+    failed: "We couldn't share the receipt. Try again.",
+  },
+};

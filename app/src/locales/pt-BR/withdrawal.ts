@@ -1,0 +1,104 @@
+export const withdrawal = {
+  title: 'Comprovante',
+  close: 'Fechar',
+  backToHome: 'Voltar ao início',
+  offline: 'A situação do pedido atualiza quando a conexão voltar.',
+  prompt: {
+    advance: 'Confirme a antecipação de {{amount}}',
+    billPayment: 'Confirme o pagamento de {{amount}}',
+  },
+  types: {
+    salary: 'Antecipação de salário',
+    thirteenth: 'Antecipação do 13º',
+    commission: 'Antecipação de comissões',
+    billPayment: 'Pagamento de conta',
+  },
+  statuses: {
+    processing: 'Em processamento',
+    paid: 'Pago',
+    repaid: 'Descontado',
+    failed: 'Recusado',
+  },
+  headlines: {
+    processing: 'Processando seu pedido',
+    repaid: 'Pago e já descontado',
+    failed: 'Pagamento recusado',
+  },
+  paidHeadlines: {
+    pix: 'Pix enviado',
+    bankAccount: 'Transferência enviada',
+    bill: 'Conta paga',
+  },
+  requestedAmount: {
+    advance: 'Valor pedido, antes da tarifa',
+    billPayment: 'Valor da conta',
+  },
+  timeline: {
+    received: 'Pedido recebido',
+    bankConfirmation: 'Confirmação do banco',
+  },
+  rows: {
+    status: 'Situação',
+    net: 'Valor',
+    date: 'Data',
+    amount: 'Valor antecipado',
+    fee: 'Tarifa',
+    feeNotCharged: 'Não cobrada',
+    payee: 'Conta',
+    boletoLine: 'Código do boleto',
+    authCode: 'Autenticação',
+  },
+  deductions: {
+    past: 'Descontado {{payroll}}',
+    next: 'Desconto {{payroll}}',
+    remainder: 'Falta descontar {{payroll}}',
+  },
+  payrollNames: {
+    monthly: 'Folha de {{month}}',
+    thirteenthFirst: '1ª parcela do 13º de {{year}}',
+    thirteenthFinal: '2ª parcela do 13º de {{year}}',
+    termination: 'Rescisão',
+  },
+  payrollPhrases: {
+    monthly: 'na folha de {{month}}',
+    thirteenthFirst: 'na 1ª parcela do 13º de {{year}}',
+    thirteenthFinal: 'na 2ª parcela do 13º de {{year}}',
+    termination: 'na rescisão',
+  },
+  destinationKinds: { pix: 'Pix', bankAccount: 'Conta salário' },
+  pixKeyTypes: {
+    cpf: 'CPF',
+    cnpj: 'CNPJ',
+    email: 'E-mail',
+    phone: 'Celular',
+    evp: 'Chave aleatória',
+  },
+  bankAccount: 'Agência {{branch}} · conta {{maskedNumber}}',
+  unacknowledged: {
+    title: 'Não precisa pedir de novo',
+    message: 'A resposta ainda não chegou. Estamos conferindo o seu pedido.',
+  },
+  delayed: {
+    title: 'Vamos te avisar',
+    accepted:
+      'O banco está demorando mais que o normal. Seu pedido foi recebido e você já pode fechar o app.',
+    unacknowledged:
+      'Seu pedido pode não ter chegado até nós. Abra o app de novo com internet para conferir.',
+  },
+  notSent: {
+    title: 'Pedido não enviado',
+    noMoneyMoved: 'Nada foi pago e nada será descontado',
+    expired:
+      'O pedido não chegou até nós a tempo. Se ainda precisar, faça um novo.',
+  },
+  unresolved: {
+    processing: 'Seu pedido de {{amount}} está em processamento.',
+    failed: 'Seu pedido de {{amount}} não foi enviado.',
+    open: 'Ver pedido',
+  },
+  sharing: {
+    button: 'Compartilhar',
+    title: 'Comprovante Fôlego',
+    failed: 'Não deu para compartilhar. Tente de novo.',
+  },
+};
