@@ -19,6 +19,7 @@ export * from './bills';
 export * from './dates';
 export * from './eligibility';
 export * from './employmentSummary';
+export * from './guidance/quiz';
 export * from './identifiers';
 export * from './money';
 export * from './payroll/calendar';

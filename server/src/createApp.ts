@@ -4,6 +4,8 @@ import helmet from 'helmet';
 import { registerActivityRoutes } from './activity/routes';
 import { registerAdvanceRoutes } from './advances/routes';
 import type { ServerContext } from './context';
+import { registerEmploymentRoutes } from './employments/routes';
+import { registerGuidanceRoutes } from './guidance/routes';
 import { registerHomeRoutes } from './home/routes';
 import { ApiError, createErrorHandler } from './http/errors';
 import { createRouteRegistry } from './http/routeRegistry';
@@ -34,9 +36,11 @@ export function createApp(
   routes.addPublicRoute(employeeEndpoints.getHealth, async () => {
     await context.pool.query('SELECT 1');
   });
+  registerEmploymentRoutes(routes, context);
   registerHomeRoutes(routes, context);
   registerAdvanceRoutes(routes, context);
   registerActivityRoutes(routes, context);
+  registerGuidanceRoutes(routes, context);
   registerProviderRoutes(routes, context);
   registerPayrollRoutes(routes, context);
 
