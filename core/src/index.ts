@@ -16,6 +16,7 @@ export * from './balances/projections';
 export * from './balances/thirteenthMonths';
 export * from './balances/totals';
 export * from './bills';
+export * from './boleto';
 export * from './dates';
 export * from './eligibility';
 export * from './employmentSummary';

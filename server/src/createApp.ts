@@ -3,6 +3,8 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { registerActivityRoutes } from './activity/routes';
 import { registerAdvanceRoutes } from './advances/routes';
+import { registerAlertRoutes } from './alerts/routes';
+import { registerBillRoutes } from './bills/routes';
 import type { ServerContext } from './context';
 import { registerEmploymentRoutes } from './employments/routes';
 import { registerGuidanceRoutes } from './guidance/routes';
@@ -40,6 +42,8 @@ export function createApp(
   registerHomeRoutes(routes, context);
   registerAdvanceRoutes(routes, context);
   registerActivityRoutes(routes, context);
+  registerBillRoutes(routes, context);
+  registerAlertRoutes(routes, context);
   registerGuidanceRoutes(routes, context);
   registerProviderRoutes(routes, context);
   registerPayrollRoutes(routes, context);

@@ -1,3 +1,66 @@
+import { z } from 'zod';
+import { withdrawalTypeSchema } from '../agreement';
 import type { EndpointTable } from './endpoint';
+import {
+  createTextSchema,
+  currencySchema,
+  dateSchema,
+  timestampSchema,
+  uuidSchema,
+} from './fields';
 
-export const alertEndpoints = {} as const satisfies EndpointTable;
+const baseAlertSchema = z.object({
+  id: z.string().describe('The same in every response that lists the alert'),
+  triggerAt: timestampSchema,
+});
+
+const alertSchema = z.discriminatedUnion('kind', [
+  baseAlertSchema.extend({
+    kind: z.literal('billReminder'),
+    billId: uuidSchema,
+    payee: z.string(),
+    amountCents: z.int(),
+    dueDate: dateSchema,
+    daysUntilDue: z.int().describe('Counted from the day of triggerAt'),
+  }),
+  baseAlertSchema.extend({
+    kind: z.literal('withdrawalOutcome'),
+    withdrawalId: uuidSchema,
+    type: withdrawalTypeSchema,
+    outcome: z.enum(['paid', 'failed']),
+    netCents: z.int(),
+  }),
+]);
+export type Alert = z.infer<typeof alertSchema>;
+
+const alertScheduleSchema = z.object({
+  currency: currencySchema,
+  serverTime: timestampSchema,
+  alerts: z.array(alertSchema),
+});
+export type AlertSchedule = z.infer<typeof alertScheduleSchema>;
+
+export const alertEndpoints = {
+  setPushToken: {
+    method: 'put',
+    path: '/push-token',
+    summary: 'Register the device and the time zone of its reminders.',
+    body: z.object({
+      token: createTextSchema(4096),
+      // PostgreSQL would read an offset such as "GMT-3" with the opposite sign.
+      timeZone: z
+        .string()
+        .max(64)
+        .regex(/^[a-z]+(\/[\w+-]+)*$/i, 'must be an IANA time zone name'),
+    }),
+    status: 204,
+  },
+  getAlerts: {
+    method: 'get',
+    path: '/alerts',
+    summary:
+      'List the alerts that trigger from 24 hours ago onward, earliest first.',
+    status: 200,
+    response: alertScheduleSchema,
+  },
+} as const satisfies EndpointTable;

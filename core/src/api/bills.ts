@@ -1,9 +1,56 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { dateSchema, uuidSchema } from './fields';
+import {
+  centsSchema,
+  createTextSchema,
+  currencySchema,
+  dateSchema,
+  idParamsSchema,
+  uuidSchema,
+} from './fields';
+import { withdrawalSchema } from './withdrawals';
+
+export const MAX_PAYEE_LENGTH = 100;
+export const MAX_REMIND_DAYS_BEFORE = 10;
+export const DEFAULT_REMIND_DAYS_BEFORE = 3;
 
 export const billStatusSchema = z.enum(['open', 'paying', 'paid', 'overdue']);
 export type BillStatus = z.infer<typeof billStatusSchema>;
+
+export const billCategorySchema = z.enum([
+  'housing',
+  'utilities',
+  'phone',
+  'education',
+  'other',
+]);
+export type BillCategory = z.infer<typeof billCategorySchema>;
+
+const boletoInputSchema = z
+  .string()
+  .max(200)
+  .describe(
+    'A 47- or 48-digit line or a 44-digit barcode; punctuation is ignored'
+  );
+
+export const billFieldsSchema = z.object({
+  payee: createTextSchema(MAX_PAYEE_LENGTH),
+  category: billCategorySchema,
+  amountCents: centsSchema
+    .min(1)
+    .describe('Must equal the amount that boletoLine encodes, if any'),
+  dueDate: dateSchema.describe(
+    'Replaced by the date that boletoLine encodes, if any'
+  ),
+  boletoLine: boletoInputSchema.nullable().default(null),
+  recurrence: z.enum(['none', 'monthly']),
+  remindDaysBefore: z
+    .int()
+    .min(0)
+    .max(MAX_REMIND_DAYS_BEFORE)
+    .default(DEFAULT_REMIND_DAYS_BEFORE),
+});
+export type BillFields = z.infer<typeof billFieldsSchema>;
 
 export const upcomingBillSchema = z.object({
   id: uuidSchema,
@@ -14,4 +61,74 @@ export const upcomingBillSchema = z.object({
 });
 export type UpcomingBill = z.infer<typeof upcomingBillSchema>;
 
-export const billEndpoints = {} as const satisfies EndpointTable;
+const billSchema = billFieldsSchema.extend({
+  ...upcomingBillSchema.shape,
+  boletoLine: z.string().nullable().describe('47 or 48 digits'),
+  currency: currencySchema,
+});
+export type Bill = z.infer<typeof billSchema>;
+
+const billPaymentRequestSchema = z.object({
+  employmentId: uuidSchema,
+  expectedAmountCents: centsSchema.describe(
+    'The amount that the employee confirmed'
+  ),
+  boletoLine: boletoInputSchema.nullish(),
+});
+export type BillPaymentRequest = z.infer<typeof billPaymentRequestSchema>;
+
+export const billEndpoints = {
+  getBills: {
+    method: 'get',
+    path: '/bills',
+    summary: 'List the unpaid bills, earliest first.',
+    status: 200,
+    response: z.object({
+      currency: currencySchema,
+      today: dateSchema,
+      bills: z.array(billSchema),
+    }),
+  },
+  createBill: {
+    method: 'post',
+    path: '/bills',
+    summary: 'Save a bill. A repeated id returns the stored bill unchanged.',
+    body: billFieldsSchema.extend({ id: uuidSchema }),
+    status: 201,
+    response: billSchema,
+  },
+  updateBill: {
+    method: 'put',
+    path: '/bills/:id',
+    summary: 'Replace the fields of an open or overdue bill.',
+    params: idParamsSchema,
+    body: billFieldsSchema,
+    status: 200,
+    response: billSchema,
+  },
+  deleteBill: {
+    method: 'delete',
+    path: '/bills/:id',
+    summary: 'Delete an open or overdue bill.',
+    params: idParamsSchema,
+    status: 204,
+  },
+  markBillPaid: {
+    method: 'post',
+    path: '/bills/:id/mark-paid',
+    summary: 'Record that a bill was paid elsewhere. No money moves.',
+    params: idParamsSchema,
+    status: 204,
+  },
+  payBill: {
+    method: 'post',
+    path: '/bills/:id/pay',
+    summary:
+      "Pay a bill from the salary balance. The idempotency key becomes the payment's id.",
+    requiresIdempotencyKey: true,
+    params: idParamsSchema,
+    body: billPaymentRequestSchema,
+    status: 201,
+    response: withdrawalSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,1 +1,3 @@
 export * from './billStatus';
+export * from './grouping';
+export * from './recurrence';

@@ -1,0 +1,2 @@
+export * from './parseBoleto';
+export type * from './types';

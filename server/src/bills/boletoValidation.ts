@@ -1,0 +1,43 @@
+import {
+  parseBoleto,
+  type BillFields,
+  type Boleto,
+  type BoletoFailureReason,
+} from '@folego/core';
+import { createFieldError } from '../http/validation';
+
+const FAILURE_DESCRIPTIONS: Record<BoletoFailureReason, string> = {
+  LENGTH: 'must have 47 digits (bank), 48 (utility) or 44 (barcode)',
+  FORMAT: 'is neither a bank nor a utility boleto',
+  CHECK_DIGIT: 'has a check digit mismatch',
+};
+
+export function requireValidBoleto(boletoLine: string, today: string): Boleto {
+  const result = parseBoleto(boletoLine, today);
+  if (result.valid) return result;
+  throw createFieldError([
+    { field: 'boletoLine', reason: FAILURE_DESCRIPTIONS[result.reason] },
+  ]);
+}
+
+/** Returns `fields` with the normalized line and its due date. Refuses a contradicting amount. */
+export function reconcileWithBoleto(
+  fields: BillFields,
+  today: string
+): BillFields {
+  if (fields.boletoLine === null) return fields;
+
+  const { line, amountCents, dueDate } = requireValidBoleto(
+    fields.boletoLine,
+    today
+  );
+  if (amountCents !== null && amountCents !== fields.amountCents) {
+    throw createFieldError([
+      {
+        field: 'amountCents',
+        reason: `is ${fields.amountCents}, but boletoLine encodes ${amountCents}`,
+      },
+    ]);
+  }
+  return { ...fields, boletoLine: line, dueDate: dueDate ?? fields.dueDate };
+}

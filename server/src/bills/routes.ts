@@ -1,0 +1,43 @@
+import { employeeEndpoints } from '@folego/core';
+import type { ServerContext } from '../context';
+import type { RouteRegistry } from '../http/routeRegistry';
+import { payBill } from './payBill';
+import {
+  createBill,
+  editBill,
+  listBills,
+  markBillPaid,
+  removeBill,
+} from './service';
+
+export function registerBillRoutes(
+  routes: RouteRegistry,
+  context: ServerContext
+): void {
+  const { pool } = context;
+
+  routes.addEmployeeRoute(employeeEndpoints.getBills, ({ session }) =>
+    listBills(pool, session)
+  );
+  routes.addEmployeeRoute(
+    employeeEndpoints.createBill,
+    ({ session, body: { id, ...fields } }) =>
+      createBill(pool, session, id, fields)
+  );
+  routes.addEmployeeRoute(
+    employeeEndpoints.updateBill,
+    ({ session, params, body }) => editBill(pool, session, params.id, body)
+  );
+  routes.addEmployeeRoute(employeeEndpoints.deleteBill, ({ session, params }) =>
+    removeBill(pool, session, params.id)
+  );
+  routes.addEmployeeRoute(
+    employeeEndpoints.markBillPaid,
+    ({ session, params }) => markBillPaid(pool, session, params.id)
+  );
+  routes.addEmployeeRoute(
+    employeeEndpoints.payBill,
+    ({ session, params, body, idempotencyKey }) =>
+      payBill(context, session, idempotencyKey, { ...body, billId: params.id })
+  );
+}
