@@ -1,0 +1,110 @@
+import { HOME } from './homeFixture';
+
+export const TOKENS = {
+  accessToken: 'fake-access-token',
+  refreshToken: 'fake-refresh-token',
+};
+
+export const ACCOUNT = {
+  id: '00000000-0000-4000-8000-000000000002',
+  cpf: '12345678909',
+  phone: '+5511990000001',
+  email: null,
+  profileType: 'unknown',
+  notifications: { billReminders: true, paymentUpdates: true },
+  currency: 'BRL',
+  employment: {
+    id: HOME.employment.id,
+    employeeName: HOME.employment.employeeName,
+    status: 'active',
+    agreement: HOME.agreement,
+    destinations: HOME.destinations,
+  },
+};
+
+export const PROCESSING_ADVANCE = {
+  id: '00000000-0000-4000-8000-000000000003',
+  type: 'salary',
+  status: 'processing',
+  currency: 'BRL',
+  amountCents: 20000,
+  feeCents: 500,
+  netCents: 19500,
+  authCode: null,
+  failureCode: null,
+  createdAt: '2027-09-10T12:42:10.000Z',
+  processingAt: '2027-09-10T12:42:10.000Z',
+  settledAt: null,
+  employerName: 'Mercado Exemplo',
+  destination: HOME.destinations[0],
+  billId: null,
+  payee: null,
+  boletoLine: null,
+  deductions: [],
+  nextDeduction: { kind: 'monthly', month: '2027-09', amountCents: 20000 },
+};
+
+export const PAID_ADVANCE = {
+  ...PROCESSING_ADVANCE,
+  status: 'paid',
+  authCode: '7K2M-9QXD-4TBW',
+  settledAt: '2027-09-10T12:42:11.000Z',
+};
+
+const COMMISSION = {
+  id: 'sale-1',
+  saleDate: '2027-09-03',
+  payrollMonth: '2027-09',
+  amountCents: 80000,
+  status: 'confirmed',
+  isDue: true,
+};
+
+const ARTICLE = {
+  id: 'exemplo',
+  title: 'Artigo de exemplo',
+  summary: 'Resumo de exemplo.',
+  body: 'Texto de exemplo.',
+  readingMinutes: 1,
+  profileTags: ['balanced'],
+  readAt: null,
+};
+
+export function createFixtures() {
+  return {
+    verifySmsCode: TOKENS,
+    signInWithPassword: TOKENS,
+    refreshTokens: { ...TOKENS, accessToken: 'refreshed-access-token' },
+    getAccount: ACCOUNT,
+    matchEmployments: {
+      employments: [
+        {
+          id: HOME.employment.id,
+          employerName: 'Mercado Exemplo',
+          status: 'active',
+        },
+      ],
+    },
+    getHome: HOME,
+    getCommissions: {
+      currency: 'BRL',
+      commissions: [COMMISSION],
+      reportedOn: '2027-09-10',
+    },
+    createAdvance: ({ headers }) => ({
+      ...PROCESSING_ADVANCE,
+      id: headers['idempotency-key'],
+    }),
+    getAdvance: ({ params }) => ({ ...PAID_ADVANCE, id: params.id }),
+    getActivity: {
+      currency: 'BRL',
+      items: [],
+      nextCursor: null,
+      upcomingDeductions: [],
+    },
+    getArticles: { profileType: 'unknown', articles: [ARTICLE] },
+    submitQuiz: { profileType: 'balanced', articles: [ARTICLE] },
+    getBills: { currency: 'BRL', today: HOME.today, bills: [] },
+    getAlerts: { alerts: [] },
+  };
+}
