@@ -1,9 +1,11 @@
 import { employeeEndpoints } from '@folego/core';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { registerAccountRoutes } from './accounts/routes';
 import { registerActivityRoutes } from './activity/routes';
 import { registerAdvanceRoutes } from './advances/routes';
 import { registerAlertRoutes } from './alerts/routes';
+import { registerAuthRoutes } from './auth/routes';
 import { registerBillRoutes } from './bills/routes';
 import type { ServerContext } from './context';
 import { registerEmploymentRoutes } from './employments/routes';
@@ -38,6 +40,8 @@ export function createApp(
   routes.addPublicRoute(employeeEndpoints.getHealth, async () => {
     await context.pool.query('SELECT 1');
   });
+  registerAuthRoutes(routes, context);
+  registerAccountRoutes(routes, context);
   registerEmploymentRoutes(routes, context);
   registerHomeRoutes(routes, context);
   registerAdvanceRoutes(routes, context);

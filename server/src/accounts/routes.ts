@@ -1,0 +1,69 @@
+import { employeeEndpoints, type Account } from '@folego/core';
+import { setCredentials } from '../auth/passwords';
+import type { Session } from '../auth/session';
+import type { ServerContext } from '../context';
+import { runInTransaction } from '../database/pool';
+import { ApiError } from '../http/errors';
+import type { RouteRegistry } from '../http/routeRegistry';
+import { listDestinations, maskDestination } from '../withdrawals/destinations';
+import {
+  deleteAccount,
+  enableCpfPixKey,
+  selectAccount,
+  updateNotificationSettings,
+  type AccountRow,
+} from './repository';
+
+export function registerAccountRoutes(
+  routes: RouteRegistry,
+  context: ServerContext
+): void {
+  const { pool } = context;
+
+  routes.addEmployeeRoute(employeeEndpoints.getAccount, async ({ session }) => {
+    const row = await selectAccount(pool, session);
+    if (!row) throw new ApiError('UNAUTHENTICATED', 'The account was deleted');
+    return serializeAccount(row, session);
+  });
+
+  routes.addEmployeeRoute(
+    employeeEndpoints.setCredentials,
+    ({ session, body }) => setCredentials(context, session, body)
+  );
+
+  routes.addEmployeeRoute(employeeEndpoints.registerCpfPixKey, ({ session }) =>
+    enableCpfPixKey(pool, session.accountId)
+  );
+
+  routes.addEmployeeRoute(
+    employeeEndpoints.setNotificationSettings,
+    ({ session, body }) =>
+      updateNotificationSettings(pool, session.accountId, body)
+  );
+
+  routes.addEmployeeRoute(employeeEndpoints.deleteAccount, ({ session }) =>
+    runInTransaction(pool, (client) => deleteAccount(client, session.accountId))
+  );
+}
+
+function serializeAccount(
+  { email, notifications, employment }: AccountRow,
+  session: Session
+): Account {
+  return {
+    id: session.accountId,
+    cpf: session.cpf,
+    phone: session.phone,
+    email,
+    profileType: session.profileType,
+    notifications,
+    currency: 'BRL',
+    employment: employment && {
+      id: employment.id,
+      employeeName: employment.employeeName,
+      status: employment.status,
+      agreement: employment.agreement,
+      destinations: listDestinations(employment, session).map(maskDestination),
+    },
+  };
+}
