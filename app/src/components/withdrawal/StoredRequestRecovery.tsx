@@ -22,7 +22,10 @@ export function StoredRequestRecovery() {
     });
   }, [navigation, store]);
 
-  if (!storedRequest || storedRequest.state === 'sending') return null;
+  const isAwaitingOutcome =
+    storedRequest?.state === 'unacknowledged' ||
+    storedRequest?.state === 'accepted';
+  if (!isAwaitingOutcome) return null;
   return (
     <BackgroundPolling
       key={storedRequest.id}

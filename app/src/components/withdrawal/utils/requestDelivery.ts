@@ -17,6 +17,9 @@ import { isSettled } from './withdrawalStatus';
 /** Money never moves on its own later than this after the employee's confirmation. */
 const RESEND_WINDOW_MS = 120_000;
 
+/** A POST that waits for a connection and a lock can still be accepted this long after it left. */
+const MAX_ACCEPTANCE_DELAY_MS = 45_000;
+
 /** Sent before the server looks up the key, so they say nothing about an earlier attempt. */
 const INCONCLUSIVE_RESEND_CODES: RequestErrorCode[] = [
   'RATE_LIMITED',
@@ -43,6 +46,7 @@ export async function submitRequest(
     id,
     request,
     confirmedAt: Date.now(),
+    lastSentAt: Date.now(),
     state: 'sending',
   };
   await context.store.saveRequest(storedRequest);
@@ -51,7 +55,8 @@ export async function submitRequest(
 
 /**
  * Reads a withdrawal. If the server lacks it and its request is unacknowledged, resends the
- * request within the resend window and marks it `notSent` after that.
+ * request within the resend window and, after that, marks it `notSent` once no attempt can
+ * still be accepted.
  */
 export async function fetchWithdrawal(
   context: DeliveryContext,
@@ -70,9 +75,11 @@ export async function fetchWithdrawal(
     if (!isUnacknowledged || !hasErrorCode(error, 'NOT_FOUND')) throw error;
 
     if (!isInResendWindow(storedRequest)) {
-      store.updateRequest(id, { state: 'notSent' });
+      if (!canStillBeAccepted(storedRequest))
+        store.updateRequest(id, { state: 'notSent' });
       throw error;
     }
+    store.updateRequest(id, { lastSentAt: Date.now() });
     const outcome = await deliverRequest(context, storedRequest);
     if (outcome.state !== 'accepted') throw error;
     return outcome.withdrawal;
@@ -126,6 +133,11 @@ function classifyPostError(
 function recordAcceptance(store: RequestStore, withdrawal: Withdrawal) {
   if (isSettled(withdrawal)) store.removeRequest(withdrawal.id);
   else store.updateRequest(withdrawal.id, { state: 'accepted' });
+}
+
+function canStillBeAccepted({ lastSentAt }: StoredRequest): boolean {
+  // Without `abs`, a clock set far back would leave the request unresolved until it caught up.
+  return Math.abs(Date.now() - lastSentAt) < MAX_ACCEPTANCE_DELAY_MS;
 }
 
 function isInResendWindow({ confirmedAt }: StoredRequest): boolean {

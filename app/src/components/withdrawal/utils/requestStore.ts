@@ -60,7 +60,9 @@ export function createRequestStore(keyValueStore: KeyValueStore) {
     },
     updateRequest(
       id: string,
-      changes: Pick<StoredRequest, 'state' | 'refusalCode'>
+      changes: Partial<
+        Pick<StoredRequest, 'state' | 'refusalCode' | 'lastSentAt'>
+      >
     ) {
       if (currentRequest?.id === id)
         replaceRequest({ ...currentRequest, ...changes });

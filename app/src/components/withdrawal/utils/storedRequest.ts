@@ -23,8 +23,9 @@ export const storedRequestSchema = z.object({
   /** The idempotency key, which the server makes the withdrawal's id. */
   id: z.string(),
   request: withdrawalRequestSchema,
-  /** Milliseconds since the epoch, on the device's clock. */
+  /** Both times are milliseconds since the epoch, on the device's clock. */
   confirmedAt: z.number(),
+  lastSentAt: z.number(),
   /** `sending` lasts for the first POST only. `unacknowledged` means that the outcome is unknown. */
   state: z.enum(['sending', 'unacknowledged', 'accepted', 'notSent']),
   /** Set when the state is `notSent` because the server refused the request. */

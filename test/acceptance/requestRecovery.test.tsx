@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enableFakeTimers } from '../support/fakeTimers';
+import { setUpTestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
+import {
+  confirmAdvance,
+  countWithdrawals,
+  expectText,
+  launchAsNewEmployee,
+  openConfirmation,
+  pressButton,
+} from './advanceSteps';
+
+const server = setUpTestServer();
+
+function listIdempotencyKeys(app) {
+  return app.network
+    .getRequests('createAdvance')
+    .map(({ headers }) => headers['idempotency-key']);
+}
+
+/** Neither the POST nor the first poll reaches the server. */
+async function confirmUndeliveredAdvance() {
+  const { app, employee } = await launchAsNewEmployee(server);
+  app.network.dropNextRequest('createAdvance');
+  app.network.dropNextRequest('getAdvance');
+  await confirmAdvance('200');
+  await expectText('Não precisa pedir de novo');
+  await waitUntil(() => app.network.getRequests('getAdvance').length);
+  return { app, employee };
+}
+
+test('a double tap prompts once and ends in one receipt', async () => {
+  const { app, employee } = await launchAsNewEmployee(server);
+  await openConfirmation();
+  const button = screen.getByRole('button', { name: 'Confirmar' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await expectText('Pix enviado');
+  expect(
+    app.device.authenticationPromptTitles.filter((title) =>
+      title.includes('antecipação')
+    )
+  ).toHaveLength(1);
+  expect(await countWithdrawals(employee)).toBe(1);
+});
+
+test('a lost response ends in one receipt with no second POST', async () => {
+  const { app, employee } = await launchAsNewEmployee(server);
+  app.network.dropNextResponse('createAdvance');
+  await confirmAdvance();
+
+  await expectText('Pix enviado');
+  expect(listIdempotencyKeys(app)).toHaveLength(1);
+  expect(await countWithdrawals(employee)).toBe(1);
+});
+
+test('an app killed after confirming opens the receipt on the next launch only', async () => {
+  const { app, employee } = await launchAsNewEmployee(server);
+  app.network.holdNextResponse('createAdvance');
+  await confirmAdvance();
+  await waitUntil(() => countWithdrawals(employee));
+  await app.restartApp();
+  await expectText('Pix enviado');
+
+  await app.restartApp();
+  await expectText('R$ 300,00');
+  expect(await countWithdrawals(employee)).toBe(1);
+});
+
+test('an undelivered request is resent with its key after a restart within 2 minutes', async () => {
+  const { app, employee } = await confirmUndeliveredAdvance();
+  await app.restartApp();
+
+  await expectText('Pix enviado');
+  const [firstKey] = listIdempotencyKeys(app);
+  expect(listIdempotencyKeys(app)).toEqual([firstKey, firstKey]);
+  expect(await countWithdrawals(employee)).toBe(1);
+});
+
+test('an undelivered request is shown as not sent after a restart 3 minutes later', async () => {
+  enableFakeTimers();
+  const { app, employee } = await confirmUndeliveredAdvance();
+  await app.terminateApp();
+  jest.setSystemTime(Date.now() + 180_000);
+  await app.restartApp();
+
+  await expectText('Pedido não enviado');
+  expect(await countWithdrawals(employee)).toBe(0);
+  await pressButton('Voltar ao início');
+  await expectText('R$ 500,00');
+  expect(screen.queryByText(/Seu pedido de/)).toBeNull();
+});
+
+test('a resend that the server refuses is shown as not sent, with the reason', async () => {
+  const { app, employee } = await confirmUndeliveredAdvance();
+  await app.terminateApp();
+  await employee.employer.updateAgreement({ monthlyAdvanceLimit: 0 });
+  await app.restartApp();
+
+  await expectText('Pedido não enviado');
+  await expectText(/Limite atingido/);
+});
