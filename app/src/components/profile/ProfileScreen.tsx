@@ -1,8 +1,10 @@
 import Building2 from 'lucide-react-native/icons/building-2';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
+import { CpfPixKeyOffer } from '../advance/components/CpfPixKeyOffer';
+import { NotificationPermissionBanner } from '../alerts';
 import { SupportLink } from '../auth';
 import { Card, NavigationRow, OfflineBanner, Screen, ScreenTitle } from '../ui';
 import { AccountActionsCard } from './components/AccountActionsCard';
@@ -14,16 +16,7 @@ import { PersonalDataCard } from './components/PersonalDataCard';
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation(['profile', 'common']);
   const { data: account, refetch } = useAccount();
-
-  // The tab stays mounted, and the agreement can change while another tab is open.
-  useEffect(
-    () =>
-      navigation.addListener(
-        'focus',
-        () => void refetch({ cancelRefetch: false })
-      ),
-    [navigation, refetch]
-  );
+  useRefetchOnScreenFocus(refetch);
 
   if (!account) return null;
   const { employment } = account;
@@ -40,7 +33,9 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
             onSwitch={() => navigation.navigate('EmploymentSwitch')}
           />
           <DestinationsCard destinations={employment.destinations} />
+          {employment.destinations.length === 0 && <CpfPixKeyOffer />}
           <NotificationsCard settings={account.notifications} />
+          <NotificationPermissionBanner />
         </>
       ) : (
         <Card>

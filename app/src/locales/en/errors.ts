@@ -9,6 +9,7 @@ export const errors: typeof portuguese = {
   SMS_CODE_INVALID: 'Wrong code. Check the SMS and try again.',
   SMS_CODE_EXPIRED: 'This code is no longer valid. Ask for a new one.',
   SMS_VERIFICATION_REQUIRED: 'To continue, confirm it is you with an SMS code.',
+  SMS_UNAVAILABLE: 'We could not send the SMS. Try again in a few minutes.',
   NOT_FOUND: 'We could not find this item. It may have been deleted.',
   IDEMPOTENCY_CONFLICT:
     'This request was already sent with other details. Check Activity before trying again.',

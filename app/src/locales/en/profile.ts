@@ -81,7 +81,7 @@ export const profile: typeof portuguese = {
     },
     employerTitle: 'What your employer sees',
     employerMessage:
-      'The amounts that payroll must deduct, with the type and date of each request. It does not see whom you paid or your financial profile.',
+      'The amounts that payroll must deduct, with the type of each request. It does not see whom you paid or your financial profile.',
   },
   deletion: {
     action: 'Delete my account',

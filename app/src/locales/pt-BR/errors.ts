@@ -9,6 +9,8 @@ export const errors = {
   SMS_CODE_EXPIRED: 'Esse código não vale mais. Peça um novo.',
   SMS_VERIFICATION_REQUIRED:
     'Para continuar, confirme que é você com um código por SMS.',
+  SMS_UNAVAILABLE:
+    'Não conseguimos enviar o SMS agora. Tente de novo em alguns minutos.',
   NOT_FOUND: 'Não encontramos esse item. Ele pode ter sido excluído.',
   IDEMPOTENCY_CONFLICT:
     'Esse pedido já foi enviado com outros dados. Confira o Extrato antes de tentar de novo.',

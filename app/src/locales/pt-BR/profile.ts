@@ -79,7 +79,7 @@ export const profile = {
     },
     employerTitle: 'O que sua empresa vê',
     employerMessage:
-      'Os valores a descontar na folha, com o tipo e a data de cada pedido. Ela não vê para quem você pagou nem o seu perfil financeiro.',
+      'Os valores a descontar na folha, com o tipo de cada pedido. Ela não vê para quem você pagou nem o seu perfil financeiro.',
   },
   deletion: {
     action: 'Excluir meu cadastro',
