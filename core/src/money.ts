@@ -53,6 +53,11 @@ export function prorateCents(
   return Math.floor((cents * numerator) / denominator);
 }
 
+/** The fee comes out of the payout. Payroll deducts `amountCents` and never charges the fee again. */
+export function getNetPayout(amountCents: number, feeCents: number): number {
+  return amountCents - feeCents;
+}
+
 export function sumAmounts(items: readonly { amountCents: number }[]): number {
   return items.reduce((total, item) => total + item.amountCents, 0);
 }

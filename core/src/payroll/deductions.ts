@@ -96,15 +96,15 @@ export function getDeductingPayroll(
     : getNextThirteenthPayroll(calendar);
 }
 
-/** Splits `deductedCents` over `frozenAmounts`, which are ordered oldest withdrawal first. */
-export function allocateDeduction(
+/** Splits `deductedCents` over the frozen amounts of `withdrawals`, which are ordered oldest first. */
+export function allocateDeduction<Item extends { amountCents: number }>(
   deductedCents: number,
-  frozenAmounts: readonly number[]
-): number[] {
+  withdrawals: readonly Item[]
+): { withdrawal: Item; allocatedCents: number }[] {
   let remainingCents = deductedCents;
-  return frozenAmounts.map((frozenCents) => {
-    const allocatedCents = Math.min(frozenCents, remainingCents);
+  return withdrawals.map((withdrawal) => {
+    const allocatedCents = Math.min(withdrawal.amountCents, remainingCents);
     remainingCents -= allocatedCents;
-    return allocatedCents;
+    return { withdrawal, allocatedCents };
   });
 }
