@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_POOL_SIZE } from './database/pool';
 
 const requiredText = z.string('is missing').trim().min(1, 'is missing');
 const requiredInteger = requiredText
@@ -15,7 +16,9 @@ const gatewayUrl = requiredText.pipe(
 
 const settingsSchema = z.object({
   DATABASE_URL: requiredText,
-  DATABASE_POOL_SIZE: requiredInteger.pipe(z.int().min(2)).default(20),
+  DATABASE_POOL_SIZE: requiredInteger
+    .pipe(z.int().min(2))
+    .default(DEFAULT_POOL_SIZE),
   HOST: requiredText.default('0.0.0.0'),
   PORT: requiredInteger.pipe(z.int().max(65_535)).default(3000),
   // No default: a wrong count either merges all clients into one rate limit or lets them forge addresses.

@@ -1,13 +1,15 @@
 import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
+export const DEFAULT_POOL_SIZE = 20;
+
 /** The pool, or the client of an open transaction. */
 export type Queryable = Pick<PoolClient, 'query'>;
 
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  poolSize = 10
+  poolSize = DEFAULT_POOL_SIZE
 ): Pool {
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.INT8, Number);

@@ -3,6 +3,23 @@ import { storeBatch } from './batch';
 import type { EmployerTransaction } from './employers';
 import { describeUnknownEmployment, findEmployments } from './employmentLookup';
 
+export const UPSERT_COMMISSIONS = `
+  INSERT INTO commissions (
+    employer_id, external_id, employment_id, sale_date, payroll_month, amount_cents, status, updated_at
+  )
+  SELECT $1, input.id,
+         (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
+         "saleDate", "payrollMonth", "amountCents", status, "updatedAt"
+  FROM json_to_recordset($2) AS input (
+    id text, "employmentId" text, "saleDate" date, "payrollMonth" text, "amountCents" integer,
+    status commission_status, "updatedAt" timestamptz
+  )
+  ON CONFLICT (employer_id, external_id) DO UPDATE
+  SET employment_id = excluded.employment_id, sale_date = excluded.sale_date,
+      payroll_month = excluded.payroll_month, amount_cents = excluded.amount_cents,
+      status = excluded.status, updated_at = excluded.updated_at
+  WHERE commissions.updated_at <= excluded.updated_at`;
+
 export async function storeCommissions(
   transaction: EmployerTransaction,
   rows: CommissionRow[]
@@ -19,21 +36,6 @@ export async function storeCommissions(
         : describeUnknownEmployment(index, employmentId)
     ),
     getKey: (row) => row.id,
-    upsertSql: `
-      INSERT INTO commissions (
-        employer_id, external_id, employment_id, sale_date, payroll_month, amount_cents, status, updated_at
-      )
-      SELECT $1, input.id,
-             (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
-             "saleDate", "payrollMonth", "amountCents", status, "updatedAt"
-      FROM json_to_recordset($2) AS input (
-        id text, "employmentId" text, "saleDate" date, "payrollMonth" text, "amountCents" integer,
-        status commission_status, "updatedAt" timestamptz
-      )
-      ON CONFLICT (employer_id, external_id) DO UPDATE
-      SET employment_id = excluded.employment_id, sale_date = excluded.sale_date,
-          payroll_month = excluded.payroll_month, amount_cents = excluded.amount_cents,
-          status = excluded.status, updated_at = excluded.updated_at
-      WHERE commissions.updated_at <= excluded.updated_at`,
+    upsertSql: UPSERT_COMMISSIONS,
   });
 }

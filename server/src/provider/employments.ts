@@ -3,6 +3,25 @@ import type { BatchResult, EmploymentRow } from '@folego/core/provider';
 import { storeBatch } from './batch';
 import type { EmployerTransaction } from './employers';
 
+export const UPSERT_EMPLOYMENTS = `
+  INSERT INTO employments (
+    employer_id, external_id, cpf, name, phone, pix_key, bank_account,
+    gross_monthly_salary_cents, net_monthly_salary_cents, admission_date, status, updated_at
+  )
+  SELECT $1, input.* FROM json_to_recordset($2) AS input (
+    id text, cpf text, name text, phone text, "pixKey" jsonb, "bankAccount" jsonb,
+    "grossMonthlySalaryCents" integer, "netMonthlySalaryCents" integer, "admissionDate" date,
+    status employment_status, "updatedAt" timestamptz
+  )
+  ON CONFLICT (employer_id, external_id) DO UPDATE
+  SET cpf = excluded.cpf, name = excluded.name, phone = excluded.phone,
+      pix_key = excluded.pix_key, bank_account = excluded.bank_account,
+      gross_monthly_salary_cents = excluded.gross_monthly_salary_cents,
+      net_monthly_salary_cents = excluded.net_monthly_salary_cents,
+      admission_date = excluded.admission_date, status = excluded.status,
+      updated_at = excluded.updated_at
+  WHERE employments.updated_at <= excluded.updated_at`;
+
 export async function storeEmployments(
   transaction: EmployerTransaction,
   rows: EmploymentRow[]
@@ -11,24 +30,7 @@ export async function storeEmployments(
     rows,
     errors: await findForbiddenChanges(transaction, rows),
     getKey: (row) => row.id,
-    upsertSql: `
-      INSERT INTO employments (
-        employer_id, external_id, cpf, name, phone, pix_key, bank_account,
-        gross_monthly_salary_cents, net_monthly_salary_cents, admission_date, status, updated_at
-      )
-      SELECT $1, input.* FROM json_to_recordset($2) AS input (
-        id text, cpf text, name text, phone text, "pixKey" jsonb, "bankAccount" jsonb,
-        "grossMonthlySalaryCents" integer, "netMonthlySalaryCents" integer, "admissionDate" date,
-        status employment_status, "updatedAt" timestamptz
-      )
-      ON CONFLICT (employer_id, external_id) DO UPDATE
-      SET cpf = excluded.cpf, name = excluded.name, phone = excluded.phone,
-          pix_key = excluded.pix_key, bank_account = excluded.bank_account,
-          gross_monthly_salary_cents = excluded.gross_monthly_salary_cents,
-          net_monthly_salary_cents = excluded.net_monthly_salary_cents,
-          admission_date = excluded.admission_date, status = excluded.status,
-          updated_at = excluded.updated_at
-      WHERE employments.updated_at <= excluded.updated_at`,
+    upsertSql: UPSERT_EMPLOYMENTS,
   });
 }
 

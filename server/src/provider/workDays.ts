@@ -4,6 +4,22 @@ import { storeBatch } from './batch';
 import type { EmployerTransaction } from './employers';
 import { describeUnknownEmployment, findEmployments } from './employmentLookup';
 
+export const UPSERT_WORK_DAYS = `
+  INSERT INTO work_days (
+    employment_id, month, days_worked, days_in_month, absences, prepaid_cents, updated_at
+  )
+  SELECT (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
+         month, "daysWorked", "daysInMonth", absences, "prepaidCents", "updatedAt"
+  FROM json_to_recordset($2) AS input (
+    "employmentId" text, month text, "daysWorked" smallint, "daysInMonth" smallint,
+    absences smallint, "prepaidCents" integer, "updatedAt" timestamptz
+  )
+  ON CONFLICT (employment_id, month) DO UPDATE
+  SET days_worked = excluded.days_worked, days_in_month = excluded.days_in_month,
+      absences = excluded.absences, prepaid_cents = excluded.prepaid_cents,
+      updated_at = excluded.updated_at
+  WHERE work_days.updated_at <= excluded.updated_at`;
+
 export async function storeWorkDays(
   transaction: EmployerTransaction,
   rows: WorkDayRow[]
@@ -12,21 +28,7 @@ export async function storeWorkDays(
     rows,
     errors: await validateWorkDays(transaction, rows),
     getKey: (row) => `${row.employmentId} ${row.month}`,
-    upsertSql: `
-      INSERT INTO work_days (
-        employment_id, month, days_worked, days_in_month, absences, prepaid_cents, updated_at
-      )
-      SELECT (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
-             month, "daysWorked", "daysInMonth", absences, "prepaidCents", "updatedAt"
-      FROM json_to_recordset($2) AS input (
-        "employmentId" text, month text, "daysWorked" smallint, "daysInMonth" smallint,
-        absences smallint, "prepaidCents" integer, "updatedAt" timestamptz
-      )
-      ON CONFLICT (employment_id, month) DO UPDATE
-      SET days_worked = excluded.days_worked, days_in_month = excluded.days_in_month,
-          absences = excluded.absences, prepaid_cents = excluded.prepaid_cents,
-          updated_at = excluded.updated_at
-      WHERE work_days.updated_at <= excluded.updated_at`,
+    upsertSql: UPSERT_WORK_DAYS,
   });
 }
 

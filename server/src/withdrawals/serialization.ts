@@ -1,5 +1,6 @@
 import {
   getDeductingPayroll,
+  getNetPayout,
   sumAmounts,
   type Deduction,
   type EmploymentSummary,
@@ -39,7 +40,7 @@ export function serializeWithdrawal(
     currency: 'BRL',
     amountCents: row.amountCents,
     feeCents: row.feeCents,
-    netCents: row.amountCents - row.feeCents,
+    netCents: getNetPayout(row.amountCents, row.feeCents),
     authCode: row.authCode,
     failureCode: row.status === 'failed' ? 'PROVIDER_REJECTED' : null,
     createdAt: row.createdAt.toISOString(),
