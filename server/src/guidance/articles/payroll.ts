@@ -80,4 +80,28 @@ Se você antecipou parte do 13º, esse valor é descontado das parcelas. Conte s
 
 Anote essa divisão antes de o dinheiro cair. Com ele na conta e as lojas em promoção, decidir fica bem mais difícil.`,
   },
+  {
+    id: 'living-on-commissions',
+    title: 'Quando a comissão muda todo mês',
+    summary: 'Use os meses bons para atravessar os fracos.',
+    profileTags: ['balanced', 'saver'],
+    body: `Quem vende conhece o sobe e desce: um mês de loja cheia, outro de loja vazia. O risco é assumir parcelas pensando no melhor mês.
+
+## Descubra o seu piso
+
+Olhe quanto você recebeu em cada um dos últimos 12 meses, sem contar férias e 13º. As contas fixas precisam caber no **menor** desses valores.
+
+## Guarde parte do que passar
+
+Se o seu piso é de R$ 2.000,00 e neste mês vieram R$ 2.800,00, há R$ 800,00 a mais. Guardando metade, você já tem **R$ 400,00** para completar um mês fraco.
+
+## Venda feita ainda não é dinheiro na conta
+
+- Anote as suas vendas e compare com o holerite.
+- Pergunte ao RH em qual folha cada comissão é paga.
+- Não conte com uma comissão pendente antes de ela ser confirmada.
+- Se antecipar uma comissão, lembre que o valor será descontado quando ela for paga.
+
+As comissões também entram, pela média, no cálculo das férias e do 13º.`,
+  },
 ];
