@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 test('the dialog opens on initialDate in the local time zone', () => {
-  expect(dialog.value).toEqual(new Date(2027, 8, 10));
+  expect(dialog.value).toEqual(new Date(2027, 8, 10, 12));
 });
 
 test('a selection late in the day confirms the local date', () => {

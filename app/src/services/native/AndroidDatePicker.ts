@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { formatLocalDate, parseLocalDate } from '@folego/core';
 import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from '../deviceServices';
 
@@ -21,11 +20,10 @@ export function AndroidDatePicker({
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseISO(initialDate),
+      value: parseLocalDate(initialDate),
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
-      onValueChange: (_event, date) =>
-        handleConfirm(formatISO(date, { representation: 'date' })),
+      onValueChange: (_event, date) => handleConfirm(formatLocalDate(date)),
       onDismiss: () => handleCancel(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');

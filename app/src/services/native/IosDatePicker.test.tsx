@@ -28,7 +28,7 @@ beforeEach(() => {
 test('the calendar is dark and opens on initialDate in the local time zone', () => {
   expect(calendar.props).toMatchObject({
     themeVariant: 'dark',
-    value: new Date(2027, 8, 10),
+    value: new Date(2027, 8, 10, 12),
   });
 });
 

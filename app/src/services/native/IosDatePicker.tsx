@@ -1,6 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { formatLocalDate, parseLocalDate } from '@folego/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, SheetModal } from '../../components/ui';
@@ -27,10 +26,8 @@ export function IosDatePicker({
         themeVariant="dark"
         accentColor={colors.accent}
         style={styles.calendar}
-        value={parseISO(selectedDate)}
-        onValueChange={(_event, date) =>
-          setSelectedDate(formatISO(date, { representation: 'date' }))
-        }
+        value={parseLocalDate(selectedDate)}
+        onValueChange={(_event, date) => setSelectedDate(formatLocalDate(date))}
       />
       <Button label={confirmLabel} onPress={() => onConfirm(selectedDate)} />
       <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
