@@ -1,0 +1,169 @@
+import argon2 from 'argon2';
+import {
+  countConcurrentOutcomes,
+  createAuthClient,
+  generateCredentials,
+} from '../../../test/support/authClient';
+import { createAccount } from '../../../test/support/factories';
+import {
+  createHttpClient,
+  requireSuccess,
+} from '../../../test/support/httpClient';
+import { setUpTestServer } from '../../../test/support/testServer';
+
+const server = setUpTestServer();
+let auth;
+let account;
+let credentials;
+
+const putCredentials = ({ http }, body) =>
+  http.put('/account/credentials', body);
+
+async function getSignedInCpf(body) {
+  const tokens = await requireSuccess(auth.submitPassword(body));
+  return (await auth.requestAccount(tokens)).body.cpf;
+}
+
+beforeEach(async () => {
+  auth = createAuthClient(server);
+  account = await createAccount(server);
+  credentials = generateCredentials();
+  await requireSuccess(putCredentials(account, credentials));
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe('signing in', () => {
+  test('case and spaces around the e-mail make no difference', async () => {
+    const email = ` ${credentials.email.toUpperCase()} `;
+
+    expect(await getSignedInCpf({ ...credentials, email })).toBe(account.cpf);
+  });
+
+  test('composed and decomposed accents are the same password', async () => {
+    const { email } = credentials;
+    await putCredentials(account, { email, password: 'pão de açúcar' });
+
+    const password = 'pão de açúcar'.normalize('NFD');
+    expect(await getSignedInCpf({ email, password })).toBe(account.cpf);
+  });
+
+  test.each([
+    ['a wrong password', { password: 'wrong password' }],
+    ['an unknown e-mail', { email: 'unknown@example.com' }],
+  ])('%s costs one hash and gets the same 401', async (_name, overrides) => {
+    const hashSpy = jest.spyOn(argon2, 'hash');
+
+    const response = await auth.submitPassword({
+      ...credentials,
+      ...overrides,
+    });
+
+    expect(hashSpy).toHaveBeenCalledTimes(1);
+    expect(response.status).toBe(401);
+    expect(response.body).toEqual({
+      code: 'INVALID_CREDENTIALS',
+      message: 'email or password is wrong',
+    });
+  });
+
+  test('a success does not reset the count of attempts', async () => {
+    await countConcurrentOutcomes(9, () =>
+      auth.submitPassword({ ...credentials, password: 'wrong' })
+    );
+    await requireSuccess(auth.submitPassword(credentials));
+
+    expect((await auth.submitPassword(credentials)).status).toBe(429);
+  });
+});
+
+describe('setting credentials', () => {
+  test('a password session gets 403', async () => {
+    const { body: tokens } = await auth.submitPassword(credentials);
+    const http = createHttpClient(server.url, tokens.accessToken);
+
+    const response = await putCredentials({ http }, generateCredentials());
+
+    expect(response.status).toBe(403);
+    expect(response.body.code).toBe('SMS_VERIFICATION_REQUIRED');
+  });
+
+  test('a new password invalidates the old one', async () => {
+    await putCredentials(account, { ...credentials, password: 'new password' });
+
+    expect((await auth.submitPassword(credentials)).status).toBe(401);
+  });
+
+  test("the account's other tokens are revoked and the caller's are kept", async () => {
+    const { body: otherTokens } = await auth.submitPassword(credentials);
+
+    await putCredentials(account, generateCredentials());
+
+    expect((await auth.requestAccount(otherTokens)).status).toBe(401);
+    expect((await auth.refreshTokens(otherTokens)).status).toBe(401);
+    expect((await auth.requestAccount(account.tokens)).status).toBe(200);
+  });
+
+  test.each([
+    ['email', { email: 'ana.example.com' }],
+    ['password', { password: '1234567' }],
+  ])('an invalid %s is named in a 400', async (field, overrides) => {
+    const response = await putCredentials(account, {
+      ...credentials,
+      ...overrides,
+    });
+
+    expect(response.status).toBe(400);
+    expect(response.body.errors).toMatchObject([{ field }]);
+  });
+
+  test('the 11th change in an hour is rate limited', async () => {
+    const counts = await countConcurrentOutcomes(10, () =>
+      putCredentials(account, credentials)
+    );
+
+    expect(counts).toEqual({ 204: 9, RATE_LIMITED: 1 });
+  });
+});
+
+describe('accounts that share an e-mail', () => {
+  test('4 concurrent claimants each sign in with one hash', async () => {
+    const { email } = generateCredentials();
+    const claimants = await Promise.all(
+      [1, 2, 3, 4].map(() => createAccount(server))
+    );
+    const buildCredentials = ({ cpf }) => ({
+      email,
+      password: `password ${cpf}`,
+    });
+    await Promise.all(
+      claimants.map((claimant) =>
+        putCredentials(claimant, buildCredentials(claimant))
+      )
+    );
+    const hashSpy = jest.spyOn(argon2, 'hash');
+
+    const cpfs = await Promise.all(
+      claimants.map(buildCredentials).map(getSignedInCpf)
+    );
+
+    expect(cpfs).toEqual(claimants.map(({ cpf }) => cpf));
+    expect(hashSpy).toHaveBeenCalledTimes(4);
+  });
+
+  test('with equal passwords, the account that set them last signs in', async () => {
+    const newerAccount = await createAccount(server);
+    await putCredentials(newerAccount, credentials);
+
+    expect(await getSignedInCpf(credentials)).toBe(newerAccount.cpf);
+  });
+
+  test('deleting the first claimant leaves the second able to sign in', async () => {
+    const secondAccount = await createAccount(server);
+    const secondCredentials = { ...credentials, password: 'second password' };
+    await putCredentials(secondAccount, secondCredentials);
+
+    await account.http.delete('/account');
+
+    expect(await getSignedInCpf(secondCredentials)).toBe(secondAccount.cpf);
+  });
+});

@@ -1,0 +1,13 @@
+import { getClientNetwork } from './rateLimits';
+
+test.each([
+  ['203.0.113.7', '203.0.113.7'],
+  ['::ffff:203.0.113.7', '203.0.113.7'],
+  ['2001:db8:1:2:aaaa:bbbb:cccc:dddd', '2001:db8:1:2::/64'],
+  ['2001:0DB8:0001:0002::1', '2001:db8:1:2::/64'],
+  ['2001:db8::1', '2001:db8:0:0::/64'],
+  ['203.0.113.7:51000', 'unknown'],
+  [undefined, 'unknown'],
+])('the network of %s is %s', (ipAddress, expectedNetwork) => {
+  expect(getClientNetwork(ipAddress)).toBe(expectedNetwork);
+});
