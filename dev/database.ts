@@ -39,13 +39,28 @@ export async function createTemporaryDatabase(
 ): Promise<string> {
   const name = `folego_tmp_${randomBytes(6).toString('hex')}`;
   const template = templateUrl ? getDatabaseName(templateUrl) : 'template0';
-  await runMaintenanceQuery(
-    `CREATE DATABASE ${name} TEMPLATE ${escapeIdentifier(template)} ENCODING 'UTF8'`
-  );
+  await createDatabase(name, template);
   return buildDatabaseUrl(name);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string
+): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const { rowCount } = await runMaintenanceQuery(
+    'SELECT FROM pg_database WHERE datname = $1',
+    [name]
+  );
+  if (!rowCount) await createDatabase(name, 'template0');
+}
+
+async function createDatabase(name: string, template: string): Promise<void> {
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE ${escapeIdentifier(template)} ENCODING 'UTF8'`
+  );
 }

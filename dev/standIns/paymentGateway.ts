@@ -4,14 +4,7 @@ import type {
   PaymentOrder,
   PaymentOutcome,
 } from '../../server/src/payments/paymentGateway';
-
-export const PAYMENT_MODES = [
-  'accepting',
-  'slow',
-  'refusing',
-  'unreachable',
-] as const;
-export type PaymentMode = (typeof PAYMENT_MODES)[number];
+import type { PaymentMode } from './paymentModes';
 
 /** Longer than the 2 minutes for which the app polls. */
 const SLOW_PAYMENT_MS = 150_000;

@@ -51,6 +51,15 @@ export const PAID_ADVANCE = {
   settledAt: '2027-09-10T12:42:11.000Z',
 };
 
+const BILL_PAYMENT_FIELDS = {
+  type: 'billPayment',
+  feeCents: 0,
+  netCents: 20000,
+  destination: null,
+  billId: '00000000-0000-4000-8000-000000000004',
+  payee: 'Energia',
+};
+
 const COMMISSION = {
   id: 'sale-1',
   saleDate: '2027-09-03',
@@ -105,6 +114,23 @@ export function createFixtures() {
     getArticles: { profileType: 'unknown', articles: [ARTICLE] },
     submitQuiz: { profileType: 'balanced', articles: [ARTICLE] },
     getBills: { currency: 'BRL', today: HOME.today, bills: [] },
-    getAlerts: { alerts: [] },
+    createBill: ({ body }) => ({ ...body, status: 'open', currency: 'BRL' }),
+    updateBill: ({ params, body }) => ({
+      ...body,
+      ...params,
+      status: 'open',
+      currency: 'BRL',
+    }),
+    payBill: ({ headers }) => ({
+      ...PROCESSING_ADVANCE,
+      ...BILL_PAYMENT_FIELDS,
+      id: headers['idempotency-key'],
+    }),
+    getBillPayment: ({ params }) => ({
+      ...PAID_ADVANCE,
+      ...BILL_PAYMENT_FIELDS,
+      id: params.id,
+    }),
+    getAlerts: { currency: 'BRL', serverTime: HOME.updatedAt, alerts: [] },
   };
 }

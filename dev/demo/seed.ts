@@ -1,0 +1,86 @@
+import { employeeEndpoints } from '@folego/core';
+import { devEndpoints } from '../server/devEndpoints';
+import { PROVIDER_API_KEY } from '../settings';
+import { TEST_LOGINS, type TestLogin } from '../testLogins';
+import { DEMO_BILLS } from './bills';
+import { DEMO_EMPLOYERS } from './employers';
+import { createHttpClient, type HttpClient } from './httpClient';
+import {
+  reportCommissions,
+  reportEmployer,
+  reportWorkDays,
+} from './payrollReports';
+import { findSmsCode } from './smsCode';
+
+/** Sends the demo data through the server's own routes. Every step is safe to repeat. */
+export async function seedDemoData(serverUrl: string): Promise<void> {
+  const provider = createHttpClient(serverUrl, PROVIDER_API_KEY);
+  const { now } = await provider.callEndpoint(devEndpoints.getClock, {});
+  for (const employer of DEMO_EMPLOYERS) {
+    await reportEmployer(provider, employer, now);
+    await reportWorkDays(provider, employer, now);
+    await reportCommissions(provider, employer, now);
+  }
+
+  for (const login of Object.values(TEST_LOGINS)) {
+    const employee = await signInBySms(serverUrl, login);
+    await employee.callEndpoint(employeeEndpoints.setCredentials, {
+      body: { email: login.email, password: login.password },
+    });
+    if (login === TEST_LOGINS.main) await saveBills(employee, login);
+  }
+}
+
+export async function signInBySms(
+  serverUrl: string,
+  { cpf, phone }: TestLogin
+): Promise<HttpClient> {
+  const client = createHttpClient(serverUrl);
+  await client.callEndpoint(employeeEndpoints.requestSmsCode, {
+    body: { cpf, phone },
+  });
+  const { messages } = await client.callEndpoint(
+    devEndpoints.getSmsMessages,
+    {}
+  );
+  const message = messages.findLast((message) => message.phone === phone);
+  const code = message && findSmsCode(message.text);
+  if (!code) throw new Error(`No sign-in code was sent to ${phone}`);
+
+  const { accessToken } = await client.callEndpoint(
+    employeeEndpoints.verifySmsCode,
+    {
+      body: { cpf, phone, code },
+    }
+  );
+  return createHttpClient(serverUrl, accessToken);
+}
+
+/** Links the first employment that matches `cpf`, and returns its id. */
+export async function linkFirstEmployment(
+  employee: HttpClient,
+  cpf: string
+): Promise<string> {
+  const { employments } = await employee.callEndpoint(
+    employeeEndpoints.matchEmployments,
+    {
+      body: { cpf },
+    }
+  );
+  const employmentId = employments[0]?.id;
+  if (!employmentId) throw new Error(`No employment matches CPF ${cpf}`);
+  await employee.callEndpoint(employeeEndpoints.linkEmployment, {
+    body: { employmentId },
+  });
+  return employmentId;
+}
+
+async function saveBills(
+  employee: HttpClient,
+  { cpf }: TestLogin
+): Promise<void> {
+  await linkFirstEmployment(employee, cpf);
+  for (const body of DEMO_BILLS) {
+    await employee.callEndpoint(employeeEndpoints.createBill, { body });
+  }
+}
