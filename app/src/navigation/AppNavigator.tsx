@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { AlertSync } from '../components/alerts';
 import { BillDraftSync } from '../components/bills';
+import { ReminderCleanup } from '../components/employment';
 import { AccountPlaceholderScreen } from '../components/profile';
 import { StoredRequestRecovery } from '../components/withdrawal';
 import { useAccount } from '../hooks/useAccount';
@@ -17,12 +18,14 @@ export function AppNavigator() {
     // The key closes every screen of the previous employment when the link changes.
     <NavigationContainer key={employment?.id} theme={navigationTheme}>
       <AppStack isLinked={employment !== null} />
-      {employment && (
+      {employment ? (
         <>
           <StoredRequestRecovery />
           <BillDraftSync />
           <AlertSync />
         </>
+      ) : (
+        <ReminderCleanup />
       )}
     </NavigationContainer>
   );

@@ -1,2 +1,3 @@
 export { EmployerLinkScreen } from './EmployerLinkScreen';
 export { EmploymentSwitchScreen } from './EmploymentSwitchScreen';
+export { ReminderCleanup } from './ReminderCleanup';

@@ -33,7 +33,9 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
             onSwitch={() => navigation.navigate('EmploymentSwitch')}
           />
           <DestinationsCard destinations={employment.destinations} />
-          {employment.destinations.length === 0 && <CpfPixKeyOffer />}
+          {employment.destinations.every(({ kind }) => kind !== 'pix') && (
+            <CpfPixKeyOffer />
+          )}
           <NotificationsCard settings={account.notifications} />
           <NotificationPermissionBanner />
         </>
