@@ -1,0 +1,27 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../../../hooks/useServices';
+import type { PermissionStatus } from '../../../services/deviceServices';
+import { queryKeys } from '../../../services/queryKeys';
+
+const PERMISSION_QUERY_KEY = ['notificationPermission'];
+
+/** `permissionStatus` is read again whenever the app returns to the foreground. */
+export function useNotificationPermission() {
+  const { permissions } = useServices();
+  const queryClient = useQueryClient();
+  const { data: permissionStatus } = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => permissions.getNotificationPermission(),
+    networkMode: 'always',
+  });
+
+  async function requestPermission(): Promise<PermissionStatus> {
+    const status = await permissions.requestNotificationPermission();
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, status);
+    // iOS can reject the triggers that were created before the permission was granted.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
+    return status;
+  }
+
+  return { permissionStatus, requestPermission };
+}

@@ -1,0 +1,3 @@
+export { AlertSync } from './AlertSync';
+export { NotificationPermissionBanner } from './components/NotificationPermissionBanner';
+export { useNotificationPermission } from './hooks/useNotificationPermission';

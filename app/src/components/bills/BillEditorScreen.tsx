@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import type { AppScreenProps } from '../../navigation/routes';
+import { useHome } from '../home/hooks/useHome';
+import { QueryPlaceholder, Screen, useHeaderTitle } from '../ui';
+import { BillForm, type EditorSource } from './components/BillForm';
+import { MissingBillScreen } from './components/MissingBillScreen';
+import { useBillDrafts } from './hooks/useBillDrafts';
+import { useBills } from './hooks/useBills';
+
+export function BillEditorScreen({ route }: AppScreenProps<'BillEditor'>) {
+  const billId = route.params?.billId;
+  const { t } = useTranslation('bills');
+  useHeaderTitle(t(billId ? 'editor.editTitle' : 'editor.newTitle'));
+  const { generateUuid } = useServices();
+  const homeQuery = useHome();
+  const billList = useBills().data;
+  const drafts = useBillDrafts();
+
+  function findSource(): EditorSource | undefined {
+    if (!billId) return { id: generateUuid(), isNew: true, isDraft: false };
+    const draft = drafts.find(({ id }) => id === billId);
+    if (draft) return { ...draft, isDraft: true };
+    const bill = billList?.bills.find(({ id }) => id === billId);
+    return bill && { id: billId, isNew: false, isDraft: false, fields: bill };
+  }
+  // Read once, so that no refetch or sync replaces the form while the employee types.
+  const [source] = useState(findSource);
+  const today = homeQuery.data?.today ?? billList?.today;
+
+  if (!source) return <MissingBillScreen />;
+  if (!today) {
+    return (
+      <Screen>
+        <QueryPlaceholder query={homeQuery} />
+      </Screen>
+    );
+  }
+  return <BillForm source={source} today={today} />;
+}

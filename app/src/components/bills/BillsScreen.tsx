@@ -1,0 +1,99 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorTranslator } from '../../hooks/useErrorTranslator';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
+import { NotificationPermissionBanner } from '../alerts';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  OfflineBanner,
+  QueryPlaceholder,
+  Screen,
+  ScreenTitle,
+} from '../ui';
+import { BillList } from './components/BillList';
+import {
+  DeleteBillModal,
+  type DeletionTarget,
+} from './components/DeleteBillModal';
+import { DraftList } from './components/DraftList';
+import { useBillDrafts } from './hooks/useBillDrafts';
+import { useBills } from './hooks/useBills';
+import { isPendingDraft } from './utils/draftStorage';
+
+export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
+  const { t } = useTranslation(['bills', 'ui']);
+  const translateError = useErrorTranslator();
+  const isOnline = useIsOnline();
+  const query = useBills();
+  useRefetchOnScreenFocus(query.refetch);
+  const drafts = useBillDrafts();
+  const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(
+    null
+  );
+  const openNewBill = () => navigation.navigate('BillEditor');
+  const closeDeletion = () => setDeletionTarget(null);
+
+  function renderBills() {
+    if (!query.data) return <QueryPlaceholder query={query} />;
+    const { bills, today } = query.data;
+    if (bills.length === 0 && drafts.length === 0) {
+      return (
+        <EmptyState
+          icon={ReceiptText}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('add'), onPress: openNewBill }}
+        />
+      );
+    }
+    const pendingIds = drafts.filter(isPendingDraft).map(({ id }) => id);
+    return (
+      <BillList
+        bills={bills.filter(({ id }) => !pendingIds.includes(id))}
+        today={today}
+        onDelete={setDeletionTarget}
+      />
+    );
+  }
+
+  return (
+    <Screen variant="tab" onRefresh={query.refetch}>
+      <ScreenTitle
+        title={t('title')}
+        action={
+          <IconButton
+            icon={Plus}
+            label={t('add')}
+            filled
+            onPress={openNewBill}
+          />
+        }
+      />
+      {query.data && <OfflineBanner message={t('offline')} />}
+      {isOnline && query.isRefetchError && (
+        <Banner
+          tone="warning"
+          title={t('ui:refreshFailed')}
+          message={translateError(query.error)}
+          action={{ label: t('ui:retry'), onPress: query.refetch }}
+        />
+      )}
+      <NotificationPermissionBanner />
+      <DraftList drafts={drafts} onDelete={setDeletionTarget} />
+      {renderBills()}
+      {deletionTarget && (
+        <DeleteBillModal
+          target={deletionTarget}
+          onDeleted={closeDeletion}
+          onCancel={closeDeletion}
+        />
+      )}
+    </Screen>
+  );
+}

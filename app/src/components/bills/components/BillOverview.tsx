@@ -1,0 +1,99 @@
+import type { Bill, Home } from '@folego/core';
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useTranslation } from 'react-i18next';
+import type { AppNavigation } from '../../../navigation/routes';
+import { SmsVerificationModal } from '../../auth';
+import { StaleBalancesBanner } from '../../home/components/StaleBalancesBanner';
+import { Banner, Screen, useHeaderTitle } from '../../ui';
+import { UnresolvedRequestBanner } from '../../withdrawal';
+import { useBillPayment } from '../hooks/useBillPayment';
+import { BillActionsCard } from './BillActionsCard';
+import { BillHeadline } from './BillHeadline';
+import { BoletoCard } from './BoletoCard';
+import { BoletoField } from './BoletoField';
+import { PaymentFooter } from './PaymentFooter';
+import { PaymentSourceCard } from './PaymentSourceCard';
+import { PaymentWarnings } from './PaymentWarnings';
+
+interface BillOverviewProps {
+  bill: Bill;
+  home: Home;
+  homeQuery: UseQueryResult<Home>;
+}
+
+/** A bill and its actions. Payment is offered only with `billPay` and an active employment. */
+export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
+  const { t } = useTranslation(['bills', 'balance']);
+  const navigation = useNavigation<AppNavigation>();
+  const payment = useBillPayment(bill, home);
+
+  const hasBillPay = home.agreement.benefits.includes('billPay');
+  const isPaused = payment.refusalCode === 'BENEFITS_PAUSED';
+  const isProcessing = bill.status === 'paying' && !payment.isSubmitting;
+  const offersPayment = hasBillPay && !isPaused && !isProcessing;
+  useHeaderTitle(t(hasBillPay ? 'payment.title' : 'payment.detailsTitle'));
+
+  return (
+    <Screen footer={offersPayment && <PaymentFooter payment={payment} />}>
+      {offersPayment && <StaleBalancesBanner query={homeQuery} />}
+      {offersPayment && <UnresolvedRequestBanner />}
+      <BillHeadline
+        bill={{
+          ...bill,
+          amountCents: payment.amountCents,
+          dueDate: payment.boleto?.dueDate ?? bill.dueDate,
+        }}
+        today={home.today}
+      />
+      {!hasBillPay && payment.errorMessage && (
+        <Banner tone="error" message={payment.errorMessage} />
+      )}
+      {isPaused && (
+        <Banner
+          tone="warning"
+          icon={CirclePause}
+          title={t('balance:blockedTitles.BENEFITS_PAUSED')}
+          message={t('balance:blockedMessages.BENEFITS_PAUSED')}
+        />
+      )}
+      {isProcessing && (
+        <Banner
+          message={t('payment.processing')}
+          action={{
+            label: t('payment.openActivity'),
+            onPress: () => navigation.popTo('MainTabs', { screen: 'Activity' }),
+          }}
+        />
+      )}
+      {offersPayment && (
+        <>
+          {payment.boleto && (
+            <PaymentWarnings
+              bill={bill}
+              boleto={payment.boleto}
+              today={home.today}
+            />
+          )}
+          {bill.boletoLine === null && (
+            <BoletoField
+              digits={payment.boletoDigits}
+              today={home.today}
+              emptyHint={t('boleto.requiredHint')}
+              onChange={payment.setBoletoDigits}
+            />
+          )}
+          <PaymentSourceCard home={home} payment={payment} />
+        </>
+      )}
+      {bill.boletoLine !== null && <BoletoCard line={bill.boletoLine} />}
+      {!isProcessing && <BillActionsCard bill={bill} />}
+      <SmsVerificationModal
+        visible={payment.needsSmsCode}
+        onVerified={payment.confirmPayment}
+        onCancel={payment.cancelSmsVerification}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { BOLETO_LINE_LENGTHS, getBoletoKind, parseBoleto } from '@folego/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { SplitRow, TextField, TextLink } from '../../ui';
+import { selectBoletoMask } from '../utils/boletoMask';
+import { BoletoInputButtons } from './BoletoInputButtons';
+import { CopyLineLink } from './CopyLineLink';
+
+interface BoletoFieldProps {
+  digits: string;
+  today: string;
+  emptyHint: string;
+  onChange: (digits: string) => void;
+}
+
+export function BoletoField({
+  digits,
+  today,
+  emptyHint,
+  onChange,
+}: BoletoFieldProps) {
+  const { t } = useTranslation('bills');
+  const [isTyping, setIsTyping] = useState(false);
+  const result = parseBoleto(digits, today);
+  const counts = {
+    digitCount: digits.length,
+    expectedCount: BOLETO_LINE_LENGTHS[getBoletoKind(digits)],
+  };
+
+  function getFeedback() {
+    if (digits === '') return { hint: emptyHint };
+    if (isTyping && counts.digitCount < counts.expectedCount)
+      return { hint: t('boleto.progress', counts) };
+    return result.valid
+      ? { hint: t('boleto.valid') }
+      : { error: t(`boleto.errors.${result.reason}`, counts) };
+  }
+
+  /** Takes a pasted or scanned code, and shows a barcode as its line. */
+  function replaceDigits(newDigits: string) {
+    const newResult = parseBoleto(newDigits, today);
+    setIsTyping(false);
+    onChange(newResult.valid ? newResult.line : newDigits);
+  }
+
+  function handleTextChange(_maskedText: string, newDigits: string) {
+    // A keystroke is never converted: a line's first 44 digits can be a valid barcode by chance.
+    const isKeystroke = Math.abs(newDigits.length - digits.length) <= 1;
+    if (!isKeystroke) return replaceDigits(newDigits);
+    setIsTyping(true);
+    onChange(newDigits);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={t('boleto.label')}
+        placeholder={t('boleto.placeholder')}
+        value={digits}
+        mask={selectBoletoMask}
+        keyboardType="number-pad"
+        multiline
+        textAlignVertical="top"
+        onChangeText={handleTextChange}
+        onBlur={() => setIsTyping(false)}
+        {...getFeedback()}
+      />
+      {result.valid ? (
+        <SplitRow>
+          <CopyLineLink line={result.line} />
+          <TextLink
+            label={t('boleto.clear')}
+            compact
+            onPress={() => onChange('')}
+          />
+        </SplitRow>
+      ) : (
+        <BoletoInputButtons today={today} onInput={replaceDigits} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { countDaysBetween, getYear, type UpcomingBill } from '@folego/core';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { AppText } from '../../ui';
+
+const COLOR_BY_STATE = {
+  paying: 'accent',
+  past: 'error',
+  yesterday: 'error',
+  today: 'warning',
+  tomorrow: 'warning',
+  future: 'secondaryText',
+} as const;
+
+function getDueState(
+  bill: UpcomingBill,
+  today: string
+): keyof typeof COLOR_BY_STATE {
+  if (bill.status === 'paying') return 'paying';
+  const daysUntilDue = countDaysBetween(today, bill.dueDate);
+  if (daysUntilDue < -1) return 'past';
+  if (daysUntilDue === -1) return 'yesterday';
+  if (daysUntilDue === 0) return 'today';
+  return daysUntilDue === 1 ? 'tomorrow' : 'future';
+}
+
+interface DueDateTextProps {
+  bill: UpcomingBill;
+  today: string;
+  /** For a future bill: "15/09", "vence em 15/09" or "vence em 15/09/2027". */
+  format: 'short' | 'medium' | 'long';
+}
+
+export function DueDateText({ bill, today, format }: DueDateTextProps) {
+  const { t } = useTranslation('bills');
+  const { formatDate, formatDayAndMonth } = useDateFormatter();
+  const state = getDueState(bill, today);
+  const showsYear =
+    format === 'long' || getYear(bill.dueDate) !== getYear(today);
+  const date = showsYear
+    ? formatDate(bill.dueDate)
+    : formatDayAndMonth(bill.dueDate);
+
+  return (
+    <AppText variant="detail" color={COLOR_BY_STATE[state]}>
+      {format === 'short' && state === 'future'
+        ? date
+        : t(`due.${state}`, { date })}
+    </AppText>
+  );
+}

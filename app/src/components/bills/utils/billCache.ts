@@ -1,0 +1,23 @@
+import type { Bill } from '@folego/core';
+import type { QueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../../../services/queryKeys';
+
+/** Shows a change before the refetch returns. A null or paid `bill` leaves the list. */
+export function replaceCachedBill(
+  queryClient: QueryClient,
+  id: string,
+  bill: Bill | null
+): void {
+  queryClient.setQueryData<{ bills: Bill[] }>(queryKeys.bills, (data) => {
+    if (!data) return undefined;
+    const bills = data.bills.filter((cachedBill) => cachedBill.id !== id);
+    if (bill && bill.status !== 'paid') bills.push(bill);
+    return { ...data, bills };
+  });
+}
+
+export function invalidateBillQueries(queryClient: QueryClient): void {
+  for (const queryKey of [queryKeys.bills, queryKeys.home, queryKeys.alerts]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}

@@ -1,0 +1,35 @@
+import type { alerts as portuguese } from '../pt-BR/alerts';
+
+export const alerts: typeof portuguese = {
+  reminder: {
+    title_zero: '{{payee}} is due today',
+    title_one: '{{payee}} is due tomorrow',
+    title_other: '{{payee}} is due in {{count}} days',
+    body: '{{amount}}, due {{date}}. Tap to see the bill.',
+  },
+  advance: {
+    paid: {
+      title: 'Advance sent',
+      body: 'We sent {{amount}}. Tap to see the receipt.',
+    },
+    failed: {
+      title: 'Advance not sent',
+      body: 'The bank rejected the transfer of {{amount}}. Nothing will be deducted.',
+    },
+  },
+  billPayment: {
+    paid: {
+      title: 'Bill paid',
+      body: 'We paid your boleto of {{amount}}. Tap to see the receipt.',
+    },
+    failed: {
+      title: 'The bill was not paid',
+      body: 'The bank rejected the boleto of {{amount}}. The bill is still open.',
+    },
+  },
+  permission: {
+    title: 'Notifications are off',
+    message: "Without them, we can't remind you when a bill is due.",
+    action: 'Turn on notifications',
+  },
+};

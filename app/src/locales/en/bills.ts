@@ -1,0 +1,150 @@
+import type { bills as portuguese } from '../pt-BR/bills';
+
+export const bills: typeof portuguese = {
+  title: 'Bills',
+  add: 'Add bill',
+  offline:
+    'You can add bills. They stay on the phone until you are back online.',
+  empty: {
+    title: 'No bills to pay',
+    message:
+      "Add electricity, rent or internet and we'll remind you before it is due.",
+  },
+  groups: { overdue: 'Overdue', dueSoon: 'Due in 7 days', later: 'Later' },
+  due: {
+    yesterday: 'was due yesterday',
+    past: 'was due {{date}}',
+    today: 'due today',
+    tomorrow: 'due tomorrow',
+    future: 'due {{date}}',
+    paying: 'being paid',
+  },
+  monthly: 'monthly',
+  upcoming: { title: 'Next bills', showAll: 'See all' },
+  categories: {
+    housing: 'Housing',
+    utilities: 'Utilities',
+    phone: 'Phone and internet',
+    education: 'Education',
+    other: 'Other',
+  },
+  drafts: {
+    title: 'Drafts',
+    pending: 'Waiting for a connection to save',
+    refused: 'Not saved. {{reason}}',
+  },
+  editor: {
+    newTitle: 'New bill',
+    editTitle: 'Edit bill',
+    payee: 'Payee name',
+    payeePlaceholder: 'E.g. Electricity',
+    amount: 'Amount',
+    dueDate: 'Due date',
+    dueDatePlaceholder: 'Choose a date',
+    encoded: 'Set by the boleto',
+    category: 'Category',
+    reminder: 'Reminder',
+    reminderDays_zero: 'Only on the day',
+    reminderDays_one: '1 day before',
+    reminderDays_other: '{{count}} days before',
+    reminderHint: 'We always remind you at 09:00 on the due date.',
+    recurrence: 'Repeat monthly',
+    recurrenceHint: "Once it is paid, we add next month's.",
+    done: 'OK',
+    save: 'Save',
+  },
+  fieldErrors: {
+    payeeRequired: 'Enter the payee name',
+    amountRequired: 'Enter the amount',
+    amountMalformed: 'Use a comma only for the cents, as in 1.234,56',
+    amountTooHigh: 'The maximum amount is {{maximum}}',
+    dueDateRequired: 'Choose the due date',
+    dueDateOutOfRange: 'Check the year of the due date',
+    summary: 'Check the highlighted fields',
+  },
+  unsavedChanges: {
+    title: 'Leave without saving?',
+    message: 'What you entered will be lost.',
+    confirm: 'Leave without saving',
+    cancel: 'Stay here',
+  },
+  billDeletion: {
+    shortAction: 'Delete',
+    action: 'Delete bill',
+    title: 'Delete {{payee}}?',
+    message: 'The bill leaves the list and its reminders are cancelled.',
+    confirm: 'Yes, delete',
+  },
+  draftDeletion: {
+    shortAction: 'Discard',
+    action: 'Discard draft',
+    title: 'Discard the draft of {{payee}}?',
+    message: 'What you entered in it will be lost.',
+    confirm: 'Yes, discard',
+  },
+  boleto: {
+    label: 'Boleto line',
+    placeholder: 'The digits above the barcode',
+    optionalHint: 'Optional. You can add it when you pay.',
+    requiredHint: "To pay here, enter this bill's boleto.",
+    progress: '{{digitCount}} of {{expectedCount}} digits',
+    valid: 'Valid line. Check the amount against the boleto.',
+    errors: {
+      LENGTH:
+        'The line needs {{expectedCount}} digits, and this one has {{digitCount}}',
+      FORMAT: 'This is not a boleto line. Check the first digits.',
+      CHECK_DIGIT: 'A digit is wrong: the check digit does not match',
+    },
+    scan: 'Scan',
+    paste: 'Paste',
+    copy: 'Copy line',
+    copied: 'Line copied',
+    clear: 'Clear line',
+    clipboardEmpty:
+      "There is no line to paste. Copy the boleto's digits and try again.",
+    cameraDenied:
+      'No camera access. Type or paste the line, or allow the camera in Settings.',
+    openSettings: 'Open Settings',
+  },
+  scanner: {
+    title: 'Scan boleto',
+    instruction:
+      'Turn the phone sideways and fit the whole barcode in the frame.',
+    typeInstead: 'Type the line',
+  },
+  payment: {
+    title: 'Pay bill',
+    detailsTitle: 'Your bill',
+    sourceTitle: 'Pay from your salary',
+    available: 'Available salary',
+    fee: 'Fee',
+    noFee: 'No fee',
+    deduction: '{{amount}} will be deducted {{payroll}}.',
+    confirm: 'Confirm payment',
+    exceedsAvailable: 'The amount exceeds available salary ({{available}})',
+    amountDiffers:
+      "You saved this bill as {{saved}}, but the boleto is for {{encoded}}. We'll pay the boleto's amount.",
+    amountNotEncoded:
+      "This boleto states no amount. We'll pay {{saved}}; edit the bill to change it.",
+    overdue:
+      'The amount excludes interest and fines, and the bank may reject an overdue boleto.',
+    processing: "This bill's payment is processing.",
+    openActivity: 'Follow it in Activity',
+  },
+  markPaid: {
+    action: 'Mark as paid',
+    description: 'If you paid it another way',
+    title: 'Have you paid {{payee}}?',
+    messages: {
+      none: 'The bill leaves the list and its reminders stop. Nothing is deducted from your salary.',
+      monthly:
+        "The bill leaves the list and we add next month's. Nothing is deducted from your salary.",
+    },
+    confirm: 'Yes, I paid it',
+  },
+  missing: {
+    title: 'This bill is no longer open',
+    message:
+      'It was paid or deleted. What you paid through Fôlego stays in Activity.',
+  },
+};
