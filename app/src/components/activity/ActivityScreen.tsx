@@ -5,17 +5,16 @@ import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useErrorTranslator } from '../../hooks/useErrorTranslator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TabScreenProps } from '../../navigation/routes';
 import { queryKeys } from '../../services/queryKeys';
 import { spacing } from '../../theme';
 import {
-  Banner,
   Button,
   EmptyState,
   OfflineBanner,
   QueryPlaceholder,
+  RefreshFailedBanner,
   Screen,
   ScreenTitle,
   useRefreshControl,
@@ -28,7 +27,6 @@ import { useActivity, type ActivityFilter } from './hooks/useActivity';
 export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
   const { t } = useTranslation(['activity', 'ui']);
   const queryClient = useQueryClient();
-  const translateError = useErrorTranslator();
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<ActivityFilter>('all');
   const query = useActivity(filter);
@@ -61,14 +59,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
     <View style={styles.header}>
       <ScreenTitle title={t('title')} />
       {query.data && <OfflineBanner message={t('offline')} />}
-      {isOnline && query.isRefetchError && (
-        <Banner
-          tone="warning"
-          title={t('ui:refreshFailed')}
-          message={translateError(query.error)}
-          action={{ label: t('ui:retry'), onPress: query.refetch }}
-        />
-      )}
+      <RefreshFailedBanner query={query} />
       {overview && overview.items.length > 0 && (
         <>
           <UpcomingDeductionsCard deductions={overview.upcomingDeductions} />

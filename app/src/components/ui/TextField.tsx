@@ -1,9 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { colors, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
-import { InlineError } from './InlineError';
+import { FieldFrame } from './FieldFrame';
 
 interface TextFieldProps extends Omit<MaskInputProps, 'style'> {
   label: string;
@@ -30,16 +30,14 @@ export function TextField({
   const isReadOnly = inputProps.editable === false;
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
-      <View
-        style={[
-          styles.box,
-          isReadOnly && styles.readOnlyBox,
-          isFocused && styles.focusedBox,
-          Boolean(error) && styles.invalidBox,
-        ]}
-      >
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={hint}
+      isFocused={isFocused}
+      isReadOnly={isReadOnly}
+    >
+      <View style={styles.row}>
         {prefix ? <AppText color="secondaryText">{prefix}</AppText> : null}
         <MaskInput
           aria-label={label}
@@ -60,27 +58,17 @@ export function TextField({
         />
         {accessory}
       </View>
-      <InlineError message={error} />
-      {hint && !error ? <AppText variant="detail">{hint}</AppText> : null}
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  box: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.control,
-    backgroundColor: colors.card,
   },
-  readOnlyBox: { borderColor: colors.card },
-  focusedBox: { borderColor: colors.accent },
-  invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,

@@ -23,7 +23,7 @@ export const advance: typeof portuguese = {
   destination: {
     title: 'Send to',
     missing:
-      'Your employer has not told us where you are paid. If your CPF is a Pix key at your bank, we can send the money there.',
+      'Your employer has no Pix key on file for you. If your CPF is a Pix key at your bank, we can send the money there.',
     useCpf: 'Use my CPF as Pix key',
   },
   confirm: {

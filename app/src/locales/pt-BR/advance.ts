@@ -21,7 +21,7 @@ export const advance = {
   destination: {
     title: 'Receber em',
     missing:
-      'Sua empresa não informou onde você recebe. Se o seu CPF já é chave Pix no seu banco, podemos enviar para ele.',
+      'Sua empresa não informou uma chave Pix sua. Se o seu CPF já é chave Pix no seu banco, podemos enviar para ele.',
     useCpf: 'Usar meu CPF como Pix',
   },
   confirm: {

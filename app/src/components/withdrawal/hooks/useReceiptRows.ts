@@ -1,6 +1,7 @@
 import { formatMoney, type Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { formatBoletoLine } from '../../bills/utils/boletoMask';
 import { useWithdrawalTexts } from './useWithdrawalTexts';
 
 interface ReceiptRow {
@@ -42,7 +43,7 @@ export function useReceiptRows(withdrawal: Withdrawal): ReceiptRow[] {
   if (boletoLine)
     rows.push({
       label: t('rows.boletoLine'),
-      value: boletoLine,
+      value: formatBoletoLine(boletoLine),
       variant: 'code',
     });
   if (authCode)
