@@ -1,0 +1,3 @@
+import { createHttpClient } from '../../demo/httpClient';
+
+export const devApi = createHttpClient('/api');

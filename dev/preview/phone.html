@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="pt-BR">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./phone/phone.css" />
+    <title>Fôlego</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./phone/main.tsx"></script>
+  </body>
+</html>
