@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** Forwards a loopback port to PostgreSQL, so that a test can cut off one server process. */
+export async function startDatabaseProxy(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = [];
+  const server = createServer((socket) => {
+    sockets.push(socket);
+    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => {});
+  });
+  const listen = (proxyPort) =>
+    once(server.listen(proxyPort, '127.0.0.1'), 'listening');
+  await listen(0);
+
+  const proxyUrl = new URL(databaseUrl);
+  proxyUrl.host = `127.0.0.1:${server.address().port}`;
+  return {
+    databaseUrl: proxyUrl.href,
+    restart: () => listen(Number(proxyUrl.port)),
+    async stop() {
+      server.close();
+      for (const socket of sockets) socket.destroy();
+      await once(server, 'close');
+    },
+  };
+}
