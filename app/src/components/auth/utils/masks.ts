@@ -1,6 +1,7 @@
 import { extractDigits, SMS_CODE_LENGTH } from '@folego/core';
 
-function buildMask(pattern: string): (string | RegExp)[] {
+/** In `pattern`, `#` stands for a digit and every other character for itself. */
+export function buildMask(pattern: string): (string | RegExp)[] {
   return [...pattern].map((character) =>
     character === '#' ? /\d/ : character
   );
