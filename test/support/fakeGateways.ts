@@ -26,14 +26,14 @@ export async function startFakeGateways() {
 /**
  * Each `Idempotency-Key` header is paid at most once and keeps its first final outcome.
  *
- * A test replaces `chooseBehavior(order)`, which may be async, to inject faults. Its result has:
+ * A test replaces `chooseBehavior(order, request)`, which may be async, to inject faults with:
  * - `outcome`: 'paid' (default), 'rejected', or 'pending' to leave the order undecided.
  * - `delivery`: 'response' (default), 'serverError', 'disconnect', or 'timeout' to never respond.
  */
 async function startFakePaymentGateway() {
   const outcomeByKey = new Map();
   const gateway = {
-    chooseBehavior: (_order) => ({}),
+    chooseBehavior: (_order, _request) => ({}),
     /** Every order received, repeats included, oldest first. */
     submissions: [],
     /** The orders that moved money, each with its `reference`. */
@@ -60,7 +60,7 @@ async function startFakePaymentGateway() {
   async function handleOrder(order, request, response) {
     gateway.submissions.push(order);
     const { outcome = 'paid', delivery = 'response' } =
-      await gateway.chooseBehavior(order);
+      await gateway.chooseBehavior(order, request);
     const body = decideOutcome(
       request.headers['idempotency-key'],
       order,
