@@ -1,4 +1,8 @@
-import { employeeEndpoints } from '@folego/core';
+import {
+  employeeEndpoints,
+  QUIZ_QUESTION_IDS,
+  type QuizAnswers,
+} from '@folego/core';
 import { devEndpoints } from '../server/devEndpoints';
 import { PROVIDER_API_KEY } from '../settings';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
@@ -27,7 +31,7 @@ export async function seedDemoData(serverUrl: string): Promise<void> {
     await employee.callEndpoint(employeeEndpoints.setCredentials, {
       body: { email: login.email, password: login.password },
     });
-    if (login === TEST_LOGINS.main) await saveBills(employee, login);
+    if (login === TEST_LOGINS.main) await saveBillsAndQuiz(employee, login);
   }
 }
 
@@ -75,7 +79,7 @@ export async function linkFirstEmployment(
   return employmentId;
 }
 
-async function saveBills(
+async function saveBillsAndQuiz(
   employee: HttpClient,
   { cpf }: TestLogin
 ): Promise<void> {
@@ -83,4 +87,10 @@ async function saveBills(
   for (const body of DEMO_BILLS) {
     await employee.callEndpoint(employeeEndpoints.createBill, { body });
   }
+  const answers = Object.fromEntries(
+    QUIZ_QUESTION_IDS.map((id) => [id, 'indebted'])
+  ) as QuizAnswers;
+  await employee.callEndpoint(employeeEndpoints.submitQuiz, {
+    body: { answers },
+  });
 }

@@ -10,12 +10,14 @@ interface PreviewOptions {
   apiUrl: string;
   /** If it is taken, the next free port is used. */
   port: number;
+  reloadsOnChange?: boolean;
 }
 
 /** Serves the panel at `/`, the app alone at `/phone.html`, and `apiUrl` under `/api`. */
 export async function startPreview({
   apiUrl,
   port,
+  reloadsOnChange = true,
 }: PreviewOptions): Promise<RunningService> {
   const { createServer } = await import('vite');
   const server = await createServer({
@@ -39,6 +41,7 @@ export async function startPreview({
     server: {
       host: LOOPBACK_HOST,
       port,
+      watch: reloadsOnChange ? {} : null,
       proxy: {
         '/api/': { target: apiUrl, rewrite: (url) => url.replace('/api', '') },
       },

@@ -12,6 +12,7 @@ import { createPaymentGatewayStandIn } from '../standIns/paymentGateway';
 import { createSmsGatewayStandIn } from '../standIns/smsGateway';
 import { createDevApp, type DevContext } from './createDevApp';
 import {
+  createClockTable,
   findStoredTime,
   insertStoredTime,
   startClockSync,
@@ -56,6 +57,7 @@ export async function seedIfNeeded(databaseUrl: string): Promise<void> {
   const context = createDevContext(databaseUrl);
   const { pool } = context;
   try {
+    await createClockTable(pool);
     if (await findStoredTime(pool)) return;
     await pool.query('DELETE FROM rate_limits');
     const server = await serveOnLoopback(context, 0);

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const executablePath =
+    CHROMIUM_PATH ||
+    PATH.split(path.delimiter)
+      .flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => path.join(directory, name))
+      )
+      .find(existsSync);
+  if (executablePath) return executablePath;
+  throw new Error(
+    `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium, or set CHROMIUM_PATH to a Chromium or Chrome executable.`
+  );
+}
