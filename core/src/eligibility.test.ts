@@ -73,7 +73,7 @@ test('the day before the cutoff is eligible', () => {
 
 test('an open 13th run blocks only the 13th balance', () => {
   const balances = listBalances(
-    buildSummary({ payroll: { openThirteenthRun: 'thirteenthFirst' } })
+    buildSummary({ payroll: { isThirteenthRunOpen: true } })
   );
   expect(balances.map(({ blockedReason }) => blockedReason)).toEqual([
     null,

@@ -107,7 +107,7 @@ function getBlockedReason(
 
   const isRunOpen =
     payroll.isMonthlyRunOpen ||
-    (type === 'thirteenth' && payroll.openThirteenthRun !== null);
+    (type === 'thirteenth' && payroll.isThirteenthRunOpen);
   if (isRunOpen || today >= getCutoffDate(summary)) return 'PAYROLL_CUTOFF';
   if (withdrawals.advanceCount >= agreement.monthlyAdvanceLimit)
     return 'LIMIT_REACHED';

@@ -32,10 +32,15 @@ const payrollStateSchema = z.object({
   isMonthlyRunOpen: z
     .boolean()
     .describe('The run of oldestUnclosedMonth is open'),
-  openThirteenthRun: z
-    .enum(['thirteenthFirst', 'thirteenthFinal'])
-    .nullable()
-    .describe('The kind of an open 13th run that covers the employment'),
+  isThirteenthRunOpen: z
+    .boolean()
+    .describe('An open 13th run of any year covers the employment'),
+  hasThirteenthFirstRun: z
+    .boolean()
+    .describe("A run of this year's first instalment covers the employment"),
+  hasThirteenthFinalRun: z
+    .boolean()
+    .describe("This year's final run is open or closed"),
   isThirteenthFinalClosed: z
     .boolean()
     .describe("This year's final run is closed"),

@@ -25,6 +25,8 @@ CREATE UNIQUE INDEX one_open_monthly_run ON payroll_runs (employer_id)
   WHERE kind = 'monthly' AND closed_at IS NULL;
 CREATE UNIQUE INDEX one_final_run_per_year ON payroll_runs (employer_id, year)
   WHERE kind = 'thirteenthFinal';
+CREATE INDEX payroll_runs_covering_all ON payroll_runs (employer_id, year)
+  WHERE covers_all_employments;
 CREATE INDEX payroll_runs_open ON payroll_runs (employer_id) WHERE closed_at IS NULL;
 
 CREATE TABLE payroll_run_members (

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
+import { startExpiredRowCleanup } from './auth/expiredRows';
 import type { ServerContext } from './context';
 import { startPaymentWorker } from './payments/paymentWorker';
 import { startSmsOutboxWorker } from './payments/smsOutbox';
@@ -24,7 +25,11 @@ export async function startServer(
   const server = app.listen(address.port, address.host);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
-  const workers = [startPaymentWorker(context), startSmsOutboxWorker(context)];
+  const workers = [
+    startPaymentWorker(context),
+    startSmsOutboxWorker(context),
+    startExpiredRowCleanup(context),
+  ];
 
   return {
     port: (server.address() as AddressInfo).port,

@@ -34,7 +34,9 @@ export function buildSummary(overrides = {}) {
     payroll: {
       oldestUnclosedMonth: today.slice(0, 7),
       isMonthlyRunOpen: false,
-      openThirteenthRun: null,
+      isThirteenthRunOpen: false,
+      hasThirteenthFirstRun: false,
+      hasThirteenthFinalRun: false,
       isThirteenthFinalClosed: false,
       thirteenthPaidCents: 0,
       ...overrides.payroll,

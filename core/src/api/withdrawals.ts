@@ -4,7 +4,7 @@ import {
   destinationKindSchema,
   maskedDestinationSchema,
 } from '../employmentSummary';
-import { payrollReferenceSchema } from '../payroll/deductions';
+import { deductionSchema } from '../payroll/deductions';
 import type { EndpointTable } from './endpoint';
 import {
   centsSchema,
@@ -22,9 +22,6 @@ export const withdrawalStatusSchema = z.enum([
   'repaid',
 ]);
 export type WithdrawalStatus = z.infer<typeof withdrawalStatusSchema>;
-
-const deductionSchema = payrollReferenceSchema.extend({ amountCents: z.int() });
-export type Deduction = z.infer<typeof deductionSchema>;
 
 /** An advance or a bill payment. */
 export const withdrawalSchema = z.object({
@@ -56,7 +53,12 @@ export const withdrawalSchema = z.object({
     .describe('What closed payrolls deducted, oldest first'),
   nextDeduction: deductionSchema
     .nullable()
-    .describe('The outstanding amount and the payroll expected to deduct it'),
+    .describe('What the next payroll to include it is expected to deduct'),
+  laterDeduction: deductionSchema
+    .optional()
+    .describe(
+      'The rest, when an open run froze only part of the outstanding amount'
+    ),
 });
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { getMonth, getYear } from '../dates';
 import type { CommissionTotals, WithdrawalTotals } from '../employmentSummary';
+import { sumAmounts } from '../money';
 import { getPayrollMonth, type PayrollCalendar } from '../payroll/calendar';
 import {
-  getDeductingPayroll,
-  isCarriedOver,
+  getCarriedOverCents,
+  listUpcomingDeductions,
   type WithdrawalEntry,
 } from '../payroll/deductions';
 
@@ -80,13 +81,12 @@ export function summarizeWithdrawals(
     }
     if (type === 'commission')
       totals.commissionOutstandingCents += outstandingCents;
-    if (isCarriedOver(withdrawal, calendar))
-      totals.carriedOverCents += outstandingCents;
-
-    const { kind, month } = getDeductingPayroll(withdrawal, calendar, 'active');
-    if (kind === 'monthly' && month === payrollMonth) {
-      totals.paycheckDeductionCents += outstandingCents;
-    }
+    totals.carriedOverCents += getCarriedOverCents(withdrawal, calendar);
+    totals.paycheckDeductionCents += sumAmounts(
+      listUpcomingDeductions(withdrawal, calendar, 'active').filter(
+        ({ kind, month }) => kind === 'monthly' && month === payrollMonth
+      )
+    );
   }
   return totals;
 }

@@ -21,9 +21,9 @@ export function getOldestUnopenedMonth({ payroll }: PayrollCalendar): string {
 /** Returns the latest year whose outstanding 13th advances monthly payrolls deduct. */
 export function getLastCarriedOverYear(
   today: string,
-  isThirteenthFinalClosed: boolean
+  hasFinalRunPassed: boolean
 ): number {
-  return getYear(today) - (isThirteenthFinalClosed ? 0 : 1);
+  return getYear(today) - (hasFinalRunPassed ? 0 : 1);
 }
 
 /** Returns the first day on which advances are blocked until payroll closes. */

@@ -4,84 +4,87 @@ import {
 } from '../../../test/support/summaryFactory';
 import {
   allocateDeduction,
-  getDeductingPayroll,
-  isCarriedOver,
+  getCarriedOverCents,
+  listUpcomingDeductions,
 } from './deductions';
 
-const openRun = { kind: 'monthly', month: '2027-09' };
+const openRun = { kind: 'monthly', month: '2027-09', amountCents: 20000 };
 const thirteenth = { type: 'thirteenth' };
+const septemberOpen = { payroll: { isMonthlyRunOpen: true } };
 
 describe.each([
-  ["this month's advance", {}, {}, false, 'monthly 2027-09'],
+  ["this month's advance", {}, {}, 0, 'monthly', '2027-09'],
   [
     'an advance of a closed month',
     { requestMonth: '2027-08' },
     {},
-    true,
-    'monthly 2027-09',
+    20000,
+    'monthly',
+    '2027-09',
   ],
   [
     'an advance of an unopened past month',
     { requestMonth: '2027-08' },
     { payroll: { oldestUnclosedMonth: '2027-08' } },
-    false,
-    'monthly 2027-08',
+    0,
+    'monthly',
+    '2027-08',
   ],
   [
     "an advance in its month's open run",
     { openRun },
-    { payroll: { isMonthlyRunOpen: true } },
-    false,
-    'monthly 2027-09',
+    septemberOpen,
+    0,
+    'monthly',
+    '2027-09',
   ],
   [
     "an advance omitted from its month's open run",
     {},
-    { payroll: { isMonthlyRunOpen: true } },
-    true,
-    'monthly 2027-10',
+    septemberOpen,
+    20000,
+    'monthly',
+    '2027-10',
   ],
   [
     'a 13th advance before any instalment',
     thirteenth,
     {},
-    false,
-    'thirteenthFirst 2027-11',
+    0,
+    'thirteenthFirst',
+    '2027-11',
   ],
   [
-    'a 13th advance after an instalment',
+    'a 13th advance after the first run',
     thirteenth,
-    { payroll: { thirteenthPaidCents: 1 } },
-    false,
-    'thirteenthFinal 2027-12',
+    { payroll: { hasThirteenthFirstRun: true } },
+    0,
+    'thirteenthFinal',
+    '2027-12',
   ],
   [
     'a 13th advance in December',
     thirteenth,
     { today: '2027-12-01' },
-    false,
-    'thirteenthFinal 2027-12',
+    0,
+    'thirteenthFinal',
+    '2027-12',
   ],
   [
-    'a 13th advance omitted from the open final run',
+    'a 13th advance omitted from the final run',
     thirteenth,
-    { today: '2027-12-15', payroll: { openThirteenthRun: 'thirteenthFinal' } },
-    false,
-    'monthly 2027-12',
-  ],
-  [
-    'a 13th advance after the final run',
-    thirteenth,
-    { today: '2027-12-15', payroll: { isThirteenthFinalClosed: true } },
-    true,
-    'monthly 2027-12',
+    { today: '2027-12-15', payroll: { hasThirteenthFinalRun: true } },
+    20000,
+    'monthly',
+    '2027-12',
   ],
   [
     "last year's 13th advance",
     thirteenth,
     { today: '2028-01-05' },
-    true,
-    'monthly 2028-01',
+    20000,
+    'monthly',
+    '2028-01',
   ],
 ])(
   '%s',
@@ -89,35 +92,49 @@ describe.each([
     _condition,
     withdrawalOverrides,
     summaryOverrides,
-    expectedCarriedOver,
-    expectedPayroll
+    expectedCarriedOverCents,
+    kind,
+    month
   ) => {
     const withdrawal = buildWithdrawalEntry(withdrawalOverrides);
     const summary = buildSummary(summaryOverrides);
 
-    test(`has isCarriedOver ${expectedCarriedOver}`, () => {
-      expect(isCarriedOver(withdrawal, summary)).toBe(expectedCarriedOver);
+    test(`has ${expectedCarriedOverCents} cents carried over`, () => {
+      expect(getCarriedOverCents(withdrawal, summary)).toBe(
+        expectedCarriedOverCents
+      );
     });
 
-    test(`is deducted by ${expectedPayroll}`, () => {
-      const { kind, month } = getDeductingPayroll(
-        withdrawal,
-        summary,
-        'active'
-      );
-      expect(`${kind} ${month}`).toBe(expectedPayroll);
+    test(`is deducted by the ${kind} run of ${month}`, () => {
+      expect(listUpcomingDeductions(withdrawal, summary, 'active')).toEqual([
+        { kind, month, amountCents: 20000 },
+      ]);
     });
   }
 );
 
+test('what an open run did not freeze is deducted by the following month', () => {
+  const withdrawal = buildWithdrawalEntry({
+    requestMonth: '2027-08',
+    openRun: { ...openRun, amountCents: 5000 },
+  });
+
+  expect(
+    listUpcomingDeductions(withdrawal, buildSummary(septemberOpen), 'active')
+  ).toEqual([
+    { kind: 'monthly', month: '2027-09', amountCents: 5000 },
+    { kind: 'monthly', month: '2027-10', amountCents: 15000 },
+  ]);
+});
+
 test("a terminated employment's withdrawal is deducted by the termination run", () => {
   expect(
-    getDeductingPayroll(
+    listUpcomingDeductions(
       buildWithdrawalEntry(thirteenth),
       buildSummary(),
       'terminated'
-    ).kind
-  ).toBe('termination');
+    )
+  ).toMatchObject([{ kind: 'termination' }]);
 });
 
 test('a deduction is allocated oldest withdrawal first', () => {

@@ -28,6 +28,11 @@ export const payrollReferenceSchema = z.object({
 });
 export type PayrollReference = z.infer<typeof payrollReferenceSchema>;
 
+export const deductionSchema = payrollReferenceSchema.extend({
+  amountCents: z.int(),
+});
+export type Deduction = z.infer<typeof deductionSchema>;
+
 /** An advance or a bill payment that has not failed. */
 export interface WithdrawalEntry {
   type: WithdrawalType;
@@ -37,26 +42,37 @@ export interface WithdrawalEntry {
   requestMonth: string;
   /** Null for a 13th advance. */
   payrollMonth: string | null;
-  /** The open run that holds the withdrawal. */
-  openRun: PayrollReference | null;
+  /** The open run that holds the withdrawal, with the amount that it froze. */
+  openRun: Deduction | null;
 }
 
-export function isCarriedOver(
+/** Lists the payrolls that are expected to deduct the outstanding amount, in order. */
+export function listUpcomingDeductions(
+  withdrawal: WithdrawalEntry,
+  calendar: PayrollCalendar,
+  employmentStatus: EmploymentStatus
+): Deduction[] {
+  const deductions = withdrawal.openRun ? [withdrawal.openRun] : [];
+  const amountCents = getUnfrozenCents(withdrawal);
+  if (amountCents > 0) {
+    deductions.push({
+      ...getNextPayroll(withdrawal, calendar, employmentStatus),
+      amountCents,
+    });
+  }
+  return deductions;
+}
+
+/** Returns the part of the outstanding amount that the withdrawal's own payroll will not deduct. */
+export function getCarriedOverCents(
   withdrawal: WithdrawalEntry,
   calendar: PayrollCalendar
-): boolean {
-  const { today, payroll } = calendar;
-  if (withdrawal.payrollMonth === null) {
-    const lastYear = getLastCarriedOverYear(
-      today,
-      payroll.isThirteenthFinalClosed
-    );
-    return getYear(withdrawal.requestMonth) <= lastYear;
-  }
-  const isMonthClosed = withdrawal.payrollMonth < payroll.oldestUnclosedMonth;
-  const isMonthFrozen =
-    withdrawal.payrollMonth < getOldestUnopenedMonth(calendar);
-  return isMonthClosed || (isMonthFrozen && withdrawal.openRun === null);
+): number {
+  if (isOwnPayrollClosed(withdrawal, calendar))
+    return withdrawal.outstandingCents;
+  return isOwnPayrollFrozen(withdrawal, calendar)
+    ? getUnfrozenCents(withdrawal)
+    : 0;
 }
 
 /** Returns this year's next 13th instalment. By law the first is paid by 30 November. */
@@ -65,35 +81,56 @@ export function getNextThirteenthPayroll({
   payroll,
 }: PayrollCalendar): PayrollReference {
   const isFirstPending =
-    payroll.thirteenthPaidCents === 0 &&
-    payroll.openThirteenthRun === null &&
+    !payroll.hasThirteenthFirstRun &&
+    !payroll.hasThirteenthFinalRun &&
     getMonthNumber(today) <= NOVEMBER;
   return isFirstPending
     ? { kind: 'thirteenthFirst', month: buildMonth(getYear(today), NOVEMBER) }
     : { kind: 'thirteenthFinal', month: buildMonth(getYear(today), DECEMBER) };
 }
 
-/** Returns the payroll that is expected to deduct the outstanding amount of `withdrawal`. */
-export function getDeductingPayroll(
+function getNextPayroll(
   withdrawal: WithdrawalEntry,
   calendar: PayrollCalendar,
   employmentStatus: EmploymentStatus
 ): PayrollReference {
-  if (withdrawal.openRun) return withdrawal.openRun;
-
-  const unopenedMonth = getOldestUnopenedMonth(calendar);
-  if (employmentStatus === 'terminated')
-    return { kind: 'termination', month: unopenedMonth };
-  if (isCarriedOver(withdrawal, calendar))
-    return { kind: 'monthly', month: unopenedMonth };
-  if (withdrawal.payrollMonth)
-    return { kind: 'monthly', month: withdrawal.payrollMonth };
-
-  const missedFinalRun =
-    calendar.payroll.openThirteenthRun === 'thirteenthFinal';
-  return missedFinalRun
-    ? { kind: 'monthly', month: unopenedMonth }
+  const month = getOldestUnopenedMonth(calendar);
+  if (employmentStatus === 'terminated') return { kind: 'termination', month };
+  if (isOwnPayrollFrozen(withdrawal, calendar))
+    return { kind: 'monthly', month };
+  return withdrawal.payrollMonth
+    ? { kind: 'monthly', month: withdrawal.payrollMonth }
     : getNextThirteenthPayroll(calendar);
+}
+
+/** An open run holds less than the outstanding amount after an earlier run is corrected downward. */
+function getUnfrozenCents({
+  outstandingCents,
+  openRun,
+}: WithdrawalEntry): number {
+  return outstandingCents - (openRun?.amountCents ?? 0);
+}
+
+// A withdrawal's own payroll is that of its payrollMonth, or the final 13th run of its year.
+function isOwnPayrollClosed(
+  { payrollMonth, requestMonth }: WithdrawalEntry,
+  { today, payroll }: PayrollCalendar
+): boolean {
+  return payrollMonth
+    ? payrollMonth < payroll.oldestUnclosedMonth
+    : getYear(requestMonth) <=
+        getLastCarriedOverYear(today, payroll.isThirteenthFinalClosed);
+}
+
+function isOwnPayrollFrozen(
+  { payrollMonth, requestMonth }: WithdrawalEntry,
+  calendar: PayrollCalendar
+): boolean {
+  const { today, payroll } = calendar;
+  return payrollMonth
+    ? payrollMonth < getOldestUnopenedMonth(calendar)
+    : getYear(requestMonth) <=
+        getLastCarriedOverYear(today, payroll.hasThirteenthFinalRun);
 }
 
 /** Splits `deductedCents` over the frozen amounts of `withdrawals`, which are ordered oldest first. */

@@ -8,6 +8,7 @@ import {
   timestampSchema,
   uuidSchema,
 } from '../api/fields';
+import { getMonthNumber } from '../dates';
 import { payrollKindSchema } from '../payroll/deductions';
 import {
   createRowsSchema,
@@ -16,6 +17,7 @@ import {
   externalIdSchema,
 } from './fields';
 
+const MARCH = 3;
 const MAX_RUN_EMPLOYMENTS = 100_000;
 const RUN_PATH = `${EMPLOYER_PATH}/payroll-runs/:runId`;
 const runParamsSchema = employerParamsSchema.extend({
@@ -37,6 +39,16 @@ const openRunRequestSchema = z
     {
       path: ['employmentIds'],
       message: 'is required for a termination run',
+    }
+  )
+  // A late final run sent with the current month would end the new year's 13th for everyone.
+  .refine(
+    ({ kind, month }) =>
+      kind !== 'thirteenthFinal' || getMonthNumber(month) > MARCH,
+    {
+      path: ['month'],
+      message:
+        'must be after March in a thirteenthFinal run; a late one takes December of the year that it pays',
     }
   )
   .refine(

@@ -1,5 +1,5 @@
 import {
-  getDeductingPayroll,
+  listUpcomingDeductions,
   type ActivityPage,
   type UpcomingDeduction,
   type WithdrawalStatus,
@@ -50,19 +50,15 @@ function sumDeductionsByPayroll({
   withdrawals,
 }: EmploymentSnapshot): UpcomingDeduction[] {
   const totals = new Map<string, UpcomingDeduction>();
-  for (const withdrawal of withdrawals) {
-    if (withdrawal.outstandingCents === 0) continue;
-    const { kind, month } = getDeductingPayroll(
-      withdrawal,
-      summary,
-      summary.employment.status
-    );
+  const deductions = withdrawals.flatMap((withdrawal) =>
+    listUpcomingDeductions(withdrawal, summary, summary.employment.status)
+  );
+  for (const { kind, month, amountCents } of deductions) {
     const key = `${kind} ${month}`;
     totals.set(key, {
       kind,
       month,
-      amountCents:
-        (totals.get(key)?.amountCents ?? 0) + withdrawal.outstandingCents,
+      amountCents: (totals.get(key)?.amountCents ?? 0) + amountCents,
       employmentId: summary.employment.id,
       employerName: summary.agreement.employerName,
     });

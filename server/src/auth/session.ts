@@ -65,3 +65,12 @@ export function createNotLinkedError(): ApiError {
     'The account has no linked employment'
   );
 }
+
+/** Guards the actions that a stolen password must not allow. */
+export function requireSmsSignIn(session: Session): void {
+  if (session.signInMethod === 'sms') return;
+  throw new ApiError(
+    'SMS_VERIFICATION_REQUIRED',
+    'This route requires a token from an SMS sign-in'
+  );
+}

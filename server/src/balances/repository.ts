@@ -2,7 +2,7 @@ import type {
   Agreement,
   CommissionEntry,
   EmploymentSummary,
-  PayrollState,
+  PayrollKind,
   WithdrawalEntry,
   WorkDays,
 } from '@folego/core';
@@ -10,16 +10,16 @@ import type { BankAccount, PixKey } from '@folego/core/provider';
 import type { Session } from '../auth/session';
 import type { Queryable } from '../database/pool';
 
-export interface SnapshotRow extends Pick<
-  PayrollState,
-  'openThirteenthRun' | 'isThirteenthFinalClosed' | 'thirteenthPaidCents'
-> {
+export interface SnapshotRow {
   today: string;
   employment: EmploymentSummary['employment'];
   agreement: Agreement;
   pixKey: PixKey | null;
   bankAccount: BankAccount | null;
   latestMonthlyRun: { month: string; isOpen: boolean } | null;
+  /** Those that cover the employment and are open, and this year's that cover all employments. */
+  thirteenthRuns: { kind: PayrollKind; year: number; isOpen: boolean }[] | null;
+  thirteenthPaidCents: number;
   currentWorkDays: WorkDays | null;
   daysWorkedByMonth: Record<string, number> | null;
   lastReportedOn: string | null;
@@ -55,17 +55,13 @@ const SELECT_SNAPSHOTS = `
      WHERE employer_id = employer.id AND kind = 'monthly'
      ORDER BY month DESC LIMIT 1) AS "latestMonthlyRun",
 
-    (SELECT max(kind)
+    (SELECT json_agg(json_build_object('kind', kind, 'year', year, 'isOpen', closed_at IS NULL))
      FROM payroll_runs run
-     WHERE employer_id = employer.id AND closed_at IS NULL
-       AND kind IN ('thirteenthFirst', 'thirteenthFinal')
+     WHERE employer_id = employer.id AND kind IN ('thirteenthFirst', 'thirteenthFinal')
+       AND (closed_at IS NULL OR (covers_all_employments AND year = current_year))
        AND (covers_all_employments OR EXISTS (
          SELECT FROM payroll_run_members WHERE run_id = run.id AND employment_id = employment.id
-       ))) AS "openThirteenthRun",
-
-    EXISTS (SELECT FROM payroll_runs
-            WHERE employer_id = employer.id AND kind = 'thirteenthFinal'
-              AND year = current_year AND closed_at IS NOT NULL) AS "isThirteenthFinalClosed",
+       ))) AS "thirteenthRuns",
 
     (SELECT coalesce(sum(paid_cents), 0)
      FROM thirteenth_instalments
@@ -88,7 +84,7 @@ const SELECT_SNAPSHOTS = `
     (SELECT json_agg(json_build_object(
        'type', type, 'amountCents', amount_cents, 'outstandingCents', amount_cents - deducted_cents,
        'requestMonth', request_month, 'payrollMonth', payroll_month,
-       'openRun', (SELECT json_build_object('kind', run.kind, 'month', run.month)
+       'openRun', (SELECT json_build_object('kind', run.kind, 'month', run.month, 'amountCents', frozen_cents)
                    FROM payroll_deductions deduction
                    JOIN payroll_runs run ON run.id = deduction.run_id
                    WHERE deduction.withdrawal_id = withdrawal.id AND deduction.deducted_cents IS NULL)))

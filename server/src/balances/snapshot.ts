@@ -98,13 +98,24 @@ function buildSnapshot(row: SnapshotRow, session: Session): EmploymentSnapshot {
 
 function buildPayrollState(row: SnapshotRow): PayrollState {
   const run = row.latestMonthlyRun;
+  const thirteenthRuns = row.thirteenthRuns ?? [];
+  const currentYearRuns = thirteenthRuns.filter(
+    ({ year }) => year === getYear(row.today)
+  );
+  const finalRun = currentYearRuns.find(
+    ({ kind }) => kind === 'thirteenthFinal'
+  );
   return {
     oldestUnclosedMonth: run
       ? shiftMonth(run.month, run.isOpen ? 0 : 1)
       : row.agreement.firstPayrollMonth,
     isMonthlyRunOpen: run?.isOpen ?? false,
-    openThirteenthRun: row.openThirteenthRun,
-    isThirteenthFinalClosed: row.isThirteenthFinalClosed,
+    isThirteenthRunOpen: thirteenthRuns.some(({ isOpen }) => isOpen),
+    hasThirteenthFirstRun:
+      row.thirteenthPaidCents > 0 ||
+      currentYearRuns.some(({ kind }) => kind === 'thirteenthFirst'),
+    hasThirteenthFinalRun: finalRun !== undefined,
+    isThirteenthFinalClosed: finalRun?.isOpen === false,
     thirteenthPaidCents: row.thirteenthPaidCents,
   };
 }

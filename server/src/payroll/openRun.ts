@@ -50,11 +50,11 @@ export async function openRun(
   });
 
   const finalRun = await findFinalRun(transaction, getYear(transaction.today));
-  const isFinalRunClosed = finalRun !== undefined && !finalRun.isOpen;
+
   await freezeDeductions(
     transaction,
     run,
-    getLastCarriedOverYear(transaction.today, isFinalRunClosed)
+    getLastCarriedOverYear(transaction.today, finalRun !== undefined)
   );
   return run;
 }

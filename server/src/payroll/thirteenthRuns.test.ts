@@ -163,7 +163,40 @@ test('a withdrawal in one open run is omitted from another', async () => {
   ).toEqual([]);
 });
 
+test('after a first run that paid the employee nothing, the final instalment deducts', async () => {
+  const employee = await createEmployeeOn('2027-11-20');
+  await employee.employer.completeRun(FIRST);
+  expect((await drawThirteenth(employee, 20000)).nextDeduction.kind).toBe(
+    'thirteenthFinal'
+  );
+});
+
 describe('the final instalment', () => {
+  test('is refused with a month in January', async () => {
+    const employee = await createEmployeeOn('2028-01-05');
+    const { body } = await employee.employer.openRun('final', {
+      ...FINAL,
+      month: '2028-01',
+    });
+    expect(body.errors).toMatchObject([{ field: 'month' }]);
+  });
+
+  test('leaves an advance that was still processing to the monthly run', async () => {
+    const employee = await createEmployeeOn('2027-12-10');
+    server.paymentGateway.mode = 'slow';
+    const { id } = (await employee.requestAdvance({ type: 'thirteenth' })).body;
+    await employee.employer.openRun('final', FINAL);
+    server.paymentGateway.mode = 'accepting';
+    await employee.waitUntilSettled(id);
+
+    const { deductions } = await employee.employer.completeRun({
+      kind: 'monthly',
+      month: '2027-12',
+    });
+
+    expect(deductions).toMatchObject([{ withdrawals: [{ id }] }]);
+  });
+
   test('ends the 13th balance for the year', async () => {
     const employee = await createEmployeeOn('2027-12-10');
     await payInstalment(employee, FINAL);
@@ -209,6 +242,18 @@ describe('the new year', () => {
     await employee.employer.completeRun({ kind: 'monthly', month: '2027-12' });
     server.clock.setTime('2028-01-15T12:00:00Z');
     await employee.reportFullAttendance();
+  });
+
+  test("keeps its advances out of last year's late final run", async () => {
+    const advance = await drawThirteenth(employee, 10000);
+
+    await employee.employer.openRun('late', FINAL);
+
+    expect((await employee.getAdvance(advance.id)).nextDeduction).toEqual({
+      kind: 'thirteenthFirst',
+      month: '2028-11',
+      amountCents: 10000,
+    });
   });
 
   test("ignores last year's months, advances and instalments", async () => {

@@ -23,7 +23,10 @@ export interface WithdrawalRow {
   processingAt: Date | null;
   settledAt: Date | null;
   /** The runs that include the withdrawal, oldest first; `deductedCents` is null in an open one. */
-  runs: (PayrollReference & { deductedCents: number | null })[];
+  runs: (PayrollReference & {
+    frozenCents: number;
+    deductedCents: number | null;
+  })[];
 }
 
 const WITHDRAWAL_COLUMNS = `
@@ -32,7 +35,8 @@ const WITHDRAWAL_COLUMNS = `
   payroll_month AS "payrollMonth", destination, bill_id AS "billId", auth_code AS "authCode",
   created_at AS "createdAt", processing_at AS "processingAt", settled_at AS "settledAt",
   (SELECT coalesce(json_agg(json_build_object(
-            'kind', run.kind, 'month', run.month, 'deductedCents', deduction.deducted_cents
+            'kind', run.kind, 'month', run.month,
+            'frozenCents', frozen_cents, 'deductedCents', deduction.deducted_cents
           ) ORDER BY run.id), '[]')
    FROM payroll_deductions deduction
    JOIN payroll_runs run ON run.id = deduction.run_id

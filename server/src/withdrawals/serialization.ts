@@ -1,10 +1,10 @@
 import {
-  getDeductingPayroll,
   getNetPayout,
+  listUpcomingDeductions,
   sumAmounts,
-  type Deduction,
   type EmploymentSummary,
   type Withdrawal,
+  type WithdrawalEntry,
 } from '@folego/core';
 import type { EmploymentSnapshot } from '../balances/snapshot';
 import { maskDestination } from './destinations';
@@ -33,6 +33,11 @@ export function serializeWithdrawal(
   const deductions = row.runs.flatMap(({ kind, month, deductedCents }) =>
     deductedCents ? [{ kind, month, amountCents: deductedCents }] : []
   );
+  const [nextDeduction = null, laterDeduction] = listUpcomingDeductions(
+    buildEntry(row, sumAmounts(deductions)),
+    summary,
+    summary.employment.status
+  );
   return {
     id: row.id,
     type: row.type,
@@ -52,25 +57,25 @@ export function serializeWithdrawal(
     payee: isBoleto ? destination.payee : null,
     boletoLine: isBoleto ? destination.line : null,
     deductions,
-    nextDeduction: getNextDeduction(
-      row,
-      row.amountCents - sumAmounts(deductions),
-      summary
-    ),
+    nextDeduction,
+    laterDeduction,
   };
 }
 
-function getNextDeduction(
+function buildEntry(
   row: WithdrawalRow,
-  outstandingCents: number,
-  summary: EmploymentSummary
-): Deduction | null {
-  if (row.status === 'failed' || outstandingCents === 0) return null;
-  const openRun = row.runs.find((run) => run.deductedCents === null) ?? null;
-  const { kind, month } = getDeductingPayroll(
-    { ...row, outstandingCents, openRun },
-    summary,
-    summary.employment.status
-  );
-  return { kind, month, amountCents: outstandingCents };
+  deductedCents: number
+): WithdrawalEntry {
+  const { type, status, amountCents, requestMonth, payrollMonth } = row;
+  const run = row.runs.find((candidate) => candidate.deductedCents === null);
+  return {
+    type,
+    amountCents,
+    requestMonth,
+    payrollMonth,
+    outstandingCents: status === 'failed' ? 0 : amountCents - deductedCents,
+    openRun: run
+      ? { kind: run.kind, month: run.month, amountCents: run.frozenCents }
+      : null,
+  };
 }
