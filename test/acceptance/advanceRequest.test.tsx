@@ -156,6 +156,7 @@ test('with no destination on file, the own CPF can be registered as the Pix key'
   });
   await typeAmount('200');
   expect(getContinueButton()).toBeDisabled();
+  await expectText('Falta escolher onde receber');
 
   await pressButton('Usar meu CPF como Pix');
   await pressButton('Continuar');

@@ -101,12 +101,12 @@ test('pulling to refresh shows a corrected balance', async () => {
   await expectText('R$ 400,00');
 });
 
-test('a name that payroll holds in capitals is greeted in sentence case', async () => {
+test('a name that payroll holds in capitals is greeted in title case', async () => {
   await launchAsNewEmployee(server, {
-    employment: { name: 'ÂNGELA DA CONCEIÇÃO' },
+    employment: { name: 'ÂNGELA-MARIA DA CONCEIÇÃO' },
   });
 
-  await expectText('Olá, Ângela');
+  await expectText('Olá, Ângela-Maria');
 });
 
 test('on the cutoff day, Home says that advances wait for payroll to close', async () => {

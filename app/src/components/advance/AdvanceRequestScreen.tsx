@@ -11,7 +11,7 @@ import {
 import { UnavailableScreen } from '../balance/components/UnavailableScreen';
 import { useBalanceTexts } from '../balance/hooks/useBalanceTexts';
 import { StaleBalancesBanner } from '../home/components/StaleBalancesBanner';
-import { Button, Screen, useHeaderTitle } from '../ui';
+import { Button, InlineError, Screen, useHeaderTitle } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
 import { AdvanceTermsCard } from './components/AdvanceTermsCard';
 import { AmountField } from './components/AmountField';
@@ -54,11 +54,16 @@ function AdvanceForm({ home, balance, homeQuery }: LoadedBalance) {
   return (
     <Screen
       footer={
-        <Button
-          label={t('continue')}
-          disabled={form.errorCode !== null || !isOnline}
-          onPress={form.submitForm}
-        />
+        <>
+          {form.errorCode === 'DESTINATION_MISSING' && (
+            <InlineError message={t('destination.required')} centered />
+          )}
+          <Button
+            label={t('continue')}
+            disabled={form.errorCode !== null || !isOnline}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       <StaleBalancesBanner query={homeQuery} />

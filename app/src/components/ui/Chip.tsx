@@ -7,6 +7,8 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   disabled?: boolean;
+  /** For a row of chips that must fit a narrow screen. */
+  compact?: boolean;
 }
 
 export function Chip({
@@ -14,6 +16,7 @@ export function Chip({
   onPress,
   selected = false,
   disabled = false,
+  compact = false,
 }: ChipProps) {
   const enabledColor = selected ? 'onAccent' : 'text';
   return (
@@ -24,6 +27,7 @@ export function Chip({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.chip,
+        compact && styles.compact,
         disabled ? styles.disabled : selected && styles.selected,
         pressed && pressedStyle,
       ]}
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radii.control,
   },
+  compact: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   disabled: { borderColor: colors.divider },
 });

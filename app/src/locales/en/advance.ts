@@ -24,6 +24,7 @@ export const advance: typeof portuguese = {
     title: 'Send to',
     missing:
       'Your employer has no Pix key on file for you. If your CPF is a Pix key at your bank, we can send the money there.',
+    required: 'Choose where to receive the money',
     useCpf: 'Use my CPF as Pix key',
   },
   confirm: {

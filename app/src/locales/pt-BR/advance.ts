@@ -4,7 +4,7 @@ export const advance = {
     label: 'Quanto você quer receber antes?',
     all: 'Tudo',
     range: 'Digite um valor de {{minimum}} a {{available}}.',
-    net: 'Você recebe {{net}}, já com a tarifa de {{percentage}} descontada.',
+    net: 'Com a tarifa de {{percentage}}, você recebe {{net}}.',
     netWithoutFee: 'Você recebe {{net}}, sem tarifa.',
     malformed: 'Use vírgula só para os centavos, como em 1.234,56',
     tooLow: 'O valor mínimo é {{minimum}}',
@@ -22,6 +22,7 @@ export const advance = {
     title: 'Receber em',
     missing:
       'Sua empresa não informou uma chave Pix sua. Se o seu CPF já é chave Pix no seu banco, podemos enviar para ele.',
+    required: 'Falta escolher onde receber',
     useCpf: 'Usar meu CPF como Pix',
   },
   confirm: {

@@ -13,10 +13,14 @@ export function UpcomingDeductionsCard({
 }: UpcomingDeductionsCardProps) {
   const { t } = useTranslation(['activity', 'withdrawal']);
   const { formatPayrollName, formatPayrollPhrase } = useWithdrawalTexts();
-  const [nextDeduction, ...laterDeductions] = deductions;
-  const hasSeveralEmployments = laterDeductions.some(
-    ({ employmentId }) => employmentId !== nextDeduction?.employmentId
+  const paycheckDeduction = deductions.find(
+    ({ kind }) => kind === 'monthly' || kind === 'termination'
   );
+  const otherDeductions = deductions.filter(
+    (deduction) => deduction !== paycheckDeduction
+  );
+  const hasSeveralEmployments =
+    new Set(deductions.map(({ employmentId }) => employmentId)).size > 1;
   const appendEmployer = (
     label: string,
     { employerName }: UpcomingDeduction
@@ -25,18 +29,18 @@ export function UpcomingDeductionsCard({
   return (
     <Card prominent>
       <AppText variant="detail">
-        {nextDeduction
+        {paycheckDeduction
           ? appendEmployer(
               t('withdrawal:deductions.next', {
-                payroll: formatPayrollPhrase(nextDeduction),
+                payroll: formatPayrollPhrase(paycheckDeduction),
               }),
-              nextDeduction
+              paycheckDeduction
             )
           : t('nothingOwed')}
       </AppText>
-      <LargeAmount cents={nextDeduction?.amountCents ?? 0} />
-      {laterDeductions.length > 0 && <Divider />}
-      {laterDeductions.map((deduction, index) => (
+      <LargeAmount cents={paycheckDeduction?.amountCents ?? 0} />
+      {otherDeductions.length > 0 && <Divider />}
+      {otherDeductions.map((deduction, index) => (
         <MoneyRow
           key={index}
           label={appendEmployer(formatPayrollName(deduction), deduction)}

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: sizes.touchTarget + spacing.lg,
     padding: 0,
+    marginBottom: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.outline,
     outlineWidth: 0,

@@ -34,6 +34,7 @@ export function AmountShortcuts({
         <Chip
           key={label}
           label={label}
+          compact
           selected={cents === selectedCents}
           disabled={cents < minimumCents || cents > availableCents}
           onPress={() => onSelect(cents)}

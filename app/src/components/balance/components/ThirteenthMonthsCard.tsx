@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   countMonthsWorked,
   formatMoney,
   getMonth,
@@ -36,7 +37,8 @@ export function ThirteenthMonthsCard({ home }: ThirteenthMonthsCardProps) {
       amount: formatMoney(amountCents),
     };
     if (amountCents === 0) return t('months.coveredIncrease', values);
-    return getMonth(date) === getMonth(home.today)
+    // A countdown would contradict `date` for a later month, or when payroll's report lags.
+    return countDaysBetween(home.today, date) === missingDays
       ? t('months.currentIncrease', { ...values, count: missingDays })
       : t('months.laterIncrease', values);
   }

@@ -32,6 +32,9 @@ export function HomeGreeting({ home, fetchedAt }: HomeGreetingProps) {
 function getFirstName(fullName: string): string {
   const [name = fullName] = fullName.split(/\s/);
   return name === name.toUpperCase()
-    ? name.charAt(0) + name.slice(1).toLowerCase()
+    ? name.replace(
+        /[^-']+/g,
+        (part) => part.charAt(0) + part.slice(1).toLowerCase()
+      )
     : name;
 }
