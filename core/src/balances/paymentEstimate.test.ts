@@ -59,7 +59,7 @@ test('the first instalment is half of the projected 13th salary', () => {
 
 test('the final instalment is the projected 13th salary less what was paid', () => {
   const summary = buildSummary({
-    payroll: { thirteenthPaidCents: 150000 },
+    payroll: { hasThirteenthFirstRun: true, thirteenthPaidCents: 150000 },
     withdrawals: { thirteenthOutstandingCents: 10000 },
   });
   expect(estimatePayment(summary, 'thirteenth', 20000)).toMatchObject({
