@@ -153,16 +153,34 @@ test('a corrupt cache is discarded, and Home loads from the server', async () =>
   await expectText('R$ 500,00');
 });
 
-test('a token store failure at launch shows the error screen, and reopening keeps the session', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
-  const { app } = await launchAsNewEmployee(server);
-  await expectText('Olá, Ana');
-  jest
-    .spyOn(app.device.services.tokenStore, 'readTokens')
-    .mockRejectedValueOnce(new Error('Keychain failure'));
+describe('a token store that fails at launch', () => {
+  async function launchWithFailingTokenStore() {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { app } = await launchAsNewEmployee(server);
+    await expectText('Olá, Ana');
+    const readTokens = jest
+      .spyOn(app.device.services.tokenStore, 'readTokens')
+      .mockRejectedValue(new Error('Keychain failure'));
+    await app.restartApp();
+    await expectText('O Fôlego parou de funcionar');
+    return readTokens;
+  }
 
-  await app.restartApp();
-  await pressButton('Reabrir o app');
+  test('keeps the session if it works when the app is reopened', async () => {
+    const readTokens = await launchWithFailingTokenStore();
+    readTokens.mockRestore();
 
-  await expectText('Olá, Ana');
+    await pressButton('Reabrir o app');
+
+    await expectText('Olá, Ana');
+  });
+
+  test('still lets the user sign out', async () => {
+    await launchWithFailingTokenStore();
+
+    await pressLink('Sair do Fôlego');
+    await pressButton('Sair');
+
+    await expectText(WELCOME_HEADLINE);
+  });
 });

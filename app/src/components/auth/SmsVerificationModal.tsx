@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { Button, SheetModal } from '../ui';
 import { SmsVerificationForm } from './components/SmsVerificationForm';
 
@@ -18,13 +19,17 @@ export function SmsVerificationModal({
 }: SmsVerificationModalProps) {
   const { t } = useTranslation(['auth', 'ui']);
   const { data: account } = useAccount();
+  const isLocked = useIsLocked();
+  // A late response must not open it over the lock. Any code has expired by then, so none is lost.
+  const isOpen = visible && !isLocked;
+
   return (
     <SheetModal
-      visible={visible}
+      visible={isOpen}
       title={t('verification.title')}
       onClose={onCancel}
     >
-      {visible && account && (
+      {isOpen && account && (
         <SmsVerificationForm account={account} onVerified={onVerified} />
       )}
       <Button label={t('ui:cancel')} variant="secondary" onPress={onCancel} />

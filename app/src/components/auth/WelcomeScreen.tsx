@@ -38,7 +38,6 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         </>
       }
     >
-      <Logo />
       {signOutReason === 'expired' && (
         <Banner tone="warning" message={t('errors:UNAUTHENTICATED')} />
       )}
@@ -46,15 +45,13 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         <Banner tone="success" message={t('welcome.accountDeleted')} />
       )}
       <View style={styles.introduction}>
-        <AppText
-          variant="title"
-          role="heading"
-          maxFontSizeMultiplier={1.4}
-          style={styles.headline}
-        >
+        <Logo large />
+        <AppText variant="subtitle" role="heading" centered>
           {t('welcome.headline')}
         </AppText>
-        <AppText color="secondaryText">{t('welcome.summary')}</AppText>
+        <AppText color="secondaryText" centered>
+          {t('welcome.summary')}
+        </AppText>
       </View>
       <Card>
         {FEATURES.map(({ name, icon }) => (
@@ -75,8 +72,7 @@ const styles = StyleSheet.create({
   introduction: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  headline: { fontSize: 34, lineHeight: 40 },
 });

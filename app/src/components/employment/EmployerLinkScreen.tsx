@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
 import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { Logo, SignOutLink, SupportLink } from '../auth';
@@ -21,6 +22,7 @@ export function EmployerLinkScreen({
   navigation,
 }: AppScreenProps<'EmployerLink'>) {
   const { t } = useTranslation(['employment', 'profile']);
+  const { signOut } = useSession();
   const selection = useEmploymentSelection();
   const { matchQuery, employments } = selection;
   const hasMatch = employments.length > 0;
@@ -48,7 +50,7 @@ export function EmployerLinkScreen({
     >
       <View style={styles.header}>
         <Logo />
-        <SignOutLink />
+        <SignOutLink onConfirm={() => signOut('requested')} />
       </View>
       {!matchQuery.data && <QueryPlaceholder query={matchQuery} />}
       {hasMatch && (

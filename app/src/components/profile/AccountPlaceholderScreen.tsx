@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useSession } from '../../hooks/useSession';
 import { SignOutLink, SupportLink } from '../auth';
 import { QueryPlaceholder, Screen } from '../ui';
 
@@ -10,6 +11,7 @@ interface AccountPlaceholderScreenProps {
 export function AccountPlaceholderScreen({
   query,
 }: AccountPlaceholderScreenProps) {
+  const { signOut } = useSession();
   return (
     <Screen
       variant="fullScreen"
@@ -17,7 +19,7 @@ export function AccountPlaceholderScreen({
         (query.isError || query.isPaused) && (
           <>
             <SupportLink />
-            <SignOutLink />
+            <SignOutLink onConfirm={() => signOut('requested')} />
           </>
         )
       }

@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { QUERY_CACHE_KEY } from '../../services/queryPersistence';
-import { SupportLink } from '../auth';
+import { clearStoredSession } from '../../services/session/sessionStorage';
+import { SignOutLink, SupportLink } from '../auth';
 import { Button, EmptyState, Screen } from '../ui';
 
 interface CrashScreenProps {
@@ -11,11 +12,15 @@ interface CrashScreenProps {
 
 export function CrashScreen({ onRestart }: CrashScreenProps) {
   const { t } = useTranslation('common');
-  const { keyValueStore } = useServices();
+  const services = useServices();
 
   // Cached data that caused the crash would cause it again.
   const handleRestart = () =>
-    keyValueStore.removeItem(QUERY_CACHE_KEY).then(onRestart, onRestart);
+    services.keyValueStore
+      .removeItem(QUERY_CACHE_KEY)
+      .then(onRestart, onRestart);
+  // The only way past a token store entry that can no longer be decrypted.
+  const handleSignOut = () => clearStoredSession(services).then(onRestart);
 
   return (
     <Screen
@@ -24,6 +29,7 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
         <>
           <Button label={t('crash.restart')} onPress={handleRestart} />
           <SupportLink />
+          <SignOutLink onConfirm={handleSignOut} />
         </>
       }
     >

@@ -4,7 +4,7 @@ export const auth: typeof portuguese = {
   signIn: 'Sign in',
   offline: 'Connect to sign in.',
   welcome: {
-    headline: 'You have earned it. Get it when you need it.',
+    headline: 'You have earned it.\nGet it when you need it.',
     summary:
       'A benefit from your employer for when a bill arrives before payday.',
     features: {

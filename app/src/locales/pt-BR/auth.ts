@@ -2,7 +2,7 @@ export const auth = {
   signIn: 'Entrar',
   offline: 'Conecte-se para entrar.',
   welcome: {
-    headline: 'Você já trabalhou. Receba quando precisar.',
+    headline: 'Você já trabalhou.\nReceba quando precisar.',
     summary:
       'Um benefício da sua empresa para quando a conta chega antes do pagamento.',
     features: {

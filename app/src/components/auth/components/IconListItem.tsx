@@ -25,7 +25,6 @@ export function IconListItem({
 const styles = StyleSheet.create({
   item: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     paddingVertical: spacing.xs,
   },

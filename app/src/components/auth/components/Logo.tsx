@@ -1,15 +1,23 @@
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui';
 
-export function Logo() {
+interface LogoProps {
+  /** Stacks the symbol over the name, at the size of a balance. */
+  large?: boolean;
+}
+
+export function Logo({ large = false }: LogoProps) {
   return (
-    <View style={styles.logo}>
-      <View style={styles.tile}>
-        <Wind color={colors.onAccent} />
+    <View style={large ? styles.column : styles.row}>
+      <View style={[styles.tile, large && styles.largeTile]}>
+        <Wind
+          size={large ? sizes.largeIcon : spacing.xl}
+          color={colors.onAccent}
+        />
       </View>
-      <AppText variant="title" allowFontScaling={false}>
+      <AppText variant={large ? 'balance' : 'title'} allowFontScaling={false}>
         Fôlego
       </AppText>
     </View>
@@ -17,10 +25,12 @@ export function Logo() {
 }
 
 const styles = StyleSheet.create({
-  logo: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'center', gap: spacing.sm },
   tile: {
     padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.accent,
   },
+  largeTile: { padding: spacing.md, borderRadius: radii.hero },
 });

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TextLink } from '../../ui';
 import { SignOutModal } from './SignOutModal';
 
-export function SignOutLink() {
+interface SignOutLinkProps {
+  onConfirm: () => void;
+}
+
+export function SignOutLink({ onConfirm }: SignOutLinkProps) {
   const { t } = useTranslation('auth');
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -15,6 +19,7 @@ export function SignOutLink() {
       />
       <SignOutModal
         visible={isConfirming}
+        onConfirm={onConfirm}
         onCancel={() => setIsConfirming(false)}
       />
     </>

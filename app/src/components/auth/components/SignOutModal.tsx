@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../hooks/useSession';
 import { ConfirmationModal } from '../../ui';
 
 interface SignOutModalProps {
   visible: boolean;
+  onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function SignOutModal({ visible, onCancel }: SignOutModalProps) {
+export function SignOutModal({
+  visible,
+  onConfirm,
+  onCancel,
+}: SignOutModalProps) {
   const { t } = useTranslation('auth');
-  const { signOut } = useSession();
   return (
     <ConfirmationModal
       visible={visible}
@@ -17,7 +20,7 @@ export function SignOutModal({ visible, onCancel }: SignOutModalProps) {
       message={t('signOut.message')}
       confirmLabel={t('signOut.confirm')}
       destructive
-      onConfirm={() => signOut('requested')}
+      onConfirm={onConfirm}
       onCancel={onCancel}
     />
   );

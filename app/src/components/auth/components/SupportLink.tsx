@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useSettings } from '../../../hooks/useSettings';
 import { InlineError, TextLink } from '../../ui';
 
@@ -19,11 +19,15 @@ export function SupportLink() {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <TextLink label={t('support.action')} centered onPress={openSupport} />
       {hasFailed && (
         <InlineError message={t('support.failure', { supportUrl })} centered />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginTop: 'auto' },
+});

@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../hooks/useSession';
 import type { AppNavigation } from '../../../navigation/routes';
 import { SignOutModal } from '../../auth';
 import { Card, Divider, NavigationRow } from '../../ui';
@@ -16,6 +17,7 @@ interface AccountActionsCardProps {
 export function AccountActionsCard({ email }: AccountActionsCardProps) {
   const { t } = useTranslation(['profile', 'common', 'auth']);
   const navigation = useNavigation<AppNavigation>();
+  const { signOut } = useSession();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -47,6 +49,7 @@ export function AccountActionsCard({ email }: AccountActionsCardProps) {
       />
       <SignOutModal
         visible={isConfirmingSignOut}
+        onConfirm={() => signOut('requested')}
         onCancel={() => setIsConfirmingSignOut(false)}
       />
     </Card>
