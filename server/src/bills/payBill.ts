@@ -4,7 +4,7 @@ import type {
   Withdrawal,
 } from '@folego/core';
 import type { PoolClient } from 'pg';
-import type { Session } from '../auth/session';
+import { requireSmsSignIn, type Session } from '../auth/session';
 import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
 import { ApiError } from '../http/errors';
@@ -45,12 +45,7 @@ async function authorizeBillPayment(
 ): Promise<WithdrawalTerms> {
   const { billId, employmentId, expectedAmountCents } = request;
   // A boleto can pay anyone, so a password alone must not authorize one.
-  if (session.signInMethod !== 'sms') {
-    throw new ApiError(
-      'SMS_VERIFICATION_REQUIRED',
-      'A bill payment needs a token from an SMS sign-in'
-    );
-  }
+  requireSmsSignIn(session);
 
   const bill = await lockOpenBill(client, session, billId, 'BILL_NOT_PAYABLE');
   const line = request.boletoLine ?? bill.boletoLine;

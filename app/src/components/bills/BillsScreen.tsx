@@ -2,17 +2,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorTranslator } from '../../hooks/useErrorTranslator';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
 import { NotificationPermissionBanner } from '../alerts';
 import {
-  Banner,
   EmptyState,
   IconButton,
   OfflineBanner,
   QueryPlaceholder,
+  RefreshFailedBanner,
   Screen,
   ScreenTitle,
 } from '../ui';
@@ -27,9 +25,7 @@ import { useBills } from './hooks/useBills';
 import { isPendingDraft } from './utils/draftStorage';
 
 export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
-  const { t } = useTranslation(['bills', 'ui']);
-  const translateError = useErrorTranslator();
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('bills');
   const query = useBills();
   useRefetchOnScreenFocus(query.refetch);
   const drafts = useBillDrafts();
@@ -69,21 +65,14 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
         action={
           <IconButton
             icon={Plus}
-            label={t('add')}
+            label={t('editor.newTitle')}
             filled
             onPress={openNewBill}
           />
         }
       />
       {query.data && <OfflineBanner message={t('offline')} />}
-      {isOnline && query.isRefetchError && (
-        <Banner
-          tone="warning"
-          title={t('ui:refreshFailed')}
-          message={translateError(query.error)}
-          action={{ label: t('ui:retry'), onPress: query.refetch }}
-        />
-      )}
+      <RefreshFailedBanner query={query} />
       <NotificationPermissionBanner />
       <DraftList drafts={drafts} onDelete={setDeletionTarget} />
       {renderBills()}

@@ -31,17 +31,19 @@ export function planDelivery(
   for (const alert of alerts) {
     const loggedTimestamp = previousLog?.[alert.id];
     const isLogged = loggedTimestamp !== undefined;
-    const isNewOutcome =
-      alert.kind === 'withdrawalOutcome' && previousLog !== null;
 
-    if (isLogged && loggedTimestamp <= now) {
+    if (alert.kind === 'withdrawalOutcome') {
+      if (previousLog && !isLogged) dueAlerts.push(alert);
+      log[alert.id] = now;
+    } else if (isLogged && loggedTimestamp <= now) {
       // Still listed, with its past timestamp, so that a late Android alarm is not cancelled.
       scheduledAlerts.push({ ...alert, timestamp: loggedTimestamp });
       log[alert.id] = loggedTimestamp;
     } else if (alert.timestamp > now) {
       scheduledAlerts.push(alert);
       log[alert.id] = alert.timestamp;
-    } else if (isLogged || isNewOutcome) {
+    } else if (isLogged) {
+      // A clock has changed: the trigger is still pending, but its time has passed on the server.
       dueAlerts.push(alert);
       log[alert.id] = now;
     }

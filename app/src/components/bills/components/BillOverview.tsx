@@ -1,10 +1,10 @@
 import type { Bill, Home } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
 import { SmsVerificationModal } from '../../auth';
+import { BenefitsPausedBanner } from '../../home/components/BenefitsPausedBanner';
 import { StaleBalancesBanner } from '../../home/components/StaleBalancesBanner';
 import { Banner, Screen, useHeaderTitle } from '../../ui';
 import { UnresolvedRequestBanner } from '../../withdrawal';
@@ -25,7 +25,7 @@ interface BillOverviewProps {
 
 /** A bill and its actions. Payment is offered only with `billPay` and an active employment. */
 export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
-  const { t } = useTranslation(['bills', 'balance']);
+  const { t } = useTranslation('bills');
   const navigation = useNavigation<AppNavigation>();
   const payment = useBillPayment(bill, home);
 
@@ -50,14 +50,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
       {!hasBillPay && payment.errorMessage && (
         <Banner tone="error" message={payment.errorMessage} />
       )}
-      {isPaused && (
-        <Banner
-          tone="warning"
-          icon={CirclePause}
-          title={t('balance:blockedTitles.BENEFITS_PAUSED')}
-          message={t('balance:blockedMessages.BENEFITS_PAUSED')}
-        />
-      )}
+      {isPaused && <BenefitsPausedBanner />}
       {isProcessing && (
         <Banner
           message={t('payment.processing')}

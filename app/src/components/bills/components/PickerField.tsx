@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../../../theme';
-import { Button, SheetModal } from '../../ui';
-import { FieldFrame } from './FieldFrame';
+import { Button, FieldFrame, SheetModal } from '../../ui';
 import { SelectionField } from './SelectionField';
 
 interface PickerFieldProps<Value> {

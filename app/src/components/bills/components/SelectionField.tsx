@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { colors, pressedStyle, sizes, spacing } from '../../../theme';
-import { AppText } from '../../ui';
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { AppText, FieldFrame, type FieldFrameProps } from '../../ui';
 
 interface SelectionFieldProps extends Omit<FieldFrameProps, 'children'> {
   valueText?: string;

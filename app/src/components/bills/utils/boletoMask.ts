@@ -1,5 +1,6 @@
 import { extractDigits, getBoletoKind } from '@folego/core';
 import { formatWithMask, type MaskArray } from 'react-native-mask-input';
+import { buildMask } from '../../auth/utils/masks';
 
 const LINE_PATTERNS = {
   bank: '#####.##### #####.###### #####.###### # ##############',
@@ -9,9 +10,8 @@ const LINE_PATTERNS = {
 /** The mask has room for surplus digits, so that an overlong line is reported and not cut. */
 export function selectBoletoMask(text = ''): MaskArray {
   const digits = extractDigits(text);
-  const pattern =
-    LINE_PATTERNS[getBoletoKind(digits)] + '#'.repeat(digits.length);
-  return Array.from(pattern, (symbol) => (symbol === '#' ? /\d/ : symbol));
+  const pattern = LINE_PATTERNS[getBoletoKind(digits)];
+  return buildMask(pattern + '#'.repeat(digits.length));
 }
 
 export function formatBoletoLine(line: string): string {

@@ -1,0 +1,201 @@
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { BillEditorScreen } from '../../app/src/components/bills';
+import {
+  BARCODE_143,
+  LINE_143,
+  LINE_WITH_WRONG_DIGIT,
+  listBills,
+  UTILITY_LINE,
+} from '../support/billFactories';
+import { setUpTestServer } from '../support/testServer';
+import { fillField, pressLink } from './accountSteps';
+import { expectText, pressButton } from './advanceSteps';
+import {
+  fillRentBill,
+  launchWithBills,
+  LINE_LABEL,
+  openBillEditor,
+  openNewBill,
+  saveBill,
+} from './billSteps';
+
+const server = setUpTestServer();
+const MASKED_LINE_143 =
+  '34191.09123 34567.880058 71234.570019 7 19300000014327';
+
+async function launchEditor(appOptions) {
+  const context = await launchWithBills(server, [], {}, appOptions);
+  await openNewBill();
+  return context;
+}
+
+async function expectInputValue(text) {
+  expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
+}
+
+async function selectOption(label, index) {
+  if (Platform.OS === 'ios') await pressButton(label);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.prompt === label);
+  fireEvent(
+    picker,
+    'valueChange',
+    picker.props.children[index].props.value,
+    index
+  );
+  if (Platform.OS === 'ios') await pressButton('OK');
+}
+
+function goBack() {
+  const { navigation } = screen.UNSAFE_getByType(BillEditorScreen).props;
+  return act(async () => navigation.goBack());
+}
+
+describe('the boleto line', () => {
+  test('acceptance check 4: Bad boleto line shows an inline error and disables Save', async () => {
+    const { app } = await launchEditor();
+    await fillRentBill(app);
+    await fillField(LINE_LABEL, LINE_WITH_WRONG_DIGIT);
+    await expectText(
+      'Algum número está errado: o dígito verificador não confere'
+    );
+    expect(screen.getByRole('button', { name: 'Salvar' })).toBeDisabled();
+  });
+
+  test.each([
+    [46, LINE_143.slice(0, 46)],
+    [49, `${LINE_143}00`],
+  ])(
+    '%i digits show the length error and disable Save',
+    async (digitCount, line) => {
+      await launchEditor();
+      await fillField(LINE_LABEL, line);
+      await expectText(
+        `O código precisa ter 47 números, e este tem ${digitCount}`
+      );
+      expect(screen.getByRole('button', { name: 'Salvar' })).toBeDisabled();
+    }
+  );
+
+  test('an incomplete line shows progress while typing, and an error after blur', async () => {
+    await launchEditor();
+    await fillField(LINE_LABEL, '8');
+    await expectText('1 de 48 números');
+    fireEvent(screen.getByLabelText(LINE_LABEL), 'blur');
+    await expectText('O código precisa ter 48 números, e este tem 1');
+  });
+
+  test('a pasted line with punctuation and line breaks prefills a read-only amount and date', async () => {
+    await launchEditor({
+      clipboardText: ` ${MASKED_LINE_143.replace(' ', '\r\n')}\n`,
+    });
+    await pressButton('Colar');
+    expect(await screen.findByDisplayValue('143,27')).toBeDisabled();
+    await expectText('10/09/2027');
+    expect(screen.getByRole('button', { name: 'Vencimento' })).toBeDisabled();
+  });
+
+  test('pasting a clipboard with no digits keeps the typed ones', async () => {
+    await launchEditor({ clipboardText: 'bom dia' });
+    await fillField(LINE_LABEL, '3419');
+    await pressButton('Colar');
+    await expectText(/Não há código para colar/);
+    await expectInputValue('3419');
+  });
+
+  test('a 48-digit utility line is saved with its amount and the chosen date', async () => {
+    const { app, employee } = await launchEditor();
+    await fillField(LINE_LABEL, UTILITY_LINE);
+    await fillRentBill(app);
+    await saveBill();
+    expect(await listBills(employee)).toMatchObject([
+      { boletoLine: UTILITY_LINE, amountCents: 21437, dueDate: '2027-10-05' },
+    ]);
+  });
+
+  test('clearing the line restores the typed amount', async () => {
+    await launchEditor();
+    await fillField('Valor', '950');
+    await fillField(LINE_LABEL, LINE_143);
+    await pressLink('Apagar código');
+    await expectInputValue('950');
+  });
+
+  test('the scanner ignores a partial read and converts a barcode to its line', async () => {
+    const { app } = await launchEditor();
+    await pressButton('Escanear');
+    await app.readBarcode(BARCODE_143.slice(0, 30));
+    await app.readBarcode(BARCODE_143);
+    await expectInputValue(MASKED_LINE_143);
+    expect(app.device.camera.isOpen()).toBe(false);
+  });
+
+  test('with the camera denied, a typed line is accepted', async () => {
+    await launchEditor({ cameraPermission: 'blocked' });
+    await pressButton('Escanear');
+    await expectText(/Sem acesso à câmera/);
+    await fillField(LINE_LABEL, LINE_143);
+    await expectInputValue('143,27');
+  });
+});
+
+test('a new bill is saved with every field, and appears in the list', async () => {
+  const { app, employee } = await launchEditor();
+  await fillRentBill(app);
+  await selectOption('Categoria', 0);
+  await selectOption('Lembrete', 10);
+  fireEvent.press(screen.getByRole('switch', { name: 'Repetir todo mês' }));
+  await saveBill();
+
+  await expectText('vence em 05/10 · mensal');
+  expect(await listBills(employee)).toMatchObject([
+    {
+      payee: 'Aluguel',
+      category: 'housing',
+      amountCents: 95000,
+      dueDate: '2027-10-05',
+      recurrence: 'monthly',
+      remindDaysBefore: 10,
+    },
+  ]);
+});
+
+test('saving a new bill requests the notification permission', async () => {
+  const { app } = await launchEditor({ notificationPermission: 'requestable' });
+  await fillRentBill(app);
+  await saveBill();
+  expect(app.device.notificationPermission).toBe('granted');
+});
+
+test('saving an empty form shows an error for each required field', async () => {
+  await launchEditor();
+  await pressButton('Salvar');
+  await expectText('Dê um nome para a conta');
+  await expectText('Digite o valor da conta');
+  await expectText('Escolha a data de vencimento');
+});
+
+test('a refused edit shows the reason and keeps the typed text', async () => {
+  const { employee, bill } = await launchWithBills(server, [{}]);
+  await openBillEditor(/Energia/);
+  await fillField('Nome da conta', 'Luz de casa');
+  await employee.http.post(`/bills/${bill.id}/mark-paid`);
+  await pressButton('Salvar');
+  await expectText(/não pode ser alterada/);
+  await expectInputValue('Luz de casa');
+});
+
+test('going back with typed text leaves the editor only after confirmation', async () => {
+  await launchEditor();
+  await fillField('Nome da conta', 'Aluguel');
+  await goBack();
+  await pressButton('Continuar aqui');
+  await expectInputValue('Aluguel');
+
+  await goBack();
+  await pressButton('Sair sem salvar');
+  await expectText('Nenhuma conta a pagar');
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { listBills } from '../support/billFactories';
+import { setUpTestServer } from '../support/testServer';
+import { pressLink } from './accountSteps';
+import { expectText, openTab, pressButton } from './advanceSteps';
+import {
+  expectScheduledTitles,
+  launchWithBills,
+  openBillEditor,
+} from './billSteps';
+
+const server = setUpTestServer();
+
+const FOUR_BILLS = [
+  { payee: 'Aluguel', dueDate: '2027-10-05' },
+  { payee: 'Água', dueDate: '2027-09-03' },
+  { payee: 'Internet', dueDate: '2027-09-17' },
+  { payee: 'Energia', dueDate: '2027-09-11' },
+];
+
+/** Jest lays nothing out, so the row's width and its action's position are reported first. */
+function swipeRowLeft() {
+  const row = screen.UNSAFE_getByType(PanGestureHandler);
+  for (const view of row.findAll(
+    ({ type, props }) => type === 'View' && props.onLayout
+  )) {
+    fireEvent(view, 'layout', {
+      nativeEvent: { layout: { x: 250, width: 350 } },
+    });
+  }
+  fireEvent(row, 'handlerStateChange', {
+    nativeEvent: {
+      oldState: State.ACTIVE,
+      state: State.END,
+      translationX: -120,
+      velocityX: 0,
+    },
+  });
+}
+
+test('Bills lists each bill under Overdue, Due in 7 days or Later', async () => {
+  await launchWithBills(server, FOUR_BILLS);
+  const texts = screen.getAllByText(
+    /^(Venc.*|Mais adiante|Água|Energia|Internet|Aluguel)$/
+  );
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Vencidas',
+    'Água',
+    'Vencem em até 7 dias',
+    'Energia',
+    'Internet',
+    'Mais adiante',
+    'Aluguel',
+  ]);
+});
+
+test('Home shows the next 3 bills', async () => {
+  await launchWithBills(server, FOUR_BILLS);
+  await openTab('Início');
+  await expectText('Água · venceu em 03/09');
+  await expectText('Energia · vence amanhã');
+  await expectText('Internet · 17/09');
+  expect(screen.queryByText(/Aluguel/)).toBeNull();
+});
+
+test('acceptance check 11: Delete a bill by swiping removes it after a restart and cancels its reminders', async () => {
+  const { app } = await launchWithBills(server, [{}]);
+  await expectScheduledTitles(app, [
+    'Energia vence em 3 dias',
+    'Energia vence hoje',
+  ]);
+
+  swipeRowLeft();
+  await pressButton('Sim, excluir');
+
+  await expectScheduledTitles(app, []);
+  await app.restartApp();
+  await openTab('Contas');
+  await expectText('Nenhuma conta a pagar');
+});
+
+test("cancelling the confirmation of a screen reader's delete action keeps the bill", async () => {
+  const { employee } = await launchWithBills(server, [{}]);
+  fireEvent(
+    screen.getByRole('button', { name: /Energia/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'delete' } }
+  );
+  await expectText('Excluir Energia?');
+  await pressButton('Cancelar');
+  expect(await listBills(employee)).toHaveLength(1);
+});
+
+test('the editor deletes a bill without the gesture', async () => {
+  const { employee } = await launchWithBills(server, [{}]);
+  await openBillEditor(/Energia/);
+  await pressButton('Excluir conta');
+  await pressButton('Sim, excluir');
+  await expectText('Nenhuma conta a pagar');
+  expect(await listBills(employee)).toEqual([]);
+});
+
+test('a deletion whose response is lost shows an error, and succeeds when repeated', async () => {
+  const { app } = await launchWithBills(server, [{}]);
+  app.network.dropNextResponse('deleteBill');
+  await openBillEditor(/Energia/);
+  await pressButton('Excluir conta');
+  await pressButton('Sim, excluir');
+  await expectText(/Não foi possível conectar/);
+
+  await pressButton('Sim, excluir');
+
+  await expectText('Nenhuma conta a pagar');
+});
+
+test('denied notifications show a banner until they are allowed in the settings', async () => {
+  const { app } = await launchWithBills(
+    server,
+    [],
+    {},
+    { notificationPermission: 'blocked' }
+  );
+  await expectText('Notificações desativadas');
+  await pressLink('Ativar notificações');
+  await waitFor(() => expect(app.device.settingsOpenCount).toBe(1));
+
+  await app.setAppState('background');
+  app.device.notificationPermission = 'granted';
+  await app.setAppState('active');
+
+  await waitFor(() =>
+    expect(screen.queryAllByText('Notificações desativadas').length).toBe(0)
+  );
+});

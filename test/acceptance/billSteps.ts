@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createBill } from '../support/billFactories';
+import { createEmployee } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { fillField } from './accountSteps';
+import { openTab, pressButton } from './advanceSteps';
+
+export const LINE_LABEL = 'Código do boleto';
+
+/** Opens the Bills tab. `bills` holds the overrides of each bill to create first. */
+export async function launchWithBills(
+  server,
+  bills,
+  employeeOptions,
+  appOptions
+) {
+  const employee = await createEmployee(server, employeeOptions);
+  const [bill] = await Promise.all(
+    bills.map((overrides) => createBill(employee, overrides))
+  );
+  const app = await renderApp(server, {
+    tokens: employee.tokens,
+    ...appOptions,
+  });
+  await screen.findByText('Olá, Ana');
+  await openTab('Contas');
+  await screen.findByText(bill?.payee ?? 'Nenhuma conta a pagar');
+  return { app, employee, bill };
+}
+
+export async function openNewBill() {
+  await pressButton('Nova conta');
+  await screen.findByLabelText(LINE_LABEL);
+}
+
+export async function openBillEditor(payeePattern) {
+  await pressButton(payeePattern);
+  await pressButton('Editar conta');
+}
+
+/** Fills the open editor with Aluguel, R$ 950,00, due 2027-10-05. */
+export async function fillRentBill(app) {
+  await fillField('Nome da conta', 'Aluguel');
+  await fillField('Valor', '950');
+  await pressButton('Vencimento');
+  await app.pickDate('2027-10-05');
+}
+
+export async function saveBill() {
+  await pressButton('Salvar');
+  await screen.findByRole('button', { name: 'Nova conta' });
+}
+
+export function expectScheduledTitles(app, expectedTitles) {
+  return waitFor(() => {
+    const { scheduled } = app.device.notifications;
+    expect(scheduled.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+}

@@ -1,0 +1,68 @@
+// The boleto lines are synthetic.
+import { randomUUID } from 'node:crypto';
+import { requireSuccess } from './httpClient';
+import { waitUntil } from './waitUntil';
+
+/** R$ 143.27, due 2027-09-10. */
+export const LINE_143 = '34191091233456788005871234570019719300000014327';
+export const BARCODE_143 = '34197193000000143271091234567880057123457001';
+/** R$ 300.00, due 2027-09-15. */
+export const LINE_300 = '34191091233456788005871234570027119350000030000';
+/** R$ 600.00, due 2027-09-15. */
+export const LINE_600 = '34191091233456788005871234570035119350000060000';
+/** R$ 214.37, with no due date. */
+export const UTILITY_LINE = '836400000029143787117702059134752035294924997793';
+export const LINE_WITHOUT_AMOUNT =
+  '34191091233456788005871234570043100000000000000';
+export const LINE_WITH_WRONG_DIGIT =
+  '34191091243456788005871234570019719300000014327';
+
+export function buildBill(overrides = {}) {
+  return {
+    id: randomUUID(),
+    payee: 'Energia',
+    category: 'utilities',
+    amountCents: 14327,
+    dueDate: '2027-09-20',
+    boletoLine: null,
+    recurrence: 'none',
+    remindDaysBefore: 3,
+    ...overrides,
+  };
+}
+
+export function createBill(employee, overrides) {
+  return requireSuccess(employee.http.post('/bills', buildBill(overrides)));
+}
+
+export async function listBills(employee) {
+  const { bills } = await requireSuccess(employee.http.get('/bills'));
+  return bills;
+}
+
+/** Returns the HTTP response. */
+export function requestBillPayment(
+  { http, employmentId },
+  bill,
+  overrides = {},
+  idempotencyKey = randomUUID()
+) {
+  return http
+    .post(`/bills/${bill.id}/pay`, {
+      employmentId,
+      expectedAmountCents: bill.amountCents,
+      ...overrides,
+    })
+    .set('Idempotency-Key', idempotencyKey);
+}
+
+/** Requests a payment and returns it once it is paid or has failed. */
+export async function payBill(employee, bill, overrides) {
+  const { id } = await requireSuccess(
+    requestBillPayment(employee, bill, overrides)
+  );
+  return waitUntil(async () => {
+    const { body } = await employee.http.get(`/bill-payments/${id}`);
+    return body.settledAt && body;
+  });
+}
