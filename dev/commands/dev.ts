@@ -1,7 +1,7 @@
-import { concurrently } from 'concurrently';
 import { startPreview } from '../preview/startPreview';
 import { runCommand, waitForTerminationSignal } from './lifecycle';
 import { printTestLogins, startDemoServer } from './startDemo';
+import { startMetro } from './startMetro';
 
 const PREVIEW_PORT = 5173;
 
@@ -12,18 +12,12 @@ runCommand(async () => {
     port: PREVIEW_PORT,
   });
   const terminationSignal = waitForTerminationSignal();
-  // concurrently passes a termination signal on to Metro's whole process tree.
-  const metroExit = concurrently([
-    { name: 'metro', command: 'npm run --silent dev:metro' },
-  ]).result.catch(() =>
-    console.log('Metro has stopped. Only the phone app needs it.')
-  );
+  const metro = await startMetro();
 
   printTestLogins();
   console.log(`  Preview  ${preview.url}`);
-  console.log(`  API      ${server.url}`);
-  console.log('  Metro    http://localhost:8081\n');
+  console.log(`  API      ${server.url}\n`);
 
   await terminationSignal;
-  await Promise.all([metroExit, preview.stop(), server.stop()]);
+  await Promise.all([metro.exit, preview.stop(), server.stop()]);
 });

@@ -79,7 +79,9 @@ export const HOME = {
   payroll: {
     oldestUnclosedMonth: '2027-09',
     isMonthlyRunOpen: false,
-    openThirteenthRun: null,
+    isThirteenthRunOpen: false,
+    hasThirteenthFirstRun: false,
+    hasThirteenthFinalRun: false,
     isThirteenthFinalClosed: false,
     thirteenthPaidCents: 0,
   },

@@ -38,6 +38,11 @@ export function NotificationSection({
   const latest = notifications.displayed.at(-1);
   const next = notifications.scheduled[0];
 
+  function deliverNext() {
+    // The app may have replaced its schedule since the last render.
+    notifications.deliverUntil(notifications.scheduled[0]?.timestamp ?? 0);
+  }
+
   return (
     <Section
       title="Alerts"
@@ -60,7 +65,7 @@ export function NotificationSection({
           caption="Next"
           notification={next}
           actionLabel="Deliver"
-          onAction={() => notifications.deliverUntil(next.timestamp)}
+          onAction={deliverNext}
         />
       ) : (
         <p className="secondary">
