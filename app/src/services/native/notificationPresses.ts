@@ -41,11 +41,11 @@ export function createPressDispatcher() {
   return {
     addListener(listener: PressListener): Unsubscribe {
       listeners.add(listener);
-      flushPendingPress();
       // Not read earlier: Android can load this module before the activity exists.
-      void notifee
-        .getInitialNotification()
-        .then((initial) => handlePress(initial?.notification));
+      void notifee.getInitialNotification().then((initial) => {
+        flushPendingPress();
+        handlePress(initial?.notification);
+      });
       return () => {
         listeners.delete(listener);
       };
