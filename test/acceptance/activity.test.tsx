@@ -119,3 +119,20 @@ test('reaching the end of the list appends the page at nextCursor', async () => 
   await expectText('Antecipação de comissões');
   await expectText('Antecipação de salário');
 });
+
+test('a receipt lists both payrolls when an open run holds only part of the amount', async () => {
+  const advance = {
+    ...PAID_ADVANCE,
+    nextDeduction: { kind: 'monthly', month: '2027-09', amountCents: 5000 },
+    laterDeduction: { kind: 'monthly', month: '2027-10', amountCents: 15_000 },
+  };
+  fakeServer.fixtures.getActivity.items = [advance];
+  fakeServer.fixtures.getAdvance = advance;
+  await openActivity({ tokens: TOKENS }, fakeServer);
+  await pressButton(/Antecipação de salário/);
+
+  await expectRows(
+    'Desconto na folha de setembro: R$ 50,00',
+    'Desconto na folha de outubro: R$ 150,00'
+  );
+});

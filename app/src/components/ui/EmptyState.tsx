@@ -41,17 +41,17 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xxl,
   },
   iconDisc: {
+    alignSelf: 'center',
     padding: spacing.page,
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  action: { marginTop: spacing.md, maxWidth: '100%' },
+  action: { alignSelf: 'center', marginTop: spacing.md, maxWidth: '100%' },
 });

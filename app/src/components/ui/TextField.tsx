@@ -11,6 +11,8 @@ interface TextFieldProps extends Omit<MaskInputProps, 'style'> {
   /** Shown below the field while there is no `error`. */
   hint?: string;
   prefix?: string;
+  /** Large, spaced digits for a one-time code. */
+  isCode?: boolean;
   /** Drawn inside the field after the text, typically an `IconButton`. */
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -21,6 +23,7 @@ export function TextField({
   error,
   hint,
   prefix,
+  isCode = false,
   accessory,
   onFocus,
   onBlur,
@@ -54,7 +57,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isReadOnly && styles.readOnlyInput]}
+          style={[
+            styles.input,
+            isCode && styles.codeInput,
+            isReadOnly && styles.readOnlyInput,
+          ]}
         />
         {accessory}
       </View>
@@ -80,6 +87,11 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     color: colors.text,
     fontSize: typography.body.fontSize,
+  },
+  codeInput: {
+    fontSize: typography.title.fontSize,
+    fontWeight: typography.title.fontWeight,
+    letterSpacing: spacing.sm,
   },
   readOnlyInput: { color: colors.secondaryText },
 });

@@ -28,6 +28,7 @@ export { StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { estimateAmountWidth, useAmountFontSize } from './useAmountFontSize';
 export { useHasLargeText } from './useHasLargeText';
 export { useHeaderTitle } from './useHeaderTitle';

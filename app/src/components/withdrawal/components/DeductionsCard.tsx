@@ -8,32 +8,32 @@ interface DeductionsCardProps {
 }
 
 export function DeductionsCard({
-  withdrawal: { deductions, nextDeduction },
+  withdrawal: { deductions, nextDeduction, laterDeduction },
 }: DeductionsCardProps) {
   const { t } = useTranslation('withdrawal');
   const { formatPayrollPhrase } = useWithdrawalTexts();
-  if (deductions.length === 0 && !nextDeduction) return null;
+  const upcomingKey = deductions.length > 0 ? 'remainder' : 'next';
+  const rows = [
+    ...deductions.map(
+      (deduction) => ({ deduction, labelKey: 'past' }) as const
+    ),
+    ...[nextDeduction, laterDeduction].flatMap((deduction) =>
+      deduction ? [{ deduction, labelKey: upcomingKey } as const] : []
+    ),
+  ];
+  if (rows.length === 0) return null;
 
   return (
     <Card>
-      {deductions.map((deduction, index) => (
+      {rows.map(({ deduction, labelKey }, index) => (
         <MoneyRow
           key={index}
-          label={t('deductions.past', {
+          label={t(`deductions.${labelKey}`, {
             payroll: formatPayrollPhrase(deduction),
           })}
           cents={deduction.amountCents}
         />
       ))}
-      {nextDeduction && (
-        <MoneyRow
-          label={t(
-            deductions.length > 0 ? 'deductions.remainder' : 'deductions.next',
-            { payroll: formatPayrollPhrase(nextDeduction) }
-          )}
-          cents={nextDeduction.amountCents}
-        />
-      )}
     </Card>
   );
 }
