@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './useHasLargeText';
 
 const VALUE_VARIANTS = {
   plain: 'label',
@@ -16,6 +17,7 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, variant = 'plain' }: ValueRowProps) {
+  const hasLargeText = useHasLargeText();
   const isTotal = variant === 'total';
   return (
     <View
@@ -23,7 +25,10 @@ export function ValueRow({ label, value, variant = 'plain' }: ValueRowProps) {
       aria-label={`${label}: ${value}`}
       style={[styles.row, isTotal && styles.totalRow]}
     >
-      <AppText variant={isTotal ? 'body' : 'detail'} style={styles.label}>
+      <AppText
+        variant={isTotal ? 'body' : 'detail'}
+        style={[styles.label, hasLargeText && styles.fullWidthLabel]}
+      >
         {label}
       </AppText>
       <AppText
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
   },
   // The value moves to its own line when it would leave the label less than this basis.
   label: { flexGrow: 1, flexBasis: '35%' },
+  fullWidthLabel: { flexBasis: '100%' },
   value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

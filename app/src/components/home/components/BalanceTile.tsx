@@ -19,17 +19,18 @@ interface BalanceTileProps {
 export function BalanceTile({ home, balance }: BalanceTileProps) {
   const { t } = useTranslation(['home', 'balance']);
   const navigation = useNavigation<AppNavigation>();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const caption = useBalanceCaption(home, balance);
   const { type, blockedReason } = balance;
   const amount = formatMoney(balance.availableCents);
   // A tile takes a row of its own rather than break its amount.
-  const minWidth =
+  const contentWidth =
     estimateAmountWidth(
       amount,
       typography.subtitle.fontSize * Math.min(fontScale, MAX_AMOUNT_SCALE)
     ) +
     2 * spacing.lg;
+  const minWidth = Math.min(contentWidth, width - 2 * spacing.page);
 
   return (
     <Card
