@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '../../navigation/routes';
-import { OfflineBanner, QueryPlaceholder, Screen, ScreenTitle } from '../ui';
+import {
+  OfflineBanner,
+  QueryPlaceholder,
+  RefreshFailedBanner,
+  Screen,
+  ScreenTitle,
+} from '../ui';
 import { ArticleList } from './components/ArticleList';
 import { FinancialProfileCard } from './components/FinancialProfileCard';
 import { useArticleFeed } from './hooks/useArticleFeed';
@@ -27,6 +33,7 @@ export function GuidanceScreen({ navigation }: TabScreenProps<'Guidance'>) {
           <>
             {title}
             <OfflineBanner message={t('offlineMessage')} />
+            <RefreshFailedBanner query={query} />
             <FinancialProfileCard
               feed={query.data}
               onOpenQuiz={() => navigation.navigate('Quiz')}

@@ -26,14 +26,6 @@ export function QuizScreen({ navigation }: AppScreenProps<'Quiz'>) {
         message={submission.error && translateError(submission.error)}
         centered
       />
-      {previousQuestionId && (
-        <TextLink
-          label={t('quiz.previous')}
-          centered
-          disabled={submission.isPending}
-          onPress={() => quiz.openQuestion(previousQuestionId)}
-        />
-      )}
       {nextQuestionId ? (
         <Button
           label={t('quiz.next')}
@@ -62,6 +54,14 @@ export function QuizScreen({ navigation }: AppScreenProps<'Quiz'>) {
           disabled={submission.isPending}
           onAnswer={quiz.selectAnswer}
         />
+        {previousQuestionId && (
+          <TextLink
+            label={t('quiz.previous')}
+            centered
+            disabled={submission.isPending}
+            onPress={() => quiz.openQuestion(previousQuestionId)}
+          />
+        )}
       </Screen>
       <QuizExitModal hasUnsavedAnswers={quiz.hasUnsavedAnswers} />
     </>

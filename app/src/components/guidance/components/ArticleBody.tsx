@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   paragraph: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  textgroup: { flexShrink: 1 },
   list_item: { marginVertical: spacing.xs },
   bullet_list_icon: listMarker,
   ordered_list_icon: listMarker,

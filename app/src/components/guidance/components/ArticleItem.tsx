@@ -1,8 +1,8 @@
 import type { Article } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
-import { AppText, Card, StatusBadge } from '../../ui';
+import { AppText, Card, SplitRow, StatusBadge } from '../../ui';
 
 interface ArticleItemProps {
   article: Article;
@@ -16,23 +16,16 @@ export function ArticleItem({ article, onPress }: ArticleItemProps) {
     <Card onPress={onPress} style={styles.card}>
       <AppText variant="heading">{article.title}</AppText>
       <AppText variant="detail">{article.summary}</AppText>
-      <View style={styles.footer}>
+      <SplitRow>
         <AppText variant="label" color={isRead ? 'secondaryText' : 'accent'}>
           {t('readingTime', { minutes: article.readingMinutes })}
         </AppText>
         {isRead && <StatusBadge label={t('read')} tone="success" />}
-      </View>
+      </SplitRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    marginTop: spacing.xs,
-  },
 });

@@ -1,8 +1,15 @@
 import type { ArticleFeed } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../../theme';
-import { AppText, Button, Card, ProgressBar, TextLink } from '../../ui';
+import { spacing } from '../../../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  ProgressBar,
+  SplitRow,
+  TextLink,
+} from '../../ui';
 
 interface FinancialProfileCardProps {
   feed: ArticleFeed;
@@ -18,7 +25,7 @@ export function FinancialProfileCard({
 
   if (profileType === 'unknown') {
     return (
-      <Card style={styles.card}>
+      <Card prominent style={styles.card}>
         <View style={styles.texts}>
           <AppText variant="subtitle" role="heading">
             {t('invitation.title')}
@@ -34,7 +41,7 @@ export function FinancialProfileCard({
   const totalCount = articles.length;
   const progressText = t('readProgress', { readCount, totalCount });
   return (
-    <Card style={styles.card}>
+    <Card prominent style={styles.card}>
       <View accessible style={styles.texts}>
         <AppText variant="detail">{t('profileLabel')}</AppText>
         <AppText variant="subtitle">
@@ -42,22 +49,15 @@ export function FinancialProfileCard({
         </AppText>
       </View>
       <ProgressBar value={readCount} max={totalCount} label={progressText} />
-      <View style={styles.footer}>
+      <SplitRow>
         <AppText variant="detail">{progressText}</AppText>
         <TextLink label={t('retakeQuiz')} onPress={onOpenQuiz} compact />
-      </View>
+      </SplitRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.page, borderRadius: radii.hero },
+  card: { gap: spacing.md },
   texts: { gap: spacing.xs },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
 });

@@ -1,6 +1,6 @@
 import type { Article, ArticleFeed } from '@folego/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useApi } from '../../../hooks/useApi';
 import { queryKeys } from '../../../services/queryKeys';
 
@@ -35,8 +35,8 @@ export function useMarkAsRead(article: Article | undefined): void {
     },
   });
 
-  const unreadId = article && !article.readAt ? article.id : null;
-  useEffect(() => {
-    if (unreadId) markAsRead(unreadId);
-  }, [unreadId, markAsRead]);
+  const handleOpen = useEffectEvent(() => {
+    if (article && !article.readAt) markAsRead(article.id);
+  });
+  useEffect(() => handleOpen(), [article?.id]);
 }
