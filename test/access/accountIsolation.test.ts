@@ -57,7 +57,7 @@ function buildOwnerRequests(owner) {
     payBill: {
       status: 404,
       params: billParams,
-      body: { employmentId, expectedAmountCents: 18000 },
+      body: { employmentId, expectedAmountCents: 10000 },
     },
     setPushToken: {
       status: 204,

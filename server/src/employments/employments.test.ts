@@ -1,3 +1,4 @@
+import { listBills } from '../../../test/support/billFactories';
 import { createEmployeeWithHistory } from '../../../test/support/employeeWithHistory';
 import {
   buildEmployment,
@@ -21,8 +22,8 @@ async function matchEmployments(account, cpf = account.cpf) {
   return employments;
 }
 
-async function listPayees({ http }) {
-  const { bills } = await requireSuccess(http.get('/bills'));
+async function listPayees(account) {
+  const bills = await listBills(account);
   return bills.map(({ payee }) => payee);
 }
 
