@@ -47,6 +47,19 @@ test('a cold start hides Home from screen readers until the prompt succeeds', as
   expect(await screen.findByText('R$ 500,00')).toBeVisible();
 });
 
+test('a prompt that never settles does not prevent a second one', async () => {
+  const { app } = await launchAsNewEmployee(
+    server,
+    {},
+    { authenticationResult: new Promise(() => {}) }
+  );
+  await expectText('App bloqueado');
+
+  await unlockApp(app);
+
+  await expectText('Olá, Ana');
+});
+
 test('4 minutes in the background do not lock the app', async () => {
   const app = await launchUnlocked();
   await leaveInBackground(app, 240_000);

@@ -82,6 +82,16 @@ test('6 background minutes during a prompt that is cancelled lock the app', asyn
   expect(appLock.isLocked()).toBe(true);
 });
 
+test('a prompt that never settles does not disable the lock', () => {
+  const { appLock, openPrompt } = createUnlockedLock();
+  openPrompt();
+  leaveAndReturn(appLock, 'background', 1000);
+
+  leaveAndReturn(appLock, 'background', 300_000);
+
+  expect(appLock.isLocked()).toBe(true);
+});
+
 test('a success that precedes the active event restarts the interval', async () => {
   const { appLock, openPrompt } = createUnlockedLock();
 

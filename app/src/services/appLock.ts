@@ -18,11 +18,10 @@ export function createAppLock(
   let isLocked = isInitiallyLocked;
   let isAuthenticationDue = isInitiallyLocked;
   let backgroundTimestamp: number | null = null;
-  let openPromptCount = 0;
+  let isAwaitingPrompt = false;
 
-  // On Android the prompt itself sends the app to the background, so its result decides.
   function publishLockState() {
-    if (openPromptCount > 0 || isLocked === isAuthenticationDue) return;
+    if (isLocked === isAuthenticationDue) return;
     isLocked = isAuthenticationDue;
     listeners.forEach((listener) => listener());
   }
@@ -43,11 +42,14 @@ export function createAppLock(
       // A negative interval means that the clock was set back.
       if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS)
         isAuthenticationDue = true;
-      publishLockState();
+      // On Android the prompt itself sends the app to the background, so its result decides.
+      // That holds for one return only: a prompt started as the app leaves may never settle.
+      if (isAwaitingPrompt) isAwaitingPrompt = false;
+      else publishLockState();
     },
 
     async authenticateUser(prompt) {
-      openPromptCount += 1;
+      isAwaitingPrompt = true;
       try {
         const result = await authenticator.authenticateUser(prompt);
         if (result === 'success') {
@@ -56,7 +58,7 @@ export function createAppLock(
         }
         return result;
       } finally {
-        openPromptCount -= 1;
+        isAwaitingPrompt = false;
         publishLockState();
       }
     },

@@ -12,15 +12,12 @@ export function LockScreen() {
   const { t } = useTranslation(['lock', 'auth', 'ui']);
   const { signOut } = useSession();
   const authenticateUser = useDeviceAuthentication();
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
   const [failureText, setFailureText] = useState<string | null>(null);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   const requestUnlock = useCallback(async () => {
-    setIsPromptOpen(true);
     const outcome = await authenticateUser(t('promptTitle'));
     setFailureText(outcome.failureText);
-    setIsPromptOpen(false);
   }, [authenticateUser, t]);
 
   useEffect(() => {
@@ -66,7 +63,7 @@ export function LockScreen() {
           {failureText && <Banner tone="warning" message={failureText} />}
           <Button
             label={t('unlock')}
-            busy={isPromptOpen}
+
             onPress={requestUnlock}
           />
           <TextLink

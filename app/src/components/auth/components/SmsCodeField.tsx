@@ -18,6 +18,7 @@ export function SmsCodeField({ form }: SmsCodeFieldProps) {
         value={form.code}
         error={form.errorMessage}
         hint={t(requestStatus === 'success' ? 'code.sentHint' : 'code.hint')}
+        isCode
         mask={SMS_CODE_MASK}
         placeholder="000000"
         inputMode="numeric"
