@@ -24,6 +24,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 dialog {
   padding: 20px;
   border: 0;
