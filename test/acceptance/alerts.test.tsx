@@ -8,6 +8,7 @@ import {
   expectScheduledTitles,
   launchWithBills,
   openBillEditor,
+  openNewBill,
   saveBill,
 } from './billSteps';
 
@@ -106,6 +107,25 @@ test('the reminder of a bill deleted on another device opens an explanation', as
   await employee.http.delete(`/bills/${bill.id}`);
   await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
   await expectText('Essa conta não está mais em aberto');
+});
+
+test('a reminder pressed over an editor with typed text asks before opening Pay Bill', async () => {
+  const { app } = await launchBeforeReminder();
+  await openNewBill();
+  await fillField('Nome da conta', 'Aluguel');
+  await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
+  await pressButton('Sair sem salvar');
+  await expectText('Confirmar pagamento');
+});
+
+test('deleting a bill cancels its reminders even if the schedule cannot be refetched', async () => {
+  const { app } = await launchBeforeReminder();
+  await openBillEditor(/Energia/);
+  app.network.dropNextRequest('getAlerts');
+  app.network.dropNextRequest('getAlerts');
+  await pressButton('Excluir conta');
+  await pressButton('Sim, excluir');
+  await expectScheduledTitles(app, []);
 });
 
 test('editing a bill replaces its reminders', async () => {

@@ -71,6 +71,14 @@ test('a line entered at payment time replaces the saved amount, with a warning',
   expect((await employee.getBalance()).availableCents).toBe(20000);
 });
 
+test('saving an edit returns to Pay Bill with the new amount', async () => {
+  await launchPayBill({ boletoLine: LINE_WITHOUT_AMOUNT });
+  await pressButton('Editar conta');
+  await fillField('Valor', '200');
+  await pressButton('Salvar');
+  await expectText(/não informa o valor\. Vamos pagar R\$ 200,00/);
+});
+
 test('an amount edited on another device is shown and not paid', async () => {
   const { app, employee, bill } = await launchPayBill({
     boletoLine: LINE_WITHOUT_AMOUNT,

@@ -68,7 +68,7 @@ export function createPushGateway({
         queryKey: queryKeys.alerts,
         queryFn: fetchSchedule,
         refetchInterval: POLLING_INTERVAL_MS,
-        notifyOnChangeProps: ['dataUpdatedAt'],
+        notifyOnChangeProps: ['data', 'dataUpdatedAt'],
       });
       return observer.subscribe(({ data, dataUpdatedAt }) => {
         if (!data) return;

@@ -1,4 +1,4 @@
-import { parseBoleto } from './parseBoleto';
+import { parseBoleto, parseBoletoLine } from './parseBoleto';
 import vectors from './vectors.json';
 
 const TODAY = '2027-09-10';
@@ -24,6 +24,12 @@ test('a 36-digit card line with a wrong general digit fails with CHECK_DIGIT', (
     valid: false,
     reason: 'CHECK_DIGIT',
   });
+});
+
+test('parseBoletoLine fails with LENGTH for a valid barcode', () => {
+  expect(
+    parseBoletoLine('34197193000000143271091234567880057123457001', TODAY)
+  ).toEqual({ valid: false, reason: 'LENGTH' });
 });
 
 test('36 digits that do not end in 000 fail with LENGTH', () => {

@@ -1,3 +1,4 @@
+import { extractDigits } from '../identifiers';
 import { convertBankLineToBarcode, parseBankBarcode } from './bankBoleto';
 import type { BoletoKind, BoletoResult } from './types';
 import {
@@ -23,15 +24,19 @@ export function getBoletoKind(digits: string): BoletoKind {
  * `today` selects the cycle of a bank line's due date.
  */
 export function parseBoleto(input: string, today: string): BoletoResult {
-  const digits = input.replace(/\D/g, '');
+  const digits = extractDigits(input);
+  if (digits.length !== BARCODE_LENGTH) return parseBoletoLine(digits, today);
+  return getBoletoKind(digits) === 'utility'
+    ? parseUtilityBarcode(digits)
+    : parseBankBarcode(digits, today);
+}
+
+/** For typed `digits`. It refuses a barcode, which a line's first 44 digits can be by chance. */
+export function parseBoletoLine(digits: string, today: string): BoletoResult {
   if (CARD_LINE_PATTERN.test(digits))
     return parseBankLine(digits.padEnd(BOLETO_LINE_LENGTHS.bank, '0'), today);
 
   switch (digits.length) {
-    case BARCODE_LENGTH:
-      return getBoletoKind(digits) === 'utility'
-        ? parseUtilityBarcode(digits)
-        : parseBankBarcode(digits, today);
     case BOLETO_LINE_LENGTHS.bank:
       return parseBankLine(digits, today);
     case BOLETO_LINE_LENGTHS.utility:

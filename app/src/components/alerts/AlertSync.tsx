@@ -1,8 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import type { AppNavigation } from '../../navigation/routes';
-import { createPushGateway } from '../../services/pushGateway';
+import {
+  createPushGateway,
+  type AlertTarget,
+} from '../../services/pushGateway';
 import { useAlertDelivery } from './hooks/useAlertDelivery';
 
 /** Keeps the device's notifications equal to the server's schedule, and opens a pressed one. */
@@ -14,12 +21,21 @@ export function AlertSync() {
 
   useEffect(() => gateway.onMessage(deliverAlerts), [gateway, deliverAlerts]);
   useEffect(
-    () =>
-      gateway.onOpen(({ kind, id }) => {
-        if (kind === 'bill') navigation.navigate('PayBill', { billId: id });
-        else navigation.navigate('Receipt', { kind, id });
-      }),
+    () => gateway.onOpen((target) => openTarget(navigation, target)),
     [gateway, navigation]
   );
   return null;
+}
+
+function openTarget(navigation: AppNavigation, { kind, id }: AlertTarget) {
+  const [name, params] =
+    kind === 'bill' ? ['PayBill', { billId: id }] : ['Receipt', { kind, id }];
+  // Left in the stack, an editor with unsaved changes would block the reset that follows a payment.
+  const isEditorOpen =
+    navigation.getState()?.routes.at(-1)?.name === 'BillEditor';
+  navigation.dispatch(
+    isEditorOpen
+      ? StackActions.replace(name, params)
+      : CommonActions.navigate(name, params)
+  );
 }

@@ -47,7 +47,7 @@ export const bills: typeof portuguese = {
     reminderDays_zero: 'Only on the day',
     reminderDays_one: '1 day before',
     reminderDays_other: '{{count}} days before',
-    reminderHint: 'We always remind you at 09:00 on the due date.',
+    reminderHint: 'Reminders arrive at 09:00, also on the due date.',
     recurrence: 'Repeat monthly',
     recurrenceHint: "Once it is paid, we add next month's.",
     done: 'OK',
@@ -68,6 +68,11 @@ export const bills: typeof portuguese = {
     confirm: 'Leave without saving',
     cancel: 'Stay here',
   },
+  unsentLine: {
+    title: 'Leave without paying?',
+    message: 'The line you entered is not saved.',
+    confirm: 'Leave without paying',
+  },
   billDeletion: {
     shortAction: 'Delete',
     action: 'Delete bill',
@@ -84,11 +89,11 @@ export const bills: typeof portuguese = {
   },
   boleto: {
     label: 'Boleto line',
-    placeholder: 'The digits above the barcode',
+    placeholder: 'The 47 or 48 digits',
     optionalHint: 'Optional. You can add it when you pay.',
     requiredHint: "To pay here, enter this bill's boleto.",
     progress: '{{digitCount}} of {{expectedCount}} digits',
-    valid: 'Valid line. Check the amount against the boleto.',
+    valid: 'Valid line. Check the amount.',
     errors: {
       LENGTH:
         'The line needs {{expectedCount}} digits, and this one has {{digitCount}}',

@@ -49,7 +49,7 @@ export const bills = {
     reminderDays_zero: 'Só no dia',
     reminderDays_one: '1 dia antes',
     reminderDays_other: '{{count}} dias antes',
-    reminderHint: 'No dia do vencimento, sempre avisamos às 9h.',
+    reminderHint: 'Avisamos às 9h, também no dia do vencimento.',
     recurrence: 'Repetir todo mês',
     recurrenceHint: 'Ao pagar, criamos a do mês seguinte.',
     done: 'OK',
@@ -70,6 +70,11 @@ export const bills = {
     confirm: 'Sair sem salvar',
     cancel: 'Continuar aqui',
   },
+  unsentLine: {
+    title: 'Sair sem pagar?',
+    message: 'O código que você informou não fica salvo.',
+    confirm: 'Sair sem pagar',
+  },
   billDeletion: {
     shortAction: 'Excluir',
     action: 'Excluir conta',
@@ -86,11 +91,11 @@ export const bills = {
   },
   boleto: {
     label: 'Código do boleto',
-    placeholder: 'Os números acima do código de barras',
+    placeholder: 'Os 47 ou 48 números do boleto',
     optionalHint: 'Opcional. Você pode informar na hora de pagar.',
     requiredHint: 'Para pagar por aqui, informe o boleto desta conta.',
     progress: '{{digitCount}} de {{expectedCount}} números',
-    valid: 'Código válido. Confira o valor com o do boleto.',
+    valid: 'Código válido. Confira o valor.',
     errors: {
       LENGTH:
         'O código precisa ter {{expectedCount}} números, e este tem {{digitCount}}',

@@ -1,18 +1,25 @@
 import type { BillFields } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import type { AppNavigation } from '../../../navigation/routes';
 import { useNotificationPermission } from '../../alerts';
-import { Banner, Button, InlineError, OfflineBanner, Screen } from '../../ui';
+import {
+  Banner,
+  Button,
+  InlineError,
+  OfflineBanner,
+  Screen,
+  UnsavedChangesGuard,
+} from '../../ui';
+import { useBillDrafts } from '../hooks/useBillDrafts';
 import { useBillForm } from '../hooks/useBillForm';
 import { useBillMutation } from '../hooks/useBillMutation';
 import { saveBill } from '../utils/billOperations';
 import { BillFormFields } from './BillFormFields';
 import { DeleteBillModal } from './DeleteBillModal';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 /** What the editor opened: an empty form, a stored draft or a saved bill. */
 export interface EditorSource {
@@ -22,6 +29,8 @@ export interface EditorSource {
   fields?: BillFields;
   refusalCode?: string | null;
 }
+
+type EditorPhase = 'editing' | 'deleting' | 'saved' | 'deleted';
 
 interface BillFormProps {
   source: EditorSource;
@@ -34,12 +43,12 @@ export function BillForm({ source, today }: BillFormProps) {
   const navigation = useNavigation<AppNavigation>();
   const translateError = useErrorTranslator();
   const { permissionStatus, requestPermission } = useNotificationPermission();
-  const [phase, setPhase] = useState<'editing' | 'deleting' | 'finished'>(
-    'editing'
-  );
+  const [phase, setPhase] = useState<EditorPhase>('editing');
+  const isFinished = phase === 'saved' || phase === 'deleted';
+  const hasDraft = useBillDrafts().some((draft) => draft.id === id);
 
   const mutation = useBillMutation(saveBill, () => {
-    setPhase('finished');
+    setPhase('saved');
     if (isNew && permissionStatus === 'requestable') void requestPermission();
   });
   const form = useBillForm({
@@ -49,10 +58,15 @@ export function BillForm({ source, today }: BillFormProps) {
       mutation.mutate({ id, isNew, fields, refusalCode: null }),
   });
 
+  const closeEditor = useEffectEvent(() => {
+    // Only the Bills tab shows a draft, and a deleted bill has no screen to return to.
+    if (phase === 'saved' && !hasDraft) navigation.goBack();
+    else navigation.popTo('MainTabs', { screen: 'Bills' });
+  });
   // In an effect, because the guard must be off before the screen is removed.
   useEffect(() => {
-    if (phase === 'finished') navigation.popTo('MainTabs', { screen: 'Bills' });
-  }, [phase, navigation]);
+    if (isFinished) closeEditor();
+  }, [isFinished]);
 
   return (
     <Screen
@@ -93,12 +107,16 @@ export function BillForm({ source, today }: BillFormProps) {
       {source.fields && phase === 'deleting' && (
         <DeleteBillModal
           target={{ id, isDraft, payee: source.fields.payee }}
-          onDeleted={() => setPhase('finished')}
+          onDeleted={() => setPhase('deleted')}
           onCancel={() => setPhase('editing')}
         />
       )}
       <UnsavedChangesGuard
-        hasUnsavedChanges={form.isDirty && phase !== 'finished'}
+        hasUnsavedChanges={form.isDirty && !isFinished}
+        title={t('unsavedChanges.title')}
+        message={t('unsavedChanges.message')}
+        confirmLabel={t('unsavedChanges.confirm')}
+        cancelLabel={t('unsavedChanges.cancel')}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui';
@@ -36,6 +36,8 @@ export function BillItem({
   onDelete,
   children,
 }: BillItemProps) {
+  // Releasing a swipe must not count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const Icon = CATEGORY_ICONS[fields.category];
   const row = (
     <Pressable
@@ -44,6 +46,7 @@ export function BillItem({
         onDelete && [{ name: 'delete', label: deleteLabel }]
       }
       onAccessibilityAction={() => onDelete?.()}
+      disabled={isSwiping}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.item, pressed && styles.pressedItem]}
     >
@@ -62,7 +65,11 @@ export function BillItem({
   if (!onDelete) return row;
 
   return (
-    <SwipeToDelete label={deleteLabel} onDelete={onDelete}>
+    <SwipeToDelete
+      label={deleteLabel}
+      onDelete={onDelete}
+      onSwipingChange={setIsSwiping}
+    >
       {row}
     </SwipeToDelete>
   );

@@ -6,7 +6,7 @@ import type { AppNavigation } from '../../../navigation/routes';
 import { SmsVerificationModal } from '../../auth';
 import { BenefitsPausedBanner } from '../../home/components/BenefitsPausedBanner';
 import { StaleBalancesBanner } from '../../home/components/StaleBalancesBanner';
-import { Banner, Screen, useHeaderTitle } from '../../ui';
+import { Banner, Screen, UnsavedChangesGuard, useHeaderTitle } from '../../ui';
 import { UnresolvedRequestBanner } from '../../withdrawal';
 import { useBillPayment } from '../hooks/useBillPayment';
 import { BillActionsCard } from './BillActionsCard';
@@ -86,6 +86,13 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
         visible={payment.needsSmsCode}
         onVerified={payment.confirmPayment}
         onCancel={payment.cancelSmsVerification}
+      />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={offersPayment && payment.hasUnsentLine}
+        title={t('unsentLine.title')}
+        message={t('unsentLine.message')}
+        confirmLabel={t('unsentLine.confirm')}
+        cancelLabel={t('unsavedChanges.cancel')}
       />
     </Screen>
   );

@@ -1,4 +1,9 @@
-import { BOLETO_LINE_LENGTHS, getBoletoKind, parseBoleto } from '@folego/core';
+import {
+  BOLETO_LINE_LENGTHS,
+  getBoletoKind,
+  parseBoleto,
+  parseBoletoLine,
+} from '@folego/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +28,7 @@ export function BoletoField({
 }: BoletoFieldProps) {
   const { t } = useTranslation('bills');
   const [isTyping, setIsTyping] = useState(false);
-  const result = parseBoleto(digits, today);
+  const result = parseBoletoLine(digits, today);
   const counts = {
     digitCount: digits.length,
     expectedCount: BOLETO_LINE_LENGTHS[getBoletoKind(digits)],
@@ -46,9 +51,9 @@ export function BoletoField({
   }
 
   function handleTextChange(_maskedText: string, newDigits: string) {
-    // A keystroke is never converted: a line's first 44 digits can be a valid barcode by chance.
     const isKeystroke = Math.abs(newDigits.length - digits.length) <= 1;
-    if (!isKeystroke) return replaceDigits(newDigits);
+    const isDeletion = digits.startsWith(newDigits);
+    if (!isKeystroke && !isDeletion) return replaceDigits(newDigits);
     setIsTyping(true);
     onChange(newDigits);
   }

@@ -9,18 +9,22 @@ interface SwipeToDeleteProps {
   label: string;
   /** Called by a completed swipe, after which the row slides back. It must ask for confirmation. */
   onDelete: () => void;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 export function SwipeToDelete({
   label,
   onDelete,
+  onSwipingChange,
   children,
 }: SwipeToDeleteProps) {
   return (
     <Swipeable
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
         onDelete();

@@ -1,6 +1,6 @@
 import {
   checkEligibility,
-  parseBoleto,
+  parseBoletoLine,
   type Bill,
   type Home,
 } from '@folego/core';
@@ -17,7 +17,10 @@ export function useBillPayment(bill: Bill, home: Home) {
   const [boletoDigits, setBoletoDigits] = useState('');
   const [needsSmsCode, setNeedsSmsCode] = useState(false);
 
-  const boletoResult = parseBoleto(bill.boletoLine ?? boletoDigits, home.today);
+  const boletoResult = parseBoletoLine(
+    bill.boletoLine ?? boletoDigits,
+    home.today
+  );
   const boleto = boletoResult.valid ? boletoResult : null;
   // This one value is drawn and sent, so the confirmed amount is always the one on screen.
   const amountCents = boleto?.amountCents ?? bill.amountCents;
@@ -49,6 +52,8 @@ export function useBillPayment(bill: Bill, home: Home) {
   return {
     boletoDigits,
     setBoletoDigits,
+    hasUnsentLine:
+      bill.boletoLine === null && boletoDigits !== '' && !isSubmitting,
     boleto,
     amountCents,
     availableCents:

@@ -1,4 +1,4 @@
-import type { Bill } from '@folego/core';
+import type { AlertSchedule, Bill } from '@folego/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../../services/queryKeys';
 
@@ -14,6 +14,24 @@ export function replaceCachedBill(
     if (bill && bill.status !== 'paid') bills.push(bill);
     return { ...data, bills };
   });
+}
+
+/** Cancels the bill's triggers even if the connection drops before the schedule is refetched. */
+export function removeCachedReminders(
+  queryClient: QueryClient,
+  billId: string
+): void {
+  const state = queryClient.getQueryState<AlertSchedule>(queryKeys.alerts);
+  if (!state?.data) return;
+  const alerts = state.data.alerts.filter(
+    (alert) => alert.kind !== 'billReminder' || alert.billId !== billId
+  );
+  // The clock offset is derived from dataUpdatedAt and serverTime, so both stay unchanged.
+  queryClient.setQueryData(
+    queryKeys.alerts,
+    { ...state.data, alerts },
+    { updatedAt: state.dataUpdatedAt }
+  );
 }
 
 export function invalidateBillQueries(queryClient: QueryClient): void {

@@ -2,7 +2,7 @@ import {
   billFieldsSchema,
   DEFAULT_REMIND_DAYS_BEFORE,
   formatDecimal,
-  parseBoleto,
+  parseBoletoLine,
   parseMoney,
   type BillFields,
   type Boleto,
@@ -48,7 +48,7 @@ export function parseBillForm(
   values: BillFormValues,
   today: string
 ): ParsedBillForm {
-  const boletoResult = parseBoleto(values.boletoDigits, today);
+  const boletoResult = parseBoletoLine(values.boletoDigits, today);
   const boleto = boletoResult.valid ? boletoResult : null;
   const hasInvalidBoleto = values.boletoDigits !== '' && !boleto;
   const amountCents =

@@ -6,7 +6,7 @@ import {
   type RequestError,
 } from '../../../services/requestError';
 import type { Session } from '../../../services/session/session';
-import { replaceCachedBill } from './billCache';
+import { removeCachedReminders, replaceCachedBill } from './billCache';
 import {
   DRAFTS_QUERY_KEY,
   isPendingDraft,
@@ -55,6 +55,7 @@ export async function deleteBill(session: Session, id: string): Promise<void> {
     if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
   }
   replaceCachedBill(session.queryClient, id, null);
+  removeCachedReminders(session.queryClient, id);
   await discardDraft(session, id);
 }
 
@@ -64,6 +65,7 @@ export async function markBillPaid(
 ): Promise<void> {
   await session.api.callEndpoint('markBillPaid', { params: { id } });
   replaceCachedBill(session.queryClient, id, null);
+  removeCachedReminders(session.queryClient, id);
 }
 
 async function sendDraft(session: Session, draft: BillDraft): Promise<void> {
