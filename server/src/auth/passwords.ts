@@ -6,7 +6,7 @@ import { runInTransaction, type Queryable } from '../database/pool';
 import { computeSha256 } from '../hashing';
 import { ApiError } from '../http/errors';
 import { consumeRateLimit } from './rateLimits';
-import type { Session } from './session';
+import { requireSmsSignIn, type Session } from './session';
 import { createSession, revokeOtherSessions } from './tokens';
 
 /** OWASP's minimum. Hashes are compared as text, so a change invalidates the stored passwords. */
@@ -57,12 +57,7 @@ export async function setCredentials(
   session: Session,
   credentials: Credentials
 ): Promise<void> {
-  if (session.signInMethod !== 'sms') {
-    throw new ApiError(
-      'SMS_VERIFICATION_REQUIRED',
-      'Setting credentials needs a token from an SMS sign-in'
-    );
-  }
+  requireSmsSignIn(session);
   await consumeRateLimit(pool, 'passwordChangesPerAccount', session.accountId);
 
   await runInTransaction(pool, async (client) => {

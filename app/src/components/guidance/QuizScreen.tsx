@@ -2,8 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../hooks/useErrorTranslator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppScreenProps } from '../../navigation/routes';
-import { Button, InlineError, OfflineBanner, Screen, TextLink } from '../ui';
-import { QuizExitModal } from './components/QuizExitModal';
+import {
+  Button,
+  InlineError,
+  OfflineBanner,
+  Screen,
+  TextLink,
+  UnsavedChangesGuard,
+} from '../ui';
 import { QuizQuestion } from './components/QuizQuestion';
 import { QuizResult } from './components/QuizResult';
 import { useQuiz } from './hooks/useQuiz';
@@ -63,7 +69,13 @@ export function QuizScreen({ navigation }: AppScreenProps<'Quiz'>) {
           />
         )}
       </Screen>
-      <QuizExitModal hasUnsavedAnswers={quiz.hasUnsavedAnswers} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={quiz.hasUnsavedAnswers}
+        title={t('quiz.exit.title')}
+        message={t('quiz.exit.message')}
+        confirmLabel={t('quiz.exit.confirm')}
+        cancelLabel={t('quiz.exit.cancel')}
+      />
     </>
   );
 }
