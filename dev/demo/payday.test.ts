@@ -1,0 +1,51 @@
+import { setUpDevServer } from '../../test/support/devServer';
+import { TEST_LOGINS } from '../testLogins';
+import { runPayday } from './payday';
+
+const server = setUpDevServer();
+
+/** Payday moves the clock past the expiry of an access token. */
+const signIn = () => server.signInAndLink(TEST_LOGINS.main);
+
+test('payday repays a salary advance and starts October with new balances', async () => {
+  const { id } = await (await signIn()).drawAdvance({ amountCents: 20000 });
+  await runPayday(server.url);
+
+  const employee = await signIn();
+  expect(await employee.getAdvance(id)).toMatchObject({
+    status: 'repaid',
+    deductions: [{ kind: 'monthly', month: '2027-09', amountCents: 20000 }],
+  });
+  expect(await employee.getHome()).toMatchObject({
+    today: '2027-10-10',
+    balances: [
+      { availableCents: 48387, blockedReason: null },
+      { availableCents: 135000, blockedReason: null },
+      { availableCents: 40000, blockedReason: null },
+    ],
+  });
+});
+
+test('five paydays cross the new year and deduct a 13th advance once, in November', async () => {
+  const { id } = await (
+    await signIn()
+  ).drawAdvance({ type: 'thirteenth', amountCents: 100000 });
+  for (let count = 0; count < 5; count += 1) await runPayday(server.url);
+
+  const employee = await signIn();
+  expect((await employee.getHome()).today).toBe('2028-02-10');
+  expect((await employee.getAdvance(id)).deductions).toEqual([
+    { kind: 'thirteenthFirst', month: '2027-11', amountCents: 100000 },
+  ]);
+});
+
+test('payday also closes the months that a clock change skipped', async () => {
+  await server.http.put('/dev/clock', { now: '2027-11-03T12:00:00Z' });
+  await runPayday(server.url);
+
+  const employee = await signIn();
+  expect(await employee.getBalance('salary')).toMatchObject({
+    availableCents: 48387,
+    blockedReason: null,
+  });
+});

@@ -1,0 +1,62 @@
+import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
+import { seedIfNeeded, startDevServer } from '../../dev/server/devServer';
+import { createEmployeeActions } from './factories';
+import { createHttpClient, requireSuccess } from './httpClient';
+
+/** Runs the dev server on a new copy of the seeded database for each test of the calling file. */
+export function setUpDevServer() {
+  let seededDatabaseUrl;
+  let runningServer;
+
+  const server = {
+    async restartServer() {
+      await runningServer.stop();
+      await startServer();
+    },
+
+    /** Signs in with the password, and returns an HTTP client for the employee routes. */
+    async signIn({ email, password }) {
+      const tokens = await requireSuccess(
+        server.http.post('/auth/login', { email, password })
+      );
+      return createHttpClient(server.url, tokens.accessToken);
+    },
+
+    async signInAndLink(login) {
+      const http = await server.signIn(login);
+      const { employments } = await requireSuccess(
+        http.post('/employment/match', { cpf: login.cpf })
+      );
+      const employmentId = employments[0].id;
+      await requireSuccess(http.post('/employment/link', { employmentId }));
+      return { http, ...createEmployeeActions(http, employmentId) };
+    },
+  };
+
+  async function startServer() {
+    await seedIfNeeded(server.databaseUrl);
+    runningServer = await startDevServer({
+      databaseUrl: server.databaseUrl,
+      port: 0,
+    });
+    server.url = runningServer.url;
+    server.http = createHttpClient(server.url);
+  }
+
+  beforeAll(async () => {
+    seededDatabaseUrl = await createTemporaryDatabase(
+      process.env.TEMPLATE_DATABASE_URL
+    );
+    await seedIfNeeded(seededDatabaseUrl);
+  });
+  beforeEach(async () => {
+    server.databaseUrl = await createTemporaryDatabase(seededDatabaseUrl);
+    await startServer();
+  });
+  afterEach(async () => {
+    await runningServer.stop();
+    await dropDatabase(server.databaseUrl);
+  });
+  afterAll(() => dropDatabase(seededDatabaseUrl));
+  return server;
+}
