@@ -6,6 +6,7 @@ import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 import {
   launchWithReminders,
+  pressLink,
   signInWithSms,
   WELCOME_HEADLINE,
 } from './accountSteps';

@@ -1,7 +1,7 @@
 import type { AppStateStatus } from 'react-native';
 import type { DeviceAuthenticator, Unsubscribe } from './deviceServices';
 
-export const LOCK_TIMEOUT_MS = 5 * 60_000;
+const LOCK_TIMEOUT_MS = 5 * 60_000;
 
 /** Its `authenticateUser` shows the device's prompt, and a success also unlocks the app. */
 export interface AppLock extends DeviceAuthenticator {

@@ -7,7 +7,6 @@ export const profile: typeof portuguese = {
     hint: 'To change your name or phone, talk to HR.',
   },
   employer: {
-    benefitsTitle: 'Enabled benefits',
     noBenefits: 'No benefit is enabled at the moment.',
     benefits: {
       salary: 'Salary advance',

@@ -5,7 +5,6 @@ export const profile = {
     hint: 'Para mudar o nome ou o celular, fale com o RH.',
   },
   employer: {
-    benefitsTitle: 'Benefícios liberados',
     noBenefits: 'Nenhum benefício liberado no momento.',
     benefits: {
       salary: 'Antecipação de salário',
