@@ -230,7 +230,7 @@ function createPayrollActions(server, employer, employment) {
   };
 }
 
-export function createEmployeeActions(http, employmentId) {
+function createEmployeeActions(http, employmentId) {
   const actions = {
     getHome: () => requireSuccess(http.get('/home')),
     getAdvance: (id) => requireSuccess(http.get(`/advances/${id}`)),
