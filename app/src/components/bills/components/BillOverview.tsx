@@ -1,5 +1,5 @@
 import type { Bill, Home } from '@folego/core';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
@@ -27,6 +27,8 @@ interface BillOverviewProps {
 export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   const { t } = useTranslation('bills');
   const navigation = useNavigation<AppNavigation>();
+  // A covered screen cannot present the guard's modal on iOS.
+  const isFocused = useIsFocused();
   const payment = useBillPayment(bill, home);
 
   const hasBillPay = home.agreement.benefits.includes('billPay');
@@ -88,7 +90,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
         onCancel={payment.cancelSmsVerification}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={offersPayment && payment.hasUnsentLine}
+        hasUnsavedChanges={isFocused && offersPayment && payment.hasUnsentLine}
         title={t('unsentLine.title')}
         message={t('unsentLine.message')}
         confirmLabel={t('unsentLine.confirm')}

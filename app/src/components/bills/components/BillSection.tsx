@@ -14,7 +14,7 @@ export function BillSection({ title, totalCents, children }: BillSectionProps) {
   return (
     <View style={styles.section}>
       <SplitRow>
-        <AppText variant="heading" role="heading">
+        <AppText variant="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
         {totalCents !== undefined && (
@@ -28,4 +28,5 @@ export function BillSection({ title, totalCents, children }: BillSectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginBottom: spacing.sm },
+  title: { flexShrink: 1 },
 });
