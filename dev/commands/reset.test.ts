@@ -28,7 +28,7 @@ describe('on the database of a running dev server', () => {
     );
 
     const employee = await server.signInAndLink(TEST_LOGINS.main);
-    expect((await employee.getBalance('salary')).availableCents).toBe(50000);
+    expect((await employee.getHome()).balances[0].availableCents).toBe(50000);
   });
 });
 

@@ -44,7 +44,7 @@ test('payday also closes the months that a clock change skipped', async () => {
   await runPayday(server.url);
 
   const employee = await signIn();
-  expect(await employee.getBalance('salary')).toMatchObject({
+  expect((await employee.getHome()).balances[0]).toMatchObject({
     availableCents: 48387,
     blockedReason: null,
   });

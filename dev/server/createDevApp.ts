@@ -43,12 +43,10 @@ export function createDevApp(context: DevContext): Express {
     })),
   }));
 
-  return app
-    .use(createErrorHandler(context.logger))
-    .use(
-      createApp(context, {
-        providerApiKey: PROVIDER_API_KEY,
-        trustedProxyCount: 0,
-      })
-    );
+  return app.use(createErrorHandler(context.logger)).use(
+    createApp(context, {
+      providerApiKey: PROVIDER_API_KEY,
+      trustedProxyCount: 0,
+    })
+  );
 }

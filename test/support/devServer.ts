@@ -1,7 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
 import { seedIfNeeded, startDevServer } from '../../dev/server/devServer';
-import { createEmployeeActions } from './factories';
 import { createHttpClient, requireSuccess } from './httpClient';
+import { waitUntil } from './waitUntil';
+
+/** Requests an advance by Pix at the demo's standard fee, and returns it once it has settled. */
+async function drawAdvance(http, fields) {
+  const id = randomUUID();
+  const body = {
+    type: 'salary',
+    amountCents: 20000,
+    expectedFeeCents: 500,
+    destination: 'pix',
+    ...fields,
+  };
+  await requireSuccess(http.post('/advances', body).set('Idempotency-Key', id));
+  return waitUntil(async () => {
+    const advance = await requireSuccess(http.get(`/advances/${id}`));
+    return advance.settledAt && advance;
+  });
+}
 
 /** Runs the dev server on a new copy of the seeded database for each test of the calling file. */
 export function setUpDevServer() {
@@ -29,7 +47,12 @@ export function setUpDevServer() {
       );
       const employmentId = employments[0].id;
       await requireSuccess(http.post('/employment/link', { employmentId }));
-      return { http, ...createEmployeeActions(http, employmentId) };
+      return {
+        http,
+        getHome: () => requireSuccess(http.get('/home')),
+        getAdvance: (id) => requireSuccess(http.get(`/advances/${id}`)),
+        drawAdvance: (fields) => drawAdvance(http, { employmentId, ...fields }),
+      };
     },
   };
 
