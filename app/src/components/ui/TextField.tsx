@@ -60,6 +60,7 @@ export function TextField({
           style={[
             styles.input,
             isCode && styles.codeInput,
+            inputProps.multiline && styles.multilineInput,
             isReadOnly && styles.readOnlyInput,
           ]}
         />
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
     fontWeight: typography.title.fontWeight,
     letterSpacing: spacing.sm,
   },
+  multilineInput: { minHeight: sizes.touchTarget + spacing.lg },
   readOnlyInput: { color: colors.secondaryText },
 });

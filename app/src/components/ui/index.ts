@@ -11,7 +11,6 @@ export { FieldFrame, type FieldFrameProps } from './FieldFrame';
 export { IconButton } from './IconButton';
 export { InlineError } from './InlineError';
 export { LargeAmount } from './LargeAmount';
-export { LoadingState } from './LoadingState';
 export { MoneyRow } from './MoneyRow';
 export { NavigationRow } from './NavigationRow';
 export { OfflineBanner } from './OfflineBanner';

@@ -60,7 +60,9 @@ export function MainBalanceCard({ home, balance }: MainBalanceCardProps) {
         )}
         {!restriction && (
           <SplitRow>
-            <AppText variant="detail">{caption}</AppText>
+            <AppText variant="detail" style={styles.caption}>
+              {caption}
+            </AppText>
             {home.agreement.benefits.includes(type) && (
               <AppText variant="detail">
                 {t('requestBy', {
@@ -90,5 +92,6 @@ export function MainBalanceCard({ home, balance }: MainBalanceCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.sm },
+  caption: { flexShrink: 1 },
   restriction: { gap: spacing.xs },
 });

@@ -56,6 +56,7 @@ export function ReceiptTimeline({ withdrawal }: ReceiptTimelineProps) {
             <SplitRow>
               <AppText
                 variant="detail"
+                style={styles.label}
                 color={tone === 'neutral' ? 'secondaryText' : 'text'}
               >
                 {label}
@@ -73,5 +74,6 @@ export function ReceiptTimeline({ withdrawal }: ReceiptTimelineProps) {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flexShrink: 1 },
   texts: { flex: 1 },
 });
