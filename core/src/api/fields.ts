@@ -28,6 +28,10 @@ export function createTextSchema(maxLength: number) {
     .refine(
       (text) => !/[\0\ud800-\udfff]/u.test(text),
       'must not contain NUL or an unpaired surrogate'
+    )
+    .refine(
+      (text) => !text.includes('\ufffd'),
+      'contains U+FFFD, which replaces bytes that are not UTF-8'
     );
 }
 
@@ -42,7 +46,7 @@ export const phoneSchema = createNormalizingSchema(
 export const uuidSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: uuidSchema });
 export const dateSchema = z.iso
-  .date()
+  .date('must be a calendar date in the form YYYY-MM-DD')
   .regex(/^(19|20)/, 'year must be from 1900 to 2099');
 export const monthSchema = z
   .string()
@@ -51,8 +55,20 @@ export const monthSchema = z
     'must be a month in the form YYYY-MM'
   );
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .regex(/^(19|20)/, 'year must be from 1900 to 2099');
+  .datetime({
+    offset: true,
+    error: 'must be a timestamp in the form 2027-09-10T08:00:00-03:00',
+  })
+  .regex(/^(19|20)/, 'year must be from 1900 to 2099')
+  // PostgreSQL cannot parse every timestamp that ISO 8601 allows.
+  .refine(
+    (text) => !/\.\d{10}/.test(text),
+    'must have at most 9 decimal places'
+  )
+  .refine(
+    (text) => !/[+-](1[5-9]|2\d):\d\d$/.test(text),
+    'offset must be under 15 hours'
+  );
 export const currencySchema = z.literal('BRL');
 
 /** An amount in a request. Totals in responses can be larger, and use `z.int()`. */

@@ -34,7 +34,9 @@ function allowBlank<Schema extends z.ZodType>(schema: Schema) {
     .optional();
 }
 
-const agreementRequestSchema = agreementSchema.extend({
+// Strict, because a misspelled timeZone would take the default.
+const agreementRequestSchema = z.strictObject({
+  ...agreementSchema.shape,
   timeZone: z
     .string()
     .regex(
@@ -73,7 +75,8 @@ const employmentRowSchema = z.object({
 });
 export type EmploymentRow = z.infer<typeof employmentRowSchema>;
 
-const workDayRowSchema = z.object({
+// Strict, because a misspelled prepaidCents would offer pay that was already received.
+const workDayRowSchema = z.strictObject({
   employmentId: externalIdSchema,
   month: monthSchema,
   daysWorked: z
@@ -81,7 +84,11 @@ const workDayRowSchema = z.object({
     .min(0)
     .max(31)
     .describe('Calendar days employed so far, net of absences'),
-  daysInMonth: z.int().min(28).max(31),
+  daysInMonth: z
+    .int()
+    .min(28)
+    .max(31)
+    .describe("The month's calendar length, or 30"),
   absences: z.int().min(0).max(31),
   prepaidCents: centsSchema
     .default(0)

@@ -8,7 +8,6 @@ import {
   timestampSchema,
   uuidSchema,
 } from '../api/fields';
-import { getMonthNumber } from '../dates';
 import { payrollKindSchema } from '../payroll/deductions';
 import {
   createRowsSchema,
@@ -17,15 +16,15 @@ import {
   externalIdSchema,
 } from './fields';
 
-const MARCH = 3;
 const MAX_RUN_EMPLOYMENTS = 100_000;
 const RUN_PATH = `${EMPLOYER_PATH}/payroll-runs/:runId`;
 const runParamsSchema = employerParamsSchema.extend({
   runId: externalIdSchema,
 });
 
+// Strict, because a misspelled employmentIds would make a run cover all employments.
 const openRunRequestSchema = z
-  .object({
+  .strictObject({
     kind: payrollKindSchema,
     month: monthSchema.describe(
       'For a 13th run, a month of the year that it pays'
@@ -39,16 +38,6 @@ const openRunRequestSchema = z
     {
       path: ['employmentIds'],
       message: 'is required for a termination run',
-    }
-  )
-  // A late final run sent with the current month would end the new year's 13th for everyone.
-  .refine(
-    ({ kind, month }) =>
-      kind !== 'thirteenthFinal' || getMonthNumber(month) > MARCH,
-    {
-      path: ['month'],
-      message:
-        'must be after March in a thirteenthFinal run; a late one takes December of the year that it pays',
     }
   )
   .refine(

@@ -39,6 +39,8 @@ export async function openRun(
 
   const { kind, month } = request;
   if (kind === 'monthly') await assertNextMonth(transaction, month);
+  if (kind === 'thirteenthFinal')
+    assertFinalRunNotPremature(transaction, getYear(month));
   if (isThirteenthRun(request))
     await assertNoFinalRun(transaction, getYear(month));
   const memberIds = await resolveMemberIds(transaction, request);
@@ -115,6 +117,17 @@ async function assertNextMonth(
       `${month} is out of order; the next monthly run is ${expectedMonth}`
     );
   }
+}
+
+/** A late final run sent with the new `year` would end that year's 13th balances irreversibly. */
+function assertFinalRunNotPremature(
+  { today }: EmployerTransaction,
+  year: number
+): void {
+  const earliestDate = `${year}-04-01`;
+  if (today >= earliestDate) return;
+  const reason = `the final 13th run of ${year} cannot open before ${earliestDate}; a late one takes December of the year that it pays`;
+  throw createFieldError([{ field: 'month', reason }]);
 }
 
 async function assertNoFinalRun(

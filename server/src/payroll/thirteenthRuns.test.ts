@@ -153,6 +153,15 @@ describe('a first instalment with a vacation', () => {
   });
 });
 
+test('a misspelled employmentIds is refused instead of covering all employments', async () => {
+  const { employer, externalId } = await createEmployee(server);
+  const { body } = await employer.openRun('vacation', {
+    ...FIRST,
+    employmentId: externalId,
+  });
+  expect(body.message).toContain('"employmentId"');
+});
+
 test('a withdrawal in one open run is omitted from another', async () => {
   const employee = await createEmployeeOn('2027-12-05');
   await drawThirteenth(employee, 50000);
@@ -172,14 +181,17 @@ test('after a first run that paid the employee nothing, the final instalment ded
 });
 
 describe('the final instalment', () => {
-  test('is refused with a month in January', async () => {
-    const employee = await createEmployeeOn('2028-01-05');
-    const { body } = await employee.employer.openRun('final', {
-      ...FINAL,
-      month: '2028-01',
-    });
-    expect(body.errors).toMatchObject([{ field: 'month' }]);
-  });
+  test.each(['2028-01', '2028-12', '2029-12'])(
+    'is refused in January 2028 with month %s',
+    async (month) => {
+      const employee = await createEmployeeOn('2028-01-05');
+      const { body } = await employee.employer.openRun('final', {
+        ...FINAL,
+        month,
+      });
+      expect(body.errors).toMatchObject([{ field: 'month' }]);
+    }
+  );
 
   test('leaves an advance that was still processing to the monthly run', async () => {
     const employee = await createEmployeeOn('2027-12-10');

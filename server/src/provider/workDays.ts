@@ -1,8 +1,15 @@
-import { countMonthDaysInRange, type FieldError } from '@folego/core';
+import {
+  countDaysInMonth,
+  countMonthDaysInRange,
+  type FieldError,
+} from '@folego/core';
 import type { BatchResult, WorkDayRow } from '@folego/core/provider';
 import { storeBatch } from './batch';
 import type { EmployerTransaction } from './employers';
 import { describeUnknownEmployment, findEmployments } from './employmentLookup';
+
+/** Brazilian payrolls commonly divide every monthly salary by 30. */
+const COMMERCIAL_MONTH_DAYS = 30;
 
 export const UPSERT_WORK_DAYS = `
   INSERT INTO work_days (
@@ -46,6 +53,17 @@ async function validateWorkDays(
     ({ employmentId, month, daysWorked, daysInMonth }, index) => {
       const employment = employments.get(employmentId);
       if (!employment) return describeUnknownEmployment(index, employmentId);
+
+      if (
+        daysInMonth !== COMMERCIAL_MONTH_DAYS &&
+        daysInMonth !== countDaysInMonth(month)
+      ) {
+        return {
+          index,
+          field: 'daysInMonth',
+          reason: `${daysInMonth} is neither the length of ${month} nor ${COMMERCIAL_MONTH_DAYS}`,
+        };
+      }
 
       const field = 'daysWorked';
       if (daysWorked > daysInMonth) {
