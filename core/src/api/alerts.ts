@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { withdrawalTypeSchema } from '../agreement';
+import { upcomingBillSchema } from './bills';
 import type { EndpointTable } from './endpoint';
 import {
   createTextSchema,
   currencySchema,
-  dateSchema,
   timestampSchema,
   uuidSchema,
 } from './fields';
@@ -20,7 +20,7 @@ const alertSchema = z.discriminatedUnion('kind', [
     billId: uuidSchema,
     payee: z.string(),
     amountCents: z.int(),
-    dueDate: dateSchema,
+    dueDate: upcomingBillSchema.shape.dueDate,
     daysUntilDue: z.int().describe('Counted from the day of triggerAt'),
   }),
   baseAlertSchema.extend({

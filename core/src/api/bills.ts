@@ -56,7 +56,8 @@ export const upcomingBillSchema = z.object({
   id: uuidSchema,
   payee: z.string(),
   amountCents: z.int(),
-  dueDate: dateSchema,
+  // Recurrence can pass the last year that dateSchema accepts.
+  dueDate: z.iso.date(),
   status: billStatusSchema,
 });
 export type UpcomingBill = z.infer<typeof upcomingBillSchema>;
