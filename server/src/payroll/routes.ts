@@ -14,6 +14,9 @@ import { cancelRun, openRun } from './openRun';
 import { requireRun } from './runRepository';
 import { formatDeductionsCsv, serializeRunHeader } from './serialization';
 
+/** Matches an Accept header with or without the charset parameter. */
+const CSV_MEDIA_TYPE = 'text/csv; charset=utf-8';
+
 export function registerPayrollRoutes(
   routes: RouteRegistry,
   context: ServerContext
@@ -40,7 +43,7 @@ export function registerPayrollRoutes(
       const employerId = await requireEmployerId(pool, params.employerId);
       const run = await requireRun({ client: pool, employerId }, params.runId);
       const deductions = await selectDeductions(pool, run.id);
-      return request.accepts('json', 'csv') === 'csv'
+      return request.accepts('json', CSV_MEDIA_TYPE) === CSV_MEDIA_TYPE
         ? new FileResponse(
             `descontos-${run.kind}-${run.month}.csv`,
             formatDeductionsCsv(deductions)

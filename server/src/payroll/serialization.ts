@@ -44,7 +44,7 @@ export function formatDeductionsCsv(deductions: RunDeduction[]): string {
   ];
   const rows = deductions.map(
     ({ employmentId, cpf, name, amountCents, deductedCents, withdrawals }) => [
-      employmentId,
+      formatCsvId(employmentId),
       // The punctuation makes a spreadsheet read the CPF as text and keep its leading zeros.
       formatCpf(cpf),
       name,
@@ -64,6 +64,13 @@ export function formatDeductionsCsv(deductions: RunDeduction[]): string {
     escape_formulas: true,
     quoted_match: /[\r\n]/,
   });
+}
+
+/** Prefixes an apostrophe where a spreadsheet would alter `id`, as with 000123, 12-3 or 1E5. */
+function formatCsvId(id: string): string {
+  const resemblesNumberOrDate = /^\d[\d.,:/e -]*$/i.test(id);
+  const isShortInteger = /^[1-9]\d{0,10}$/.test(id);
+  return resemblesNumberOrDate && !isShortInteger ? `'${id}` : id;
 }
 
 function formatCsvAmount(cents: number): string {
