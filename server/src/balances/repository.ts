@@ -37,7 +37,8 @@ export const AGREEMENT_JSON = `
   )`;
 
 // One statement, so that every part comes from the same database snapshot.
-const SELECT_SNAPSHOTS = `
+// $1 and $2 are the account's CPF and phone, and $3 is the current time.
+const SELECT_ALL_SNAPSHOTS = `
   SELECT
     local_time::date AS today,
     json_build_object(
@@ -105,6 +106,9 @@ const SELECT_SNAPSHOTS = `
   ) year_to_date
   WHERE employment.cpf = $1 AND employment.phone = $2`;
 
+/** Takes the account's CPF and phone, the current time and the employment id as $1 to $4. */
+export const SELECT_SNAPSHOT = `${SELECT_ALL_SNAPSHOTS} AND employment.id = $4`;
+
 /** Returns undefined unless the employment has the session's CPF and phone. */
 export async function selectSnapshot(
   database: Queryable,
@@ -114,7 +118,7 @@ export async function selectSnapshot(
 ): Promise<SnapshotRow | undefined> {
   const { rows } = await database.query<SnapshotRow>({
     name: 'select-snapshot',
-    text: `${SELECT_SNAPSHOTS} AND employment.id = $4`,
+    text: SELECT_SNAPSHOT,
     values: [session.cpf, session.phone, now, employmentId],
   });
   return rows[0];
@@ -127,7 +131,7 @@ export async function selectAllSnapshots(
 ): Promise<SnapshotRow[]> {
   const { rows } = await database.query<SnapshotRow>({
     name: 'select-all-snapshots',
-    text: SELECT_SNAPSHOTS,
+    text: SELECT_ALL_SNAPSHOTS,
     values: [session.cpf, session.phone, now],
   });
   return rows;

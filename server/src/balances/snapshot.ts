@@ -62,7 +62,10 @@ export async function loadAllSnapshots(
   return rows.map((row) => buildSnapshot(row, session));
 }
 
-function buildSnapshot(row: SnapshotRow, session: Session): EmploymentSnapshot {
+export function buildSnapshot(
+  row: SnapshotRow,
+  session: Session
+): EmploymentSnapshot {
   const { today } = row;
   const payroll = buildPayrollState(row);
   const withdrawals = row.withdrawals ?? [];
