@@ -2,7 +2,7 @@ import type { ServerContext } from '../context';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
 
-export async function deleteExpiredRows({
+async function deleteExpiredRows({
   pool,
   clock,
 }: ServerContext): Promise<void> {
