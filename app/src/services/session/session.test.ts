@@ -106,6 +106,14 @@ describe('signOut', () => {
   });
 });
 
+test('writeStoredSession clears the storage that a failed sign-out left', async () => {
+  await writeUserData(device.services);
+
+  await writeStoredSession(device.services, TOKENS);
+
+  expect(await device.services.keyValueStore.getItem('draft')).toBeNull();
+});
+
 describe('readStoredSession', () => {
   test('returns the tokens of the last sign-in', async () => {
     expect(await readStoredSession(device.services)).toEqual(TOKENS);

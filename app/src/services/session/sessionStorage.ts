@@ -10,6 +10,8 @@ export async function writeStoredSession(
   { tokenStore, keyValueStore }: SessionStores,
   tokens: StoredTokens
 ): Promise<void> {
+  // If the last sign-out failed to clear it, the store still holds that account's data.
+  await keyValueStore.clear();
   await tokenStore.writeTokens(tokens);
   await keyValueStore.setItem(SESSION_MARKER_KEY, 'true');
 }
