@@ -18,6 +18,13 @@ body,
   scrollbar-width: none;
 }
 
+/* React Navigation sets its own web font inline. This is the one that react-native-web gives other text. */
+[style*='font-family: system-ui'] {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif !important;
+}
+
 /* The app's fields draw their own focus state. */
 input,
 textarea {
