@@ -84,3 +84,18 @@ test('a draft discarded offline leaves the list and the storage', async () => {
   await expectText('Nenhuma conta a pagar');
   expect(app.storage.get('billDrafts')).toBe('[]');
 });
+
+test('a draft that syncs while its editor is open is deleted from the server', async () => {
+  const { app, employee } = await launchWithBills(server, []);
+  await app.setOnline(false);
+  await saveRentDraft(app);
+  await pressButton(/Aluguel/);
+  await expectText('Descartar rascunho');
+  await app.setOnline(true);
+
+  await pressButton('Excluir esta conta');
+  await pressButton('Sim, excluir');
+
+  await expectText('Nenhuma conta a pagar');
+  expect(await listBills(employee)).toEqual([]);
+});

@@ -124,6 +124,29 @@ describe('the boleto line', () => {
     await expectInputValue('950');
   });
 
+  test('clearing an invalid line enables Save', async () => {
+    await launchEditor();
+    await fillField(LINE_LABEL, LINE_WITH_WRONG_DIGIT);
+    await expectText('Para salvar, confira o código do boleto.');
+    await pressLink('Apagar código');
+    await screen.findByRole('button', { name: 'Salvar', disabled: false });
+  });
+
+  test('a barcode pasted into the empty field becomes its line, with the amount beside it', async () => {
+    await launchEditor();
+    await fillField(LINE_LABEL, BARCODE_143);
+    await expectInputValue(MASKED_LINE_143);
+    await expectText('Boleto de R$ 143,27. Confira o valor.');
+  });
+
+  test('two keystrokes in one change event do not turn 44 digits into a barcode', async () => {
+    await launchEditor();
+    await fillField(LINE_LABEL, BARCODE_143.slice(0, 42));
+    await expectText(/este tem 42/);
+    await fillField(LINE_LABEL, BARCODE_143);
+    await expectText('44 de 47 números');
+  });
+
   test('the scanner ignores a partial read and converts a barcode to its line', async () => {
     const { app } = await launchEditor();
     await pressButton('Escanear');
@@ -161,6 +184,27 @@ test('a new bill is saved with every field, and appears in the list', async () =
       remindDaysBefore: 10,
     },
   ]);
+});
+
+test.each([
+  ['14327', '14.327,00'],
+  ['99.9', '99,90'],
+  ['1,234', '1,234'],
+])('the amount %s is shown as %s after blur', async (text, expectedText) => {
+  await launchEditor();
+  await fillField('Valor', text);
+  fireEvent(await screen.findByDisplayValue(text), 'blur');
+  await expectInputValue(expectedText);
+});
+
+test('with bill reminders turned off, the editor promises none', async () => {
+  const { employee } = await launchWithBills(server, []);
+  await employee.http.put('/account/notifications', {
+    billReminders: false,
+    paymentUpdates: true,
+  });
+  await openNewBill();
+  await expectText(/avisos de vencimento estão desligados/);
 });
 
 test('saving a new bill requests the notification permission', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { listBills } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
@@ -55,6 +56,13 @@ test('Bills lists each bill under Overdue, Due in 7 days or Later', async () => 
   ]);
 });
 
+test('offline, the cached list is shown with the time of its last update', async () => {
+  const { app } = await launchWithBills(server, [{}]);
+  await app.setOnline(false);
+  await expectText(/^Última atualização: [\d/]{10}, \d\d:\d\d\. O que você/);
+  await expectText('Energia');
+});
+
 test('Home shows the next 3 bills', async () => {
   await launchWithBills(server, FOUR_BILLS);
   await openTab('Início');
@@ -87,7 +95,7 @@ test("cancelling the confirmation of a screen reader's delete action keeps the b
     'accessibilityAction',
     { nativeEvent: { actionName: 'delete' } }
   );
-  await expectText('Excluir Energia?');
+  await expectText('Excluir a conta “Energia”?');
   await pressButton('Cancelar');
   expect(await listBills(employee)).toHaveLength(1);
 });
@@ -95,7 +103,7 @@ test("cancelling the confirmation of a screen reader's delete action keeps the b
 test('the editor deletes a bill without the gesture', async () => {
   const { employee } = await launchWithBills(server, [{}]);
   await openBillEditor(/Energia/);
-  await pressButton('Excluir conta');
+  await pressButton('Excluir esta conta');
   await pressButton('Sim, excluir');
   await expectText('Nenhuma conta a pagar');
   expect(await listBills(employee)).toEqual([]);
@@ -105,7 +113,7 @@ test('a deletion whose response is lost shows an error, and succeeds when repeat
   const { app } = await launchWithBills(server, [{}]);
   app.network.dropNextResponse('deleteBill');
   await openBillEditor(/Energia/);
-  await pressButton('Excluir conta');
+  await pressButton('Excluir esta conta');
   await pressButton('Sim, excluir');
   await expectText(/Não foi possível conectar/);
 
@@ -132,4 +140,18 @@ test('denied notifications show a banner until they are allowed in the settings'
   await waitFor(() =>
     expect(screen.queryAllByText('Notificações desativadas').length).toBe(0)
   );
+});
+
+test('a permission request that ends blocked opens the settings on Android only', async () => {
+  const { app } = await launchWithBills(
+    server,
+    [],
+    {},
+    { notificationPermission: 'requestable', permissionPromptResult: 'blocked' }
+  );
+  await pressLink('Ativar notificações');
+  await waitFor(() =>
+    expect(app.device.notificationPermission).toBe('blocked')
+  );
+  expect(app.device.settingsOpenCount).toBe(Platform.OS === 'android' ? 1 : 0);
 });

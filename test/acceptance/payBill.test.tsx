@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createBill,
   LINE_143,
@@ -18,7 +18,7 @@ import {
   openTab,
   pressButton,
 } from './advanceSteps';
-import { launchWithBills, LINE_LABEL } from './billSteps';
+import { launchWithBills, LINE_LABEL, saveBill } from './billSteps';
 
 const server = setUpTestServer();
 const CONFIRM_LABEL = 'Confirmar pagamento';
@@ -56,6 +56,11 @@ test('Pay Bill shows the balance source and the payroll that deducts the payment
   await expectText('vence em 15/09/2027');
   await expectRows('Salário disponível: R$ 500,00', 'Tarifa: Sem tarifa');
   await expectText('R$ 300,00 serão descontados na folha de setembro.');
+});
+
+test('a bill due today also shows its calendar date', async () => {
+  await launchPayBill();
+  await expectText('vence hoje, 10/09/2027');
 });
 
 test('a line entered at payment time replaces the saved amount, with a warning', async () => {
@@ -139,6 +144,43 @@ test('marking a monthly bill as paid lists its successor and moves no money', as
   await pressButton('Sim, já paguei');
   await expectText('vence em 10/10 · mensal');
   expect(await countWithdrawals(employee)).toBe(0);
+});
+
+test('marking a bill as paid with a typed line returns to Bills', async () => {
+  await launchPayBill({ boletoLine: null });
+  await fillField(LINE_LABEL, LINE_143);
+  await pressButton(/Marcar como paga/);
+  await pressButton('Sim, já paguei');
+  await expectText('Nenhuma conta a pagar');
+});
+
+test('a bill with an unsent edit cannot be paid with its previous line', async () => {
+  const { app } = await launchPayBill();
+  await pressButton('Editar conta');
+  await fillField(LINE_LABEL, LINE_300);
+  app.network.dropNextRequest('updateBill');
+  app.network.dropNextRequest('updateBill');
+  await saveBill();
+
+  await openTab('Início');
+  await pressButton(/Energia/);
+
+  await expectText(/a mudança ainda não foi salva/);
+  expect(queryConfirmButton()).toBeDisabled();
+});
+
+test('a rejected payment leaves the bill payable, with the line that was entered', async () => {
+  server.paymentGateway.mode = 'refusing';
+  await launchPayBill({ boletoLine: null });
+  await fillField(LINE_LABEL, LINE_143);
+  await pressButton(CONFIRM_LABEL);
+  await expectText(/O banco recusou/);
+
+  await pressButton('Voltar ao início');
+  await pressButton(/Energia/);
+
+  await waitFor(() => expect(queryConfirmButton()).toBeEnabled());
+  await expectRows('Salário disponível: R$ 500,00');
 });
 
 test('a bill whose payment is processing cannot be paid or edited', async () => {

@@ -19,11 +19,11 @@ export function BillEditorScreen({ route }: AppScreenProps<'BillEditor'>) {
   const drafts = useBillDrafts();
 
   function findSource(): EditorSource | undefined {
-    if (!billId) return { id: generateUuid(), isNew: true, isDraft: false };
+    if (!billId) return { id: generateUuid(), isNew: true };
     const draft = drafts.find(({ id }) => id === billId);
-    if (draft) return { ...draft, isDraft: true };
+    if (draft) return draft;
     const bill = billList?.bills.find(({ id }) => id === billId);
-    return bill && { id: billId, isNew: false, isDraft: false, fields: bill };
+    return bill && { id: billId, isNew: false, fields: bill };
   }
   // Read once, so that no refetch or sync replaces the form while the employee types.
   const [source] = useState(findSource);

@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useDateFormatter } from '../../utils/useDateFormatter';
 import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
 import { NotificationPermissionBanner } from '../alerts';
 import {
@@ -26,12 +27,14 @@ import { isPendingDraft } from './utils/draftStorage';
 
 export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
   const { t } = useTranslation('bills');
+  const { formatDateTime } = useDateFormatter();
   const query = useBills();
   useRefetchOnScreenFocus(query.refetch);
   const drafts = useBillDrafts();
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(
     null
   );
+  const dateTime = formatDateTime(new Date(query.dataUpdatedAt).toISOString());
   const openNewBill = () => navigation.navigate('BillEditor');
   const closeDeletion = () => setDeletionTarget(null);
 
@@ -71,7 +74,7 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
           />
         }
       />
-      {query.data && <OfflineBanner message={t('offline')} />}
+      {query.data && <OfflineBanner message={t('offline', { dateTime })} />}
       <RefreshFailedBanner query={query} />
       <NotificationPermissionBanner />
       <DraftList drafts={drafts} onDelete={setDeletionTarget} />

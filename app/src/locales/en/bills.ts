@@ -4,7 +4,7 @@ export const bills: typeof portuguese = {
   title: 'Bills',
   add: 'Add bill',
   offline:
-    'You can add bills. They stay on the phone until you are back online.',
+    'Last updated: {{dateTime}}. What you save stays on the phone until you are back online.',
   empty: {
     title: 'No bills to pay',
     message:
@@ -36,6 +36,8 @@ export const bills: typeof portuguese = {
   editor: {
     newTitle: 'New bill',
     editTitle: 'Edit bill',
+    offline:
+      'You can save: the bill stays on the phone until you are back online.',
     payee: 'Payee name',
     payeePlaceholder: 'E.g. Electricity',
     amount: 'Amount',
@@ -48,10 +50,12 @@ export const bills: typeof portuguese = {
     reminderDays_one: '1 day before',
     reminderDays_other: '{{count}} days before',
     reminderHint: 'Reminders arrive at 09:00, also on the due date.',
+    remindersOff: 'Due-date alerts are turned off in Profile.',
     recurrence: 'Repeat monthly',
     recurrenceHint: "Once it is paid, we add next month's.",
     done: 'OK',
     save: 'Save',
+    invalidBoleto: 'To save, check the boleto line.',
   },
   fieldErrors: {
     payeeRequired: 'Enter the payee name',
@@ -75,15 +79,15 @@ export const bills: typeof portuguese = {
   },
   billDeletion: {
     shortAction: 'Delete',
-    action: 'Delete bill',
-    title: 'Delete {{payee}}?',
+    action: 'Delete this bill',
+    title: 'Delete “{{payee}}”?',
     message: 'The bill leaves the list and its reminders are cancelled.',
     confirm: 'Yes, delete',
   },
   draftDeletion: {
     shortAction: 'Discard',
     action: 'Discard draft',
-    title: 'Discard the draft of {{payee}}?',
+    title: 'Discard the draft “{{payee}}”?',
     message: 'What you entered in it will be lost.',
     confirm: 'Yes, discard',
   },
@@ -93,7 +97,8 @@ export const bills: typeof portuguese = {
     optionalHint: 'Optional. You can add it when you pay.',
     requiredHint: "To pay here, enter this bill's boleto.",
     progress: '{{digitCount}} of {{expectedCount}} digits',
-    valid: 'Valid line. Check the amount.',
+    valid: 'Boleto for {{amount}}. Check the amount.',
+    validWithoutAmount: 'Valid line, but it states no amount.',
     errors: {
       LENGTH:
         'The line needs {{expectedCount}} digits, and this one has {{digitCount}}',
@@ -119,7 +124,7 @@ export const bills: typeof portuguese = {
   },
   payment: {
     title: 'Pay bill',
-    detailsTitle: 'Your bill',
+    detailsTitle: 'Bill details',
     sourceTitle: 'Pay from your salary',
     available: 'Available salary',
     fee: 'Fee',
@@ -133,13 +138,15 @@ export const bills: typeof portuguese = {
       "This boleto states no amount. We'll pay {{saved}}; edit the bill to change it.",
     overdue:
       'The amount excludes interest and fines, and the bank may reject an overdue boleto.',
+    pendingEdit:
+      'You edited this bill, but the change is not saved yet. Wait for the new details before paying.',
     processing: "This bill's payment is processing.",
     openActivity: 'Follow it in Activity',
   },
   markPaid: {
     action: 'Mark as paid',
     description: 'If you paid it another way',
-    title: 'Have you paid {{payee}}?',
+    title: 'Have you paid “{{payee}}”?',
     messages: {
       none: 'The bill leaves the list and its reminders stop. Nothing is deducted from your salary.',
       monthly:

@@ -2,7 +2,7 @@ export const bills = {
   title: 'Contas',
   add: 'Adicionar conta',
   offline:
-    'Você pode cadastrar contas. Elas ficam no celular até a conexão voltar.',
+    'Última atualização: {{dateTime}}. O que você salvar fica no celular até a conexão voltar.',
   empty: {
     title: 'Nenhuma conta a pagar',
     message:
@@ -38,6 +38,7 @@ export const bills = {
   editor: {
     newTitle: 'Nova conta',
     editTitle: 'Editar conta',
+    offline: 'Pode salvar: a conta fica no celular até a conexão voltar.',
     payee: 'Nome da conta',
     payeePlaceholder: 'Ex.: Energia',
     amount: 'Valor',
@@ -49,11 +50,13 @@ export const bills = {
     reminderDays_zero: 'Só no dia',
     reminderDays_one: '1 dia antes',
     reminderDays_other: '{{count}} dias antes',
-    reminderHint: 'Avisamos às 9h, também no dia do vencimento.',
+    reminderHint: 'Avisamos às 9h, e sempre no dia do vencimento.',
+    remindersOff: 'Os avisos de vencimento estão desligados no Perfil.',
     recurrence: 'Repetir todo mês',
     recurrenceHint: 'Ao pagar, criamos a do mês seguinte.',
     done: 'OK',
     save: 'Salvar',
+    invalidBoleto: 'Para salvar, confira o código do boleto.',
   },
   fieldErrors: {
     payeeRequired: 'Dê um nome para a conta',
@@ -77,15 +80,15 @@ export const bills = {
   },
   billDeletion: {
     shortAction: 'Excluir',
-    action: 'Excluir conta',
-    title: 'Excluir {{payee}}?',
+    action: 'Excluir esta conta',
+    title: 'Excluir a conta “{{payee}}”?',
     message: 'A conta sai da lista e os lembretes dela são cancelados.',
     confirm: 'Sim, excluir',
   },
   draftDeletion: {
     shortAction: 'Descartar',
     action: 'Descartar rascunho',
-    title: 'Descartar o rascunho de {{payee}}?',
+    title: 'Descartar o rascunho “{{payee}}”?',
     message: 'O que você preencheu nele será perdido.',
     confirm: 'Sim, descartar',
   },
@@ -95,7 +98,8 @@ export const bills = {
     optionalHint: 'Opcional. Você pode informar na hora de pagar.',
     requiredHint: 'Para pagar por aqui, informe o boleto desta conta.',
     progress: '{{digitCount}} de {{expectedCount}} números',
-    valid: 'Código válido. Confira o valor.',
+    valid: 'Boleto de {{amount}}. Confira o valor.',
+    validWithoutAmount: 'Código válido, mas ele não informa o valor.',
     errors: {
       LENGTH:
         'O código precisa ter {{expectedCount}} números, e este tem {{digitCount}}',
@@ -110,8 +114,8 @@ export const bills = {
     clipboardEmpty:
       'Não há código para colar. Copie os números do boleto e tente de novo.',
     cameraDenied:
-      'Sem acesso à câmera. Digite ou cole o código, ou libere a câmera nos ajustes.',
-    openSettings: 'Abrir ajustes',
+      'Sem acesso à câmera. Digite ou cole o código, ou libere a câmera nas configurações.',
+    openSettings: 'Abrir configurações',
   },
   scanner: {
     title: 'Escanear boleto',
@@ -121,7 +125,7 @@ export const bills = {
   },
   payment: {
     title: 'Pagar conta',
-    detailsTitle: 'Sua conta',
+    detailsTitle: 'Detalhes da conta',
     sourceTitle: 'Pagar com seu salário',
     available: 'Salário disponível',
     fee: 'Tarifa',
@@ -135,13 +139,15 @@ export const bills = {
       'Este boleto não informa o valor. Vamos pagar {{saved}}; para mudar, edite a conta.',
     overdue:
       'O valor não inclui juros nem multa, e o banco pode recusar um boleto vencido.',
+    pendingEdit:
+      'Você editou esta conta, mas a mudança ainda não foi salva. Espere os novos dados aparecerem antes de pagar.',
     processing: 'O pagamento desta conta está em processamento.',
     openActivity: 'Acompanhar no Extrato',
   },
   markPaid: {
     action: 'Marcar como paga',
     description: 'Se você pagou de outro jeito',
-    title: 'Você já pagou {{payee}}?',
+    title: 'Você já pagou a conta “{{payee}}”?',
     messages: {
       none: 'A conta sai da lista e os lembretes param. Nada é descontado do seu salário.',
       monthly:

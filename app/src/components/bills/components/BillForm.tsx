@@ -7,6 +7,7 @@ import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import type { AppNavigation } from '../../../navigation/routes';
 import { useNotificationPermission } from '../../alerts';
 import {
+  AppText,
   Banner,
   Button,
   InlineError,
@@ -25,7 +26,6 @@ import { DeleteBillModal } from './DeleteBillModal';
 export interface EditorSource {
   id: string;
   isNew: boolean;
-  isDraft: boolean;
   fields?: BillFields;
   refusalCode?: string | null;
 }
@@ -38,14 +38,14 @@ interface BillFormProps {
 }
 
 export function BillForm({ source, today }: BillFormProps) {
-  const { id, isNew, isDraft, refusalCode } = source;
+  const { id, isNew, refusalCode } = source;
   const { t } = useTranslation('bills');
   const navigation = useNavigation<AppNavigation>();
   const translateError = useErrorTranslator();
   const { permissionStatus, requestPermission } = useNotificationPermission();
   const [phase, setPhase] = useState<EditorPhase>('editing');
   const isFinished = phase === 'saved' || phase === 'deleted';
-  const hasDraft = useBillDrafts().some((draft) => draft.id === id);
+  const isDraft = useBillDrafts().some((draft) => draft.id === id);
 
   const mutation = useBillMutation(saveBill, () => {
     setPhase('saved');
@@ -58,9 +58,13 @@ export function BillForm({ source, today }: BillFormProps) {
       mutation.mutate({ id, isNew, fields, refusalCode: null }),
   });
 
+  const errorMessage = form.hasVisibleErrors
+    ? t('fieldErrors.summary')
+    : mutation.errorMessage;
+
   const closeEditor = useEffectEvent(() => {
     // Only the Bills tab shows a draft, and a deleted bill has no screen to return to.
-    if (phase === 'saved' && !hasDraft) navigation.goBack();
+    if (phase === 'saved' && !isDraft) navigation.goBack();
     else navigation.popTo('MainTabs', { screen: 'Bills' });
   });
   // In an effect, because the guard must be off before the screen is removed.
@@ -72,13 +76,13 @@ export function BillForm({ source, today }: BillFormProps) {
     <Screen
       footer={
         <>
-          <InlineError
-            message={
-              form.hasVisibleErrors
-                ? t('fieldErrors.summary')
-                : mutation.errorMessage
-            }
-          />
+          {form.hasInvalidBoleto ? (
+            <AppText variant="detail" centered>
+              {t('editor.invalidBoleto')}
+            </AppText>
+          ) : (
+            <InlineError message={errorMessage} centered />
+          )}
           <Button
             label={t('editor.save')}
             busy={mutation.isPending}
@@ -88,7 +92,7 @@ export function BillForm({ source, today }: BillFormProps) {
         </>
       }
     >
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner message={t('editor.offline')} />
       {refusalCode ? (
         <Banner
           tone="error"

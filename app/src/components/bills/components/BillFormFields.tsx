@@ -3,8 +3,10 @@ import {
   formatDecimal,
   MAX_PAYEE_LENGTH,
   MAX_REMIND_DAYS_BEFORE,
+  parseMoney,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../hooks/useAccount';
 import { SwitchRow, TextField } from '../../ui';
 import type { BillFormState } from '../hooks/useBillForm';
 import { BoletoField } from './BoletoField';
@@ -19,6 +21,7 @@ interface BillFormFieldsProps {
 export function BillFormFields({ form, today }: BillFormFieldsProps) {
   const { t } = useTranslation('bills');
   const { values, boleto, setValue, getErrorText } = form;
+  const hasReminders = useAccount().data?.notifications.billReminders;
   const encodedAmount = boleto?.amountCents
     ? formatDecimal(boleto.amountCents)
     : null;
@@ -30,6 +33,12 @@ export function BillFormFields({ form, today }: BillFormFieldsProps) {
     { length: MAX_REMIND_DAYS_BEFORE + 1 },
     (_, count) => ({ value: count, label: t('editor.reminderDays', { count }) })
   );
+
+  // Bank apps read "14327" as R$ 143,27, so the field shows how this one read it.
+  function normalizeAmount() {
+    const cents = parseMoney(values.amountText);
+    if (cents !== null) setValue('amountText', formatDecimal(cents));
+  }
 
   return (
     <>
@@ -58,6 +67,7 @@ export function BillFormFields({ form, today }: BillFormFieldsProps) {
         error={getErrorText('amountText')}
         keyboardType="decimal-pad"
         onChangeText={(text) => setValue('amountText', text)}
+        onBlur={normalizeAmount}
       />
       <DueDateField
         date={boleto?.dueDate ?? values.dueDate}
@@ -74,7 +84,7 @@ export function BillFormFields({ form, today }: BillFormFieldsProps) {
       />
       <PickerField
         label={t('editor.reminder')}
-        hint={t('editor.reminderHint')}
+        hint={t(hasReminders ? 'editor.reminderHint' : 'editor.remindersOff')}
         options={reminderOptions}
         value={values.remindDaysBefore}
         onChange={(dayCount) => setValue('remindDaysBefore', dayCount)}

@@ -1,6 +1,7 @@
 import type { Bill, Home } from '@folego/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
 import { SmsVerificationModal } from '../../auth';
@@ -12,10 +13,9 @@ import { useBillPayment } from '../hooks/useBillPayment';
 import { BillActionsCard } from './BillActionsCard';
 import { BillHeadline } from './BillHeadline';
 import { BoletoCard } from './BoletoCard';
-import { BoletoField } from './BoletoField';
+import { MarkPaidModal } from './MarkPaidModal';
+import { PaymentFields } from './PaymentFields';
 import { PaymentFooter } from './PaymentFooter';
-import { PaymentSourceCard } from './PaymentSourceCard';
-import { PaymentWarnings } from './PaymentWarnings';
 
 interface BillOverviewProps {
   bill: Bill;
@@ -30,6 +30,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   // A covered screen cannot present the guard's modal on iOS.
   const isFocused = useIsFocused();
   const payment = useBillPayment(bill, home);
+  const [isMarkingPaid, setIsMarkingPaid] = useState(false);
 
   const hasBillPay = home.agreement.benefits.includes('billPay');
   const isPaused = payment.refusalCode === 'BENEFITS_PAUSED';
@@ -52,6 +53,9 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
       {!hasBillPay && payment.errorMessage && (
         <Banner tone="error" message={payment.errorMessage} />
       )}
+      {payment.hasPendingEdit && (
+        <Banner tone="warning" message={t('payment.pendingEdit')} />
+      )}
       {isPaused && <BenefitsPausedBanner />}
       {isProcessing && (
         <Banner
@@ -63,34 +67,31 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
         />
       )}
       {offersPayment && (
-        <>
-          {payment.boleto && (
-            <PaymentWarnings
-              bill={bill}
-              boleto={payment.boleto}
-              today={home.today}
-            />
-          )}
-          {bill.boletoLine === null && (
-            <BoletoField
-              digits={payment.boletoDigits}
-              today={home.today}
-              emptyHint={t('boleto.requiredHint')}
-              onChange={payment.setBoletoDigits}
-            />
-          )}
-          <PaymentSourceCard home={home} payment={payment} />
-        </>
+        <PaymentFields bill={bill} home={home} payment={payment} />
       )}
       {bill.boletoLine !== null && <BoletoCard line={bill.boletoLine} />}
-      {!isProcessing && <BillActionsCard bill={bill} />}
+      {!isProcessing && (
+        <BillActionsCard
+          onMarkPaid={() => setIsMarkingPaid(true)}
+          onEdit={() => navigation.navigate('BillEditor', { billId: bill.id })}
+        />
+      )}
+      {isMarkingPaid && (
+        <MarkPaidModal
+          bill={bill}
+          onMarked={navigation.goBack}
+          onCancel={() => setIsMarkingPaid(false)}
+        />
+      )}
       <SmsVerificationModal
         visible={payment.needsSmsCode}
         onVerified={payment.confirmPayment}
         onCancel={payment.cancelSmsVerification}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={isFocused && offersPayment && payment.hasUnsentLine}
+        hasUnsavedChanges={
+          isFocused && offersPayment && !isMarkingPaid && payment.hasUnsentLine
+        }
         title={t('unsentLine.title')}
         message={t('unsentLine.message')}
         confirmLabel={t('unsentLine.confirm')}

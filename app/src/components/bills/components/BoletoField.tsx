@@ -1,5 +1,6 @@
 import {
   BOLETO_LINE_LENGTHS,
+  formatMoney,
   getBoletoKind,
   parseBoleto,
   parseBoletoLine,
@@ -38,9 +39,13 @@ export function BoletoField({
     if (digits === '') return { hint: emptyHint };
     if (isTyping && counts.digitCount < counts.expectedCount)
       return { hint: t('boleto.progress', counts) };
-    return result.valid
-      ? { hint: t('boleto.valid') }
-      : { error: t(`boleto.errors.${result.reason}`, counts) };
+    if (!result.valid)
+      return { error: t(`boleto.errors.${result.reason}`, counts) };
+    if (result.amountCents === null)
+      return { hint: t('boleto.validWithoutAmount') };
+    return {
+      hint: t('boleto.valid', { amount: formatMoney(result.amountCents) }),
+    };
   }
 
   /** Takes a pasted or scanned code, and shows a barcode as its line. */
@@ -51,9 +56,9 @@ export function BoletoField({
   }
 
   function handleTextChange(_maskedText: string, newDigits: string) {
-    const isKeystroke = Math.abs(newDigits.length - digits.length) <= 1;
-    const isDeletion = digits.startsWith(newDigits);
-    if (!isKeystroke && !isDeletion) return replaceDigits(newDigits);
+    // Any other edit can leave 44 digits of a line, which can pass as another boleto's barcode.
+    const isPasteIntoEmptyField = digits === '' && newDigits.length > 1;
+    if (isPasteIntoEmptyField) return replaceDigits(newDigits);
     setIsTyping(true);
     onChange(newDigits);
   }
@@ -72,16 +77,17 @@ export function BoletoField({
         onBlur={() => setIsTyping(false)}
         {...getFeedback()}
       />
-      {result.valid ? (
+      {digits !== '' && (
         <SplitRow>
-          <CopyLineLink line={result.line} />
           <TextLink
             label={t('boleto.clear')}
             compact
             onPress={() => onChange('')}
           />
+          {result.valid && <CopyLineLink line={result.line} />}
         </SplitRow>
-      ) : (
+      )}
+      {!result.valid && (
         <BoletoInputButtons today={today} onInput={replaceDigits} />
       )}
     </View>

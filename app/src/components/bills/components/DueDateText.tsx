@@ -41,11 +41,16 @@ export function DueDateText({ bill, today, format }: DueDateTextProps) {
     ? formatDate(bill.dueDate)
     : formatDayAndMonth(bill.dueDate);
 
+  function getText() {
+    if (format === 'short' && state === 'future') return date;
+    const phrase = t(`due.${state}`, { date });
+    const isRelative = ['yesterday', 'today', 'tomorrow'].includes(state);
+    return format === 'long' && isRelative ? `${phrase}, ${date}` : phrase;
+  }
+
   return (
     <AppText variant="detail" color={COLOR_BY_STATE[state]}>
-      {format === 'short' && state === 'future'
-        ? date
-        : t(`due.${state}`, { date })}
+      {getText()}
     </AppText>
   );
 }

@@ -7,6 +7,8 @@ import {
 import { useState } from 'react';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useWithdrawalSubmission } from '../../withdrawal';
+import { isPendingDraft } from '../utils/draftStorage';
+import { useBillDrafts } from './useBillDrafts';
 
 export type BillPaymentState = ReturnType<typeof useBillPayment>;
 
@@ -16,6 +18,10 @@ export function useBillPayment(bill: Bill, home: Home) {
     useWithdrawalSubmission();
   const [boletoDigits, setBoletoDigits] = useState('');
   const [needsSmsCode, setNeedsSmsCode] = useState(false);
+  // Until the edit is sent, the server would pay the line and the amount that it replaces.
+  const hasPendingEdit = useBillDrafts().some(
+    (draft) => draft.id === bill.id && isPendingDraft(draft)
+  );
 
   const boletoResult = parseBoletoLine(
     bill.boletoLine ?? boletoDigits,
@@ -59,7 +65,9 @@ export function useBillPayment(bill: Bill, home: Home) {
     availableCents:
       home.balances.find(({ type }) => type === 'salary')?.availableCents ?? 0,
     refusalCode,
-    canConfirm: isOnline && boleto !== null && refusalCode === null,
+    hasPendingEdit,
+    canConfirm:
+      isOnline && !hasPendingEdit && boleto !== null && refusalCode === null,
     confirmPayment,
     isSubmitting,
     errorMessage,
