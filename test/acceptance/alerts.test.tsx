@@ -1,12 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBill, LINE_300 } from '../support/billFactories';
 import { enableFakeTimers } from '../support/fakeTimers';
 import { setUpTestServer } from '../support/testServer';
 import { fillField } from './accountSteps';
-import { expectText, pressButton } from './advanceSteps';
+import { expectText, openTab, pressButton } from './advanceSteps';
 import {
   expectScheduledTitles,
   launchWithBills,
+  LINE_LABEL,
   openBillEditor,
   openNewBill,
   saveBill,
@@ -118,12 +119,39 @@ test('a reminder pressed over an editor with typed text asks before opening Pay 
   await expectText('Confirmar pagamento');
 });
 
+test('a payment that starts from a reminder pressed over the quiz ends on the Receipt', async () => {
+  const { app } = await launchBeforeReminder();
+  await openTab('Dicas');
+  await pressButton('Responder agora');
+  fireEvent.press(await screen.findByRole('radio', { name: /Sobra/ }));
+  await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
+  await pressButton('Sair do teste');
+
+  await fillField(LINE_LABEL, LINE_300);
+  await pressButton('Confirmar pagamento');
+
+  await expectText('Conta paga');
+});
+
+test("a reminder pressed over another bill's typed line asks before discarding it", async () => {
+  const { app, employee } = await launchBeforeReminder();
+  await synchronizeAlerts({ app, employee });
+  await pressButton(/Aluguel/);
+  await fillField(LINE_LABEL, '34191');
+
+  await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
+  await pressButton('Sair sem pagar');
+
+  await expectText('vence em 13/09/2027');
+  expect(screen.getByLabelText(LINE_LABEL)).toHaveDisplayValue('');
+});
+
 test('deleting a bill cancels its reminders even if the schedule cannot be refetched', async () => {
   const { app } = await launchBeforeReminder();
   await openBillEditor(/Energia/);
   app.network.dropNextRequest('getAlerts');
   app.network.dropNextRequest('getAlerts');
-  await pressButton('Excluir conta');
+  await pressButton('Excluir esta conta');
   await pressButton('Sim, excluir');
   await expectScheduledTitles(app, []);
 });

@@ -12,6 +12,9 @@ import {
 } from '../../services/pushGateway';
 import { useAlertDelivery } from './hooks/useAlertDelivery';
 
+/** The routes that have an `UnsavedChangesGuard`. */
+const GUARDED_ROUTES = ['BillEditor', 'PayBill', 'Quiz'] as const;
+
 /** Keeps the device's notifications equal to the server's schedule, and opens a pressed one. */
 export function AlertSync() {
   const navigation = useNavigation<AppNavigation>();
@@ -30,11 +33,10 @@ export function AlertSync() {
 function openTarget(navigation: AppNavigation, { kind, id }: AlertTarget) {
   const [name, params] =
     kind === 'bill' ? ['PayBill', { billId: id }] : ['Receipt', { kind, id }];
-  // Left in the stack, an editor with unsaved changes would block the reset that follows a payment.
-  const isEditorOpen =
-    navigation.getState()?.routes.at(-1)?.name === 'BillEditor';
+  const currentRoute = navigation.getState()?.routes.at(-1)?.name;
+  // Replacing runs the guard now. Left in the stack, it would block the reset that follows a payment.
   navigation.dispatch(
-    isEditorOpen
+    GUARDED_ROUTES.some((route) => route === currentRoute)
       ? StackActions.replace(name, params)
       : CommonActions.navigate(name, params)
   );

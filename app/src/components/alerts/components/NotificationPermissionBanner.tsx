@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { Banner } from '../../ui';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
@@ -12,8 +13,12 @@ export function NotificationPermissionBanner() {
   if (!permissionStatus || permissionStatus === 'granted') return null;
 
   async function enableNotifications() {
+    // Android reports `requestable` also when it will show no prompt, so only iOS can tell.
+    const showsPrompt =
+      Platform.OS === 'ios' && permissionStatus === 'requestable';
     const status = await requestPermission();
-    if (status === 'blocked') await permissions.openSystemSettings();
+    if (status === 'blocked' && !showsPrompt)
+      await permissions.openSystemSettings();
   }
 
   return (
