@@ -1,5 +1,6 @@
 import { QUIZ_QUESTION_IDS } from '@folego/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { guidance } from '../../app/src/locales/pt-BR/guidance';
 import { createAccount } from '../support/factories';
 import { renderApp } from '../support/renderApp';
@@ -113,6 +114,22 @@ describe('quiz', () => {
     expect(
       screen.getByRole('radio', { name: 'Fecha no zero a zero' })
     ).toBeChecked();
+  });
+
+  test('the next question is announced to screen readers', async () => {
+    await launchGuidance();
+    await pressButton('Responder agora');
+    await selectOption('Fecha no zero a zero');
+
+    await pressButton('Continuar');
+
+    await waitFor(() =>
+      expect(
+        AccessibilityInfo.announceForAccessibility
+      ).toHaveBeenLastCalledWith(
+        'Pergunta 2 de 8. Você sabe para onde vai o seu salário?'
+      )
+    );
   });
 
   test('a failed submission shows the cause and keeps the answers', async () => {

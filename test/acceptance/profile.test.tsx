@@ -98,6 +98,16 @@ test('the five kinds of data are listed', async () => {
   }
 });
 
+test('a failed refresh is reported above the cached data', async () => {
+  const { app } = await launchAsNewEmployee(server);
+  await expectText('Olá, Ana');
+  app.network.dropNextRequest('getAccount');
+  app.network.dropNextRequest('getAccount');
+  await openTab('Perfil');
+  await expectText('Não deu para atualizar');
+  await expectText('Ana Souza');
+});
+
 describe('notification toggles', () => {
   test('turning bill reminders off cancels the scheduled ones', async () => {
     const { app } = await launchWithReminders(server);
@@ -168,7 +178,7 @@ describe('e-mail and password', () => {
 describe('account deletion', () => {
   async function confirmDeletion() {
     await pressButton('Excluir meu cadastro');
-    await expectText(/ainda serão descontados na folha/);
+    await expectText(/O que falta descontar ainda sai do seu pagamento/);
     await pressButton('Excluir meu cadastro');
     await pressButton('Excluir de vez');
   }

@@ -61,11 +61,7 @@ export function LockScreen() {
       footer={
         <>
           {failureText && <Banner tone="warning" message={failureText} />}
-          <Button
-            label={t('unlock')}
-
-            onPress={requestUnlock}
-          />
+          <Button label={t('unlock')} onPress={requestUnlock} />
           <TextLink
             label={t('auth:signOut.action')}
             centered

@@ -6,7 +6,14 @@ import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
 import { CpfPixKeyOffer } from '../advance/components/CpfPixKeyOffer';
 import { NotificationPermissionBanner } from '../alerts';
 import { SupportLink } from '../auth';
-import { Card, NavigationRow, OfflineBanner, Screen, ScreenTitle } from '../ui';
+import {
+  Card,
+  NavigationRow,
+  OfflineBanner,
+  RefreshFailedBanner,
+  Screen,
+  ScreenTitle,
+} from '../ui';
 import { AccountActionsCard } from './components/AccountActionsCard';
 import { DestinationsCard } from './components/DestinationsCard';
 import { EmployerCard } from './components/EmployerCard';
@@ -15,7 +22,8 @@ import { PersonalDataCard } from './components/PersonalDataCard';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation(['profile', 'common']);
-  const { data: account, refetch } = useAccount();
+  const query = useAccount();
+  const { data: account, refetch } = query;
   useRefetchOnScreenFocus(refetch);
 
   if (!account) return null;
@@ -25,6 +33,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
     <Screen variant="tab" onRefresh={refetch}>
       <ScreenTitle title={t('common:routes.Profile')} />
       <OfflineBanner message={t('offline')} />
+      <RefreshFailedBanner query={query} />
       <PersonalDataCard account={account} />
       {employment ? (
         <>

@@ -74,7 +74,7 @@ export const auth: typeof portuguese = {
     action: 'Sign out',
     title: 'Sign out on this phone?',
     message:
-      'Reminders stop, and bills that have not been synced yet are erased. Your history is kept.',
+      'Reminders stop and drafts are erased. Your bills and your Activity are kept.',
     confirm: 'Yes, sign out',
   },
   support: {

@@ -90,7 +90,7 @@ export const profile: typeof portuguese = {
       'Your e-mail and password, your alerts, your financial profile, the articles you read and the bills that you did not pay through Fôlego.',
     keptTitle: 'What stays',
     keptMessage:
-      'Advances and paid boletos stay on record, and payroll still deducts them. Signing up again resets no balance or limit.',
+      'Advances and paid boletos stay on record, and payroll still deducts what is outstanding. Signing up again resets no balance or limit.',
     confirmTitle: 'Delete your account?',
     confirmMessage:
       'This cannot be undone. You will be signed out on every phone.',

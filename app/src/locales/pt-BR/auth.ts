@@ -72,7 +72,7 @@ export const auth = {
     action: 'Sair do Fôlego',
     title: 'Sair neste celular?',
     message:
-      'Os lembretes param, e as contas que ainda não foram enviadas são apagadas. Seu histórico continua guardado.',
+      'Os lembretes param e os rascunhos são apagados. Suas contas e seu Extrato continuam guardados.',
     confirm: 'Sair',
   },
   support: {

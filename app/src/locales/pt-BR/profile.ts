@@ -39,7 +39,7 @@ export const profile = {
   credentials: {
     notSet: 'Crie uma senha para entrar sem SMS',
     message:
-      'Com e-mail e senha, você entra sem esperar o SMS. Ao salvar, os outros celulares conectados ao seu cadastro saem do Fôlego.',
+      'Com e-mail e senha, você entra sem esperar o SMS. Se você usa o Fôlego em outro celular, vai precisar entrar de novo nele.',
     newPassword: 'Nova senha',
     passwordHint: 'Pelo menos {{length}} caracteres.',
     submit: 'Salvar',
@@ -48,7 +48,7 @@ export const profile = {
     close: 'Voltar ao perfil',
   },
   privacy: {
-    message: 'O Fôlego trata cinco tipos de dados ligados a você.',
+    message: 'O Fôlego guarda cinco tipos de dados seus.',
     kinds: {
       financial: {
         label: 'Financeiros',
@@ -88,7 +88,7 @@ export const profile = {
       'Seu e-mail e senha, seus avisos, seu perfil financeiro, as dicas lidas e as contas que você não pagou pelo Fôlego.',
     keptTitle: 'O que continua',
     keptMessage:
-      'As antecipações e os boletos já pagos ficam registrados e ainda serão descontados na folha. Um novo cadastro não zera saldos nem limites.',
+      'As antecipações e os boletos já pagos ficam registrados. O que falta descontar ainda sai do seu pagamento. Um novo cadastro não zera saldos nem limites.',
     confirmTitle: 'Excluir seu cadastro?',
     confirmMessage:
       'Não dá para desfazer. Você sai do Fôlego em todos os celulares.',

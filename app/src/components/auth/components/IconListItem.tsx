@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { RowLabel } from '../../ui';
 
 interface IconListItemProps {
@@ -16,7 +16,7 @@ export function IconListItem({
 }: IconListItemProps) {
   return (
     <View accessible style={styles.item}>
-      <Icon color={colors.accent} />
+      <Icon size={sizes.icon} color={colors.accent} />
       <RowLabel label={label} description={description} />
     </View>
   );
@@ -25,7 +25,7 @@ export function IconListItem({
 const styles = StyleSheet.create({
   item: {
     flexDirection: 'row',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingVertical: spacing.xs,
   },
 });

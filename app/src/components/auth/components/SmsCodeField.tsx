@@ -20,7 +20,6 @@ export function SmsCodeField({ form }: SmsCodeFieldProps) {
         hint={t(requestStatus === 'success' ? 'code.sentHint' : 'code.hint')}
         isCode
         mask={SMS_CODE_MASK}
-        placeholder="000000"
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         autoFocus

@@ -4,8 +4,9 @@ import {
   type QuizProfile,
   type QuizQuestionId,
 } from '@folego/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText, ProgressBar, RadioOption } from '../../ui';
 
@@ -27,6 +28,13 @@ export function QuizQuestion({
   const total = QUIZ_QUESTION_IDS.length;
   const progressText = t('quiz.progress', { number, total });
   const questionText = t(`quiz.questions.${questionId}.text`);
+
+  // Each question replaces the previous one with no navigation, which a screen reader would not notice.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      `${progressText}. ${questionText}`
+    );
+  }, [progressText, questionText]);
 
   return (
     <>
