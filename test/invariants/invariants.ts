@@ -5,32 +5,39 @@ import { indexAmountsById, isPaidByRun } from './ledger';
 /** Absorbs floating-point error in the ledger's unrounded earnings. */
 const TOLERANCE_CENTS = 1e-6;
 
-/** Invariants 1 and 2, for a withdrawal of `amountCents` that the server offers now. */
+/** Invariants 1 and 2: earnings cover `availableCents`, and would not cover one cent more. */
 export function expectCoveredByEarnings(
-  { agreement, today },
+  simulation,
   ledger,
   type,
-  amountCents
+  availableCents
 ) {
-  const applyCap = (cents) =>
-    (cents * agreement.advanceCapPct) / 100 + TOLERANCE_CENTS;
-  const source = ledger.getSource(type);
-  const withdrawals = ledger.listWithdrawals(source);
-  expect(sumAmounts(withdrawals) + amountCents).toBeLessThanOrEqual(
-    applyCap(ledger.getEarnedCents(source))
-  );
+  const coveredCents = computeCoveredCents(simulation, ledger, type);
+  expect(availableCents).toBeLessThanOrEqual(coveredCents);
+  // The server can also reserve a debt that an open run is about to collect.
+  if (!simulation.runs.some(({ isOpen }) => isOpen))
+    expect(availableCents + 1).toBeGreaterThan(coveredCents);
+}
 
-  const debts = ledger.listDebts(withdrawals);
-  if (source.kind === 'wages')
-    debts.push(...ledger.listDebts().filter((debt) => ledger.isOverdue(debt)));
+/** Returns the largest withdrawal, in unrounded cents, within the cap of both earned and unpaid pay. */
+function computeCoveredCents({ agreement, today }, ledger, type) {
+  const source = ledger.getSource(type);
   // No run reports pay from before the first payroll month. The 13th is paid by its legal
   // deadline, however late its run is.
   const isPaidWithoutRun =
     getMonth(today) < agreement.firstPayrollMonth ||
     (type === 'thirteenth' && today > `${source.period}-12-20`);
-  expect(sumAmounts(debts) + amountCents).toBeLessThanOrEqual(
-    isPaidWithoutRun ? 0 : applyCap(ledger.getUnpaidCents(source))
-  );
+  if (isPaidWithoutRun) return 0;
+
+  const applyCap = (cents) =>
+    (cents * agreement.advanceCapPct) / 100 + TOLERANCE_CENTS;
+  const undrawnCents =
+    applyCap(ledger.getEarnedCents(source)) -
+    sumAmounts(ledger.listWithdrawals(source));
+  const unclaimedCents =
+    applyCap(ledger.getUnpaidCents(source)) -
+    sumAmounts(ledger.listDebtsAgainst(source));
+  return Math.max(0, Math.min(undrawnCents, unclaimedCents));
 }
 
 /** Returns the code for why the employer forbids any withdrawal of `type` now, or null. */

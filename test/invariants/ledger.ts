@@ -111,6 +111,15 @@ export class Ledger {
     });
   }
 
+  /** Lists the debts that the unpaid part of `source` must cover. */
+  listDebtsAgainst({ kind, period }) {
+    return this.listDebts().filter((debt) => {
+      if (kind === 'wages' && this.isOverdue(debt)) return true;
+      if (debt.source.kind !== kind) return false;
+      return kind === 'commissions' || debt.source.period === period;
+    });
+  }
+
   listWithholdings({ id }) {
     return this.payslips
       .filter(({ withheldCentsById }) => withheldCentsById[id] > 0)

@@ -23,7 +23,7 @@ export async function verifyBalances(simulation, employee) {
   availableCentsByType.billPayment = availableCentsByType.salary;
 
   for (const [type, cents] of Object.entries(availableCentsByType)) {
-    if (cents > 0 && !findProhibition(simulation, ledger, type))
+    if (!findProhibition(simulation, ledger, type))
       expectCoveredByEarnings(simulation, ledger, type, cents);
   }
   return availableCentsByType;
