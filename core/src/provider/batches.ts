@@ -1,11 +1,9 @@
-import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
 import { z } from 'zod';
 import { agreementSchema } from '../agreement';
 import type { EndpointTable } from '../api/endpoint';
 import {
   centsSchema,
   cpfSchema,
-  createNormalizingSchema,
   createTextSchema,
   dateSchema,
   monthSchema,
@@ -20,6 +18,7 @@ import {
   employerParamsSchema,
   externalIdSchema,
 } from './fields';
+import { pixKeyCandidatesSchema, selectPixKey } from './pixKey';
 
 const MAX_BATCH_ROWS = 10_000;
 
@@ -47,12 +46,6 @@ const agreementRequestSchema = z.strictObject({
 });
 export type AgreementRequest = z.infer<typeof agreementRequestSchema>;
 
-const pixKeySchema = createNormalizingSchema(
-  getPixKeyInfo,
-  'must be a CPF, CNPJ, e-mail address, mobile number or random Pix key'
-);
-export type PixKey = z.infer<typeof pixKeySchema>;
-
 const bankAccountSchema = z.object({
   bank: createTextSchema(60),
   branch: createTextSchema(20),
@@ -60,19 +53,24 @@ const bankAccountSchema = z.object({
 });
 export type BankAccount = z.infer<typeof bankAccountSchema>;
 
-const employmentRowSchema = z.object({
-  id: externalIdSchema,
-  cpf: cpfSchema,
-  name: createTextSchema(200),
-  phone: allowBlank(phoneSchema),
-  pixKey: allowBlank(pixKeySchema),
-  bankAccount: allowBlank(bankAccountSchema),
-  grossMonthlySalaryCents: centsSchema,
-  netMonthlySalaryCents: centsSchema,
-  admissionDate: dateSchema,
-  status: employmentStatusSchema,
-  updatedAt: timestampSchema,
-});
+const employmentRowSchema = z
+  .object({
+    id: externalIdSchema,
+    cpf: cpfSchema,
+    name: createTextSchema(200),
+    phone: allowBlank(phoneSchema),
+    pixKey: allowBlank(pixKeyCandidatesSchema),
+    bankAccount: allowBlank(bankAccountSchema),
+    grossMonthlySalaryCents: centsSchema,
+    netMonthlySalaryCents: centsSchema,
+    admissionDate: dateSchema,
+    status: employmentStatusSchema,
+    updatedAt: timestampSchema,
+  })
+  .transform((row, context) => ({
+    ...row,
+    pixKey: row.pixKey && selectPixKey(row.pixKey, row, context),
+  }));
 export type EmploymentRow = z.infer<typeof employmentRowSchema>;
 
 // Strict, because a misspelled prepaidCents would offer pay that was already received.

@@ -4,5 +4,6 @@ import { payrollRunEndpoints } from './payrollRuns';
 
 export type * from './batches';
 export type * from './payrollRuns';
+export type { PixKey } from './pixKey';
 
 export const providerEndpoints = { ...batchEndpoints, ...payrollRunEndpoints };

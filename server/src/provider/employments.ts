@@ -27,24 +27,11 @@ export async function storeEmployments(
   rows: EmploymentRow[]
 ): Promise<BatchResult> {
   return storeBatch(transaction, {
-    rows: rows.map(disambiguatePixKey),
+    rows,
     errors: await findForbiddenChanges(transaction, rows),
     getKey: (row) => row.id,
     upsertSql: UPSERT_EMPLOYMENTS,
   });
-}
-
-/**
- * One mobile number in 100 has the check digits of a CPF. Read as a CPF key, the employee's own
- * number would send the advance to another person.
- */
-function disambiguatePixKey(row: EmploymentRow): EmploymentRow {
-  const { pixKey, cpf, phone } = row;
-  const isOwnPhone =
-    pixKey?.type === 'cpf' &&
-    pixKey.value !== cpf &&
-    phone === `+55${pixKey.value}`;
-  return isOwnPhone ? { ...row, pixKey: { type: 'phone', value: phone } } : row;
 }
 
 /** Finds the rows that would move a debt to another person or undo a termination run. */

@@ -236,6 +236,7 @@ describe('a Pix key whose digits are both a CPF and a mobile number', () => {
     [{ pixKey: DIGITS, phone: '(51) 99825-9765' }, 'phone', `+55${DIGITS}`],
     [{ pixKey: DIGITS, cpf: DIGITS }, 'cpf', DIGITS],
     [{ pixKey: `+55${DIGITS}` }, 'phone', `+55${DIGITS}`],
+    [{ pixKey: '(51) 99825-9765' }, 'phone', `+55${DIGITS}`],
     [{ pixKey: '519.982.597-65' }, 'cpf', DIGITS],
   ])('in a row with %j is a %s key', async (overrides, type, value) => {
     const employer = await createEmployer(server);
@@ -246,6 +247,16 @@ describe('a Pix key whose digits are both a CPF and a mobile number', () => {
     expect(await selectEmployments(row.id)).toMatchObject([
       { pix_key: { type, value } },
     ]);
+  });
+
+  test("is refused if it is neither the row's CPF nor its phone", async () => {
+    const employer = await createEmployer(server);
+
+    const { body } = await employer.putEmployments([
+      buildEmployment({ pixKey: DIGITS }),
+    ]);
+
+    expect(body.errors).toMatchObject([{ index: 0, field: 'pixKey' }]);
   });
 });
 
