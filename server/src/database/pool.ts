@@ -2,6 +2,7 @@ import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 export const DEFAULT_POOL_SIZE = 20;
+export const LOCK_TIMEOUT_MS = 10_000;
 
 /** The pool, or the client of an open transaction. */
 export type Queryable = Pick<PoolClient, 'query'>;
@@ -21,7 +22,7 @@ export function createPool(
     max: poolSize,
     // These bound how long after its arrival a request can still move money.
     connectionTimeoutMillis: 5_000,
-    lock_timeout: 10_000,
+    lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: 30_000,
   });
   // Without both listeners, a dropped connection would terminate the process.

@@ -8,8 +8,7 @@ import {
 } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
-import { lockEmployment } from '../database/locks';
-import { runInTransaction } from '../database/pool';
+import { runWithEmploymentLock } from '../database/locks';
 import { computeSha256 } from '../hashing';
 import { ApiError } from '../http/errors';
 import {
@@ -72,8 +71,7 @@ async function acceptWithdrawal(
   requestHash: Buffer
 ): Promise<Withdrawal> {
   const employment = requireLinkedEmployment(session);
-  return runInTransaction(pool, async (client) => {
-    await lockEmployment(client, employment);
+  return runWithEmploymentLock(pool, employment, async (client) => {
     const now = clock.getTime();
     const snapshot = await loadLinkedSnapshot(client, session, now);
     const terms = await command.authorizeWithdrawal(snapshot, client);
