@@ -186,6 +186,14 @@ describe('a line given at payment time', () => {
     ).toBe('BOLETO_ALREADY_PAID');
   });
 
+  test('gives BOLETO_ALREADY_PAID if a bill with it was marked as paid', async () => {
+    await requireSuccess(employee.http.post(`/bills/${bill.id}/mark-paid`));
+    const [nextBill] = await listBills(employee);
+    expect(
+      await requestRefusalCode(employee, nextBill, { boletoLine: LINE_143 })
+    ).toBe('BOLETO_ALREADY_PAID');
+  });
+
   test('can be paid again if it encodes no amount', async () => {
     const overrides = { boletoLine: LINE_WITHOUT_AMOUNT };
     await payBill(employee, await createBill(employee), overrides);

@@ -11,7 +11,7 @@ import { ApiError } from '../http/errors';
 import { assertEligible } from '../withdrawals/eligibility';
 import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
 import { requireValidBoleto } from './boletoValidation';
-import { updateBill } from './repository';
+import { isBoletoPaid, updateBill } from './repository';
 import { lockOpenBill } from './service';
 
 type PayBillRequest = BillPaymentRequest & { billId: string };
@@ -56,7 +56,14 @@ async function authorizeBillPayment(
     ? `${session.cpf}:${boleto.line}`
     : undefined;
 
-  if (singleUseBoletoKey) await assertBoletoUnpaid(client, singleUseBoletoKey);
+  if (boleto && singleUseBoletoKey) {
+    const keys = {
+      accountId: session.accountId,
+      line: boleto.line,
+      singleUseBoletoKey,
+    };
+    if (await isBoletoPaid(client, keys)) throw createAlreadyPaidError();
+  }
   assertEligible(summary, { type: 'billPayment', employmentId, amountCents });
   if (!boleto) {
     throw new ApiError(
@@ -87,20 +94,9 @@ async function authorizeBillPayment(
   };
 }
 
-async function assertBoletoUnpaid(
-  client: PoolClient,
-  singleUseBoletoKey: string
-): Promise<void> {
-  const { rowCount } = await client.query(
-    `SELECT FROM withdrawals WHERE single_use_boleto_key = $1 AND status <> 'failed'`,
-    [singleUseBoletoKey]
-  );
-  if (rowCount) throw createAlreadyPaidError();
-}
-
 function createAlreadyPaidError(): ApiError {
   return new ApiError(
     'BOLETO_ALREADY_PAID',
-    "boletoLine has a paid or processing payment from the account's CPF"
+    "boletoLine is marked as paid, or has a paid or processing payment from the account's CPF"
   );
 }

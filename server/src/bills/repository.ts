@@ -93,3 +93,17 @@ export async function selectUnpaidBills(
   });
   return rows;
 }
+
+/** Returns true if the boleto has a payment that has not failed, or the account marked it as paid. */
+export async function isBoletoPaid(
+  database: Queryable,
+  keys: { accountId: string; line: string; singleUseBoletoKey: string }
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM withdrawals WHERE single_use_boleto_key = $1 AND status <> 'failed'
+     UNION ALL
+     SELECT FROM bills WHERE account_id = $2 AND boleto_line = $3 AND status = 'paid'`,
+    [keys.singleUseBoletoKey, keys.accountId, keys.line]
+  );
+  return rows.length > 0;
+}
