@@ -1,8 +1,8 @@
 import { DatabaseError } from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-/** Connection, authorization, missing database, resource, lock timeout and shutdown SQLSTATEs. */
-const UNAVAILABLE_SQLSTATE = /^(08|25P03|28|3D|53|55|57)/;
+/** Connection, authorization, missing database, deadlock, resource, lock timeout and shutdown SQLSTATEs. */
+const UNAVAILABLE_SQLSTATE = /^(08|25P03|28|3D|40P01|53|55|57)/;
 const SOCKET_ERROR_CODE =
   /^E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|NOENT)/;
 /** pg gives its own connection errors no code. */
@@ -11,6 +11,14 @@ const CONNECTION_ERROR_MESSAGE =
 
 export function isUniqueViolation(error: unknown): error is DatabaseError {
   return error instanceof DatabaseError && error.code === UNIQUE_VIOLATION;
+}
+
+/** A request can outlive the account that authenticated it. */
+export function isDeletedAccountReference(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    Boolean(error.constraint?.endsWith('_account_id_fkey'))
+  );
 }
 
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {

@@ -1,7 +1,10 @@
 import type { ErrorCode, FieldError } from '@folego/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isDatabaseUnavailable } from '../database/errors';
+import {
+  isDatabaseUnavailable,
+  isDeletedAccountReference,
+} from '../database/errors';
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   VALIDATION_FAILED: 400,
@@ -63,6 +66,8 @@ function convertToApiError(
       `The request is malformed: ${error.message}`
     );
   }
+  if (isDeletedAccountReference(error))
+    return new ApiError('UNAUTHENTICATED', 'The account has been deleted');
   if (isDatabaseUnavailable(error)) {
     return new ApiError(
       'SERVICE_UNAVAILABLE',
