@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { setUpTestServer } from '../support/testServer';
 import {
   AMOUNT_LABEL,
@@ -42,6 +43,17 @@ test('a new fee is pointed out and charged only after a second confirmation', as
       .getRequests('createAdvance')
       .map(({ body }) => body.expectedFeeCents)
   ).toEqual([500, 800]);
+});
+
+test('a new fee is announced to screen readers', async () => {
+  await confirmDuringChange(({ employer }) =>
+    employer.updateAgreement({ feePerAdvanceCents: 950 })
+  );
+  await expectText(/A tarifa mudou de/);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/A tarifa mudou de R\$\s5,00 para R\$\s9,50/)
+  );
 });
 
 test('a lower cap shows the new balance and leads back to the typed amount', async () => {

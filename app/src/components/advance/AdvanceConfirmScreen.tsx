@@ -13,7 +13,7 @@ import {
 import { UnavailableScreen } from '../balance/components/UnavailableScreen';
 import { useBalanceTexts } from '../balance/hooks/useBalanceTexts';
 import { StaleBalancesBanner } from '../home/components/StaleBalancesBanner';
-import { AppText, Banner, Button, Screen, useHeaderTitle } from '../ui';
+import { AppText, Banner, Button, Screen } from '../ui';
 import { useWithdrawalSubmission } from '../withdrawal';
 import { PaymentEstimateCard } from './components/PaymentEstimateCard';
 import { PayoutSummary } from './components/PayoutSummary';
@@ -25,9 +25,6 @@ import {
 export function AdvanceConfirmScreen({
   route,
 }: AppScreenProps<'AdvanceConfirm'>) {
-  const { t } = useTranslation('advance');
-  useHeaderTitle(t('confirm.title'));
-
   return (
     <BalanceLoader type={route.params.type} requiresAdvance>
       {(loadedBalance) => (
@@ -89,7 +86,13 @@ function AdvanceConfirmation({
       previous: formatMoney(initialFeeCents),
       current: formatMoney(request.expectedFeeCents),
     };
-    return <Banner tone="warning" message={t('confirm.feeChanged', fees)} />;
+    return (
+      <Banner
+        tone="warning"
+        message={t('confirm.feeChanged', fees)}
+        announced
+      />
+    );
   }
 
   if (refusalCode && restriction) return <UnavailableScreen {...restriction} />;

@@ -4,6 +4,7 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -12,6 +13,8 @@ interface BannerProps {
   /** Replaces the icon of `tone`. */
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** Interrupts the screen reader with the text. Defaults to true for the `error` tone. */
+  announced?: boolean;
 }
 
 export function Banner({
@@ -20,12 +23,16 @@ export function Banner({
   tone = 'info',
   icon: Icon = TONES[tone].icon,
   action,
+  announced = tone === 'error',
 }: BannerProps) {
+  const text = title ? `${title}\n${message}` : message;
+  useAnnouncement(announced ? text : null);
+
   return (
     <View style={styles.banner}>
       <Icon size={sizes.icon} color={colors[TONES[tone].color]} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite">
+        <View accessible role="alert" aria-live={announced ? 'off' : 'polite'}>
           {title ? <AppText variant="label">{title}</AppText> : null}
           <AppText variant="detail" color={title ? 'secondaryText' : 'text'}>
             {message}

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface InlineErrorProps {
   /** Nothing is drawn without a message. */
@@ -9,10 +8,7 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ message, centered }: InlineErrorProps) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText variant="label" color="error" role="alert" centered={centered}>

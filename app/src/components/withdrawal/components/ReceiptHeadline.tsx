@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
-import { AppText, LargeAmount, TONES } from '../../ui';
+import { AppText, LargeAmount, TONES, useAnnouncement } from '../../ui';
 import { STATUS_APPEARANCE } from '../utils/statusAppearance';
 import type { DisplayStatus } from '../utils/withdrawalStatus';
 
@@ -19,10 +18,7 @@ export function ReceiptHeadline({
   caption,
 }: ReceiptHeadlineProps) {
   const { icon: Icon, tone } = STATUS_APPEARANCE[status];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.headline}>
