@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 import { useHasLargeText } from './useHasLargeText';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenProps {
   /** `stack` is below a navigation header, `tab` is above the tab bar, `fullScreen` has neither. */
@@ -32,6 +33,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
+  const { hasOverflow, measurementProps } = useScrollOverflow();
   // With large text, a fixed footer and the keyboard would leave no room for the content.
   const isFooterInline = useHasLargeText() && scrollable;
 
@@ -52,6 +54,7 @@ export function Screen({
       >
         {scrollable ? (
           <ScrollView
+            {...measurementProps}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
@@ -66,7 +69,9 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {footer && !isFooterInline ? (
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>
+            {footer}
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -86,6 +91,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.page,
   },
+  dividedFooter: { borderTopColor: colors.divider },
   inlineFooter: { gap: spacing.sm, marginTop: 'auto' },
 });
