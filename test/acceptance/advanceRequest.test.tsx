@@ -156,7 +156,7 @@ test('with no destination on file, the own CPF can be registered as the Pix key'
   });
   await typeAmount('200');
   expect(getContinueButton()).toBeDisabled();
-  await expectText('Falta escolher onde receber');
+  await expectText('Falta cadastrar onde receber');
 
   await pressButton('Usar meu CPF como Pix');
   await pressButton('Continuar');
@@ -171,4 +171,15 @@ test('going offline disables the form until the connection returns', async () =>
 
   await app.setOnline(true);
   expect(getContinueButton()).toBeEnabled();
+});
+
+test('in December the last day to request the 13th is the 20th, before the cutoff', async () => {
+  server.clock.setTime('2027-12-10T12:00:00-03:00');
+  await launchAsNewEmployee(server, {
+    agreement: { benefits: ['thirteenth'] },
+  });
+  await expectText('Peça até 20/12');
+
+  await pressButton('Antecipar 13º');
+  await expectRows('Último dia para pedir: 20/12');
 });

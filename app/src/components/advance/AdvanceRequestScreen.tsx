@@ -16,6 +16,7 @@ import { UnresolvedRequestBanner } from '../withdrawal';
 import { AdvanceTermsCard } from './components/AdvanceTermsCard';
 import { AmountField } from './components/AmountField';
 import { AmountShortcuts } from './components/AmountShortcuts';
+import { CpfPixKeyOffer } from './components/CpfPixKeyOffer';
 import { DestinationList } from './components/DestinationList';
 import { useAdvanceForm } from './hooks/useAdvanceForm';
 import { useAmountFeedback } from './hooks/useAmountFeedback';
@@ -68,6 +69,7 @@ function AdvanceForm({ home, balance, homeQuery }: LoadedBalance) {
     >
       <StaleBalancesBanner query={homeQuery} />
       <UnresolvedRequestBanner />
+      {home.destinations.length === 0 && <CpfPixKeyOffer />}
       <AmountField
         value={form.amountText}
         onChangeText={form.setAmountText}

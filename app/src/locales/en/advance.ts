@@ -23,12 +23,11 @@ export const advance: typeof portuguese = {
   destination: {
     title: 'Send to',
     missing:
-      'Your employer has no Pix key on file for you. If your CPF is a Pix key at your bank, we can send the money there.',
-    required: 'Choose where to receive the money',
+      'Your employer has no Pix key on file for you. If your CPF is a Pix key at your bank, we can send the money there. Otherwise, talk to HR.',
+    required: 'Register where to receive the money',
     useCpf: 'Use my CPF as Pix key',
   },
   confirm: {
-    title: 'Confirm',
     button: 'Confirm',
     promptNote: "We'll ask for your biometrics or device PIN.",
     edit: 'Change request',

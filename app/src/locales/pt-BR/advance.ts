@@ -21,12 +21,11 @@ export const advance = {
   destination: {
     title: 'Receber em',
     missing:
-      'Sua empresa não informou uma chave Pix sua. Se o seu CPF já é chave Pix no seu banco, podemos enviar para ele.',
-    required: 'Falta escolher onde receber',
+      'Sua empresa não informou seu Pix. Se o seu CPF já é chave Pix no seu banco, podemos enviar para ele. Se não, fale com o RH.',
+    required: 'Falta cadastrar onde receber',
     useCpf: 'Usar meu CPF como Pix',
   },
   confirm: {
-    title: 'Confirmar',
     button: 'Confirmar',
     promptNote: 'Vamos pedir a biometria ou a senha do celular.',
     edit: 'Alterar pedido',

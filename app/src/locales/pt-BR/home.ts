@@ -1,6 +1,6 @@
 export const home = {
   greeting: 'Olá, {{name}}',
-  updatedToday: 'atualizado às {{time}}',
+  updatedToday: 'atualizado\u00a0às\u00a0{{time}}',
   updatedEarlier: 'atualizado em {{dateTime}}',
   lastUpdated: 'Última atualização: {{dateTime}}.',
   offline: 'Conecte-se para antecipar ou pagar contas.',

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText, RadioOption } from '../../ui';
 import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
-import { CpfPixKeyOffer } from './CpfPixKeyOffer';
 
 interface DestinationListProps {
   destinations: MaskedDestination[];
@@ -19,13 +18,13 @@ export function DestinationList({
 }: DestinationListProps) {
   const { t } = useTranslation('advance');
   const { formatDestination, formatDestinationKind } = useWithdrawalTexts();
+  if (destinations.length === 0) return null;
 
   return (
     <View role="radiogroup" style={styles.list}>
       <AppText variant="heading" role="heading">
         {t('destination.title')}
       </AppText>
-      {destinations.length === 0 && <CpfPixKeyOffer />}
       {destinations.map((destination) => (
         <RadioOption
           key={destination.kind}
