@@ -114,7 +114,7 @@ describe('13th salary', () => {
     await openBalance(employee, /13º salário/);
 
     await expectRows(
-      'Parcela já paga pela empresa: − R$ 1.800,00',
+      'Já pago pela empresa: − R$ 1.800,00',
       'Disponível: R$ 300,00'
     );
   });
@@ -137,6 +137,13 @@ describe('13th salary', () => {
       'Indisponível agora: − R$ 1.800,00',
       'Disponível: R$ 0,00'
     );
+  });
+
+  test('a zero balance keeps its explanation during the payroll cutoff', async () => {
+    server.clock.setTime(new Date('2027-12-26T12:00:00-03:00'));
+    await openBalance(await createEmployee(server), /13º salário/);
+
+    await expectText(/fechar a folha\. O 13º de 2027 já foi fechado/);
   });
 });
 

@@ -31,13 +31,13 @@ export const balance: typeof portuguese = {
     accruedSalary: 'Earned ({{daysWorked}}/{{daysInMonth}} days)',
     grossSalary: 'Gross salary',
     accruedThirteenth: 'Earned ({{months}}/12)',
-    instalmentsPaid: 'Instalment already paid',
+    instalmentsPaid: 'Already paid by your employer',
     commissionsDue: 'Confirmed for the next payroll',
     limit: "Employer's cap ({{capPct}}%)",
     advanced: 'Advanced in {{period}}',
     outstanding: 'Advanced and not yet deducted',
     billsPaid: 'Bills paid in {{period}}',
-    carriedOver: 'Left from earlier payrolls',
+    carriedOver: 'Left to deduct from earlier months',
     overdrawn: 'Adjustment to stay at zero',
     unavailable: 'Unavailable now',
   },
@@ -85,6 +85,7 @@ export const balance: typeof portuguese = {
     rule: 'Only confirmed commissions that the next payroll pays are counted.',
     empty: 'Your sales appear here once your employer reports them.',
     sale: 'Sale on {{date}}',
+    payroll: '{{month}} payroll',
     notPaid: 'Will not be paid',
     showMore: 'Show more sales',
     statuses: {
@@ -115,7 +116,7 @@ export const balance: typeof portuguese = {
     DAYS_NOT_REPORTED: 'Days not reported yet',
     NO_SALARY_ACCRUED: 'Nothing earned yet',
     SALARY_PREPAID: 'Salary paid separately',
-    NO_MONTH_COUNTED: 'Not yet 15 days in a month',
+    NO_MONTH_COUNTED: 'Not unlocked yet',
     INSTALMENT_PAID: 'Instalment already paid',
     NO_COMMISSION_DUE: 'None confirmed for this payroll',
     FULLY_DRAWN: 'Balance fully used',
@@ -125,14 +126,15 @@ export const balance: typeof portuguese = {
     PAYCHECK_FIXED:
       'The {{month}} payroll can no longer change. Your balance grows again from {{renewalDate}}.',
     THIRTEENTH_YEAR_ENDED:
-      "The {{year}} 13th salary is closed. Next year's starts to count on 15 January.",
+      "The {{year}} 13th salary is closed. Next year's starts to unlock on 15 January.",
     DAYS_NOT_REPORTED:
       'Your employer has not reported your days for {{month}}. The balance appears once it does.',
     NO_SALARY_ACCRUED:
       'You have not earned salary in {{month}} yet. The balance grows with each day worked.',
     SALARY_PREPAID:
       'All of your {{month}} salary is paid outside payroll, as mid-month or vacation pay.',
-    NO_MONTH_COUNTED: 'No month of {{year}} has 15 days worked yet.',
+    NO_MONTH_COUNTED:
+      "In your employer's data, no month of {{year}} has 15 days worked yet.",
     INSTALMENT_PAID:
       'The instalment your employer paid covers all the 13th salary earned so far.',
     NO_COMMISSION_DUE:

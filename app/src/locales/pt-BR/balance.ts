@@ -29,13 +29,13 @@ export const balance = {
     accruedSalary: 'Acumulado ({{daysWorked}}/{{daysInMonth}} dias)',
     grossSalary: 'Salário bruto',
     accruedThirteenth: 'Acumulado ({{months}}/12)',
-    instalmentsPaid: 'Parcela já paga pela empresa',
+    instalmentsPaid: 'Já pago pela empresa',
     commissionsDue: 'Confirmadas para a próxima folha',
     limit: 'Limite da empresa ({{capPct}}%)',
     advanced: 'Já antecipado em {{period}}',
     outstanding: 'Antecipado e ainda não descontado',
     billsPaid: 'Contas pagas em {{period}}',
-    carriedOver: 'Ficou de folhas anteriores',
+    carriedOver: 'Falta descontar de meses anteriores',
     overdrawn: 'Ajuste para não ficar negativo',
     unavailable: 'Indisponível agora',
   },
@@ -58,7 +58,7 @@ export const balance = {
     title_zero: 'Nenhum mês conta ainda',
     title_one: '{{count}} de 12 meses conta',
     title_other: '{{count}} de 12 meses contam',
-    rule: 'Um mês conta com 15 dias trabalhados.',
+    rule: 'O mês só conta a partir de 15 dias trabalhados.',
     currentIncrease_one:
       'Falta {{count}} dia para {{month}} liberar mais {{amount}}, em {{date}}.',
     currentIncrease_other:
@@ -82,6 +82,7 @@ export const balance = {
     rule: 'Só entram no cálculo as comissões confirmadas que a próxima folha vai pagar.',
     empty: 'Suas vendas aparecem aqui assim que a empresa informar.',
     sale: 'Venda de {{date}}',
+    payroll: 'Folha de {{month}}',
     notPaid: 'Não será paga',
     showMore: 'Ver mais vendas',
     statuses: {
@@ -113,7 +114,7 @@ export const balance = {
     DAYS_NOT_REPORTED: 'Dias ainda não informados',
     NO_SALARY_ACCRUED: 'Nada acumulado ainda',
     SALARY_PREPAID: 'Salário pago à parte',
-    NO_MONTH_COUNTED: 'Ainda sem 15 dias no mês',
+    NO_MONTH_COUNTED: '13º ainda não liberado',
     INSTALMENT_PAID: 'Parcela já paga',
     NO_COMMISSION_DUE: 'Nada confirmado nesta folha',
     FULLY_DRAWN: 'Saldo todo usado',
@@ -124,14 +125,15 @@ export const balance = {
     PAYCHECK_FIXED:
       'A folha de {{month}} não muda mais. Seu saldo volta a crescer em {{renewalDate}}.',
     THIRTEENTH_YEAR_ENDED:
-      'O 13º de {{year}} já foi fechado. O do próximo ano começa a contar em 15 de janeiro.',
+      'O 13º de {{year}} já foi fechado. O do próximo ano começa a ser liberado em 15 de janeiro.',
     DAYS_NOT_REPORTED:
       'Sua empresa ainda não informou seus dias de {{month}}. O saldo aparece assim que ela enviar.',
     NO_SALARY_ACCRUED:
       'Você ainda não acumulou salário em {{month}}. O saldo cresce a cada dia trabalhado.',
     SALARY_PREPAID:
       'Todo o seu salário de {{month}} é pago fora da folha, como vale ou férias.',
-    NO_MONTH_COUNTED: 'Nenhum mês de {{year}} tem 15 dias trabalhados ainda.',
+    NO_MONTH_COUNTED:
+      'Pelos dados da sua empresa, nenhum mês de {{year}} chegou a 15 dias trabalhados.',
     INSTALMENT_PAID:
       'A parcela que a empresa já pagou cobre todo o 13º acumulado até agora.',
     NO_COMMISSION_DUE:

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
 import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, SplitRow, StatusBadge } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
 import { STATUS_APPEARANCE } from '../../withdrawal/utils/statusAppearance';
 
 const APPEARANCE_BY_STATUS = {
@@ -19,8 +18,7 @@ interface CommissionItemProps {
 
 export function CommissionItem({ commission }: CommissionItemProps) {
   const { t } = useTranslation('balance');
-  const { formatDayAndMonth } = useDateFormatter();
-  const { formatPayrollName } = useWithdrawalTexts();
+  const { formatDayAndMonth, formatMonth } = useDateFormatter();
   const { status, isDue, saleDate, payrollMonth, amountCents } = commission;
 
   return (
@@ -37,7 +35,7 @@ export function CommissionItem({ commission }: CommissionItemProps) {
         <AppText variant="detail">
           {status === 'cancelled'
             ? t('sales.notPaid')
-            : formatPayrollName({ kind: 'monthly', month: payrollMonth })}
+            : t('sales.payroll', { month: formatMonth(payrollMonth) })}
         </AppText>
         <StatusBadge
           label={t(`sales.statuses.${status}`)}

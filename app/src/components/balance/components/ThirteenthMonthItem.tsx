@@ -5,10 +5,13 @@ import {
 } from '@folego/core';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '../../../theme';
 import { useDateFormatter } from '../../../utils/useDateFormatter';
-import { AppText, useHasLargeText } from '../../ui';
+import { AppText } from '../../ui';
+
+/** The window width, divided by the font scale, at which "10/15" fits one of six columns. */
+const MIN_SIX_COLUMN_WIDTH = 320;
 
 const TEXT_COLORS: Record<ThirteenthMonthState, ColorName> = {
   counted: 'onAccent',
@@ -26,7 +29,7 @@ export function ThirteenthMonthItem({
 }: ThirteenthMonth) {
   const { t } = useTranslation('balance');
   const { formatMonth, formatShortMonth } = useDateFormatter();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
   const color = TEXT_COLORS[state];
 
   return (
@@ -35,7 +38,7 @@ export function ThirteenthMonthItem({
       aria-label={`${formatMonth(month)}: ${t(`monthStates.${state}`, { daysWorked })}`}
       style={[
         styles.month,
-        hasLargeText && styles.wide,
+        width / fontScale < MIN_SIX_COLUMN_WIDTH && styles.wide,
         state === 'counted' && styles.counted,
         state === 'inProgress' && styles.inProgress,
       ]}

@@ -40,19 +40,9 @@ export function useBalanceTexts(
     ),
   };
 
-  function describeRestriction(): Restriction | null {
-    if (blockedReason) {
-      return {
-        title: t(`blockedTitles.${blockedReason}`),
-        message: t(`blockedMessages.${blockedReason}`, {
-          ...values,
-          count: agreement.monthlyAdvanceLimit,
-        }),
-        tone: 'warning',
-        icon: CirclePause,
-      };
-    }
-    if (!zeroReason) return null;
+  function listZeroBalanceSentences(): string[] {
+    // During a pause, a date on which the balance grows again would be a false promise.
+    if (!zeroReason || blockedReason === 'BENEFITS_PAUSED') return [];
 
     const sentences: string[] = [t(`zeroMessages.${zeroReason}`, values)];
     const increase =
@@ -65,9 +55,26 @@ export function useBalanceTexts(
         })
       );
     }
+    return sentences;
+  }
+
+  function describeRestriction(): Restriction | null {
+    if (blockedReason) {
+      const blockedMessage = t(`blockedMessages.${blockedReason}`, {
+        ...values,
+        count: agreement.monthlyAdvanceLimit,
+      });
+      return {
+        title: t(`blockedTitles.${blockedReason}`),
+        message: [blockedMessage, ...listZeroBalanceSentences()].join(' '),
+        tone: 'warning',
+        icon: CirclePause,
+      };
+    }
+    if (!zeroReason) return null;
     return {
       title: t(`zeroTitles.${zeroReason}`),
-      message: sentences.join(' '),
+      message: listZeroBalanceSentences().join(' '),
       tone: 'info',
       icon: Info,
     };
