@@ -41,7 +41,7 @@ test('Activity opens with the total that the next paycheck deducts, apart from t
   await openActivity(employee);
 
   await expectText('R$ 250,50');
-  await expectRows('1ª parcela do 13º de 2027: R$ 600,00');
+  await expectRows('Desconto na 1ª parcela do 13º de 2027: R$ 600,00');
 });
 
 test('a 13th advance alone leaves nothing to deduct from the next paycheck', async () => {
@@ -50,7 +50,7 @@ test('a 13th advance alone leaves nothing to deduct from the next paycheck', asy
   await openActivity(employee);
 
   await expectText('Nada a descontar na próxima folha');
-  await expectRows('1ª parcela do 13º de 2027: R$ 600,00');
+  await expectRows('Desconto na 1ª parcela do 13º de 2027: R$ 600,00');
 });
 
 test('a status filter lists only the withdrawals with that status', async () => {
@@ -135,4 +135,39 @@ test('a receipt lists both payrolls when an open run holds only part of the amou
     'Desconto na folha de setembro: R$ 50,00',
     'Desconto na folha de outubro: R$ 150,00'
   );
+});
+
+describe('with two employers', () => {
+  /** Draws R$ 200,00 at Padaria Aurora, then links an employment at Mercado Exemplo. */
+  async function createEmployeeWithTwoEmployers() {
+    const { cpf, phone, drawAdvance } = await createEmployee(server, {
+      agreement: { employerName: 'Padaria Aurora' },
+    });
+    await drawAdvance({ amountCents: 20_000 });
+    return createEmployee(server, { employment: { cpf, phone } });
+  }
+
+  test("the main total is the linked employer's, and the other one is a row", async () => {
+    const employee = await createEmployeeWithTwoEmployers();
+    await employee.drawAdvance({ amountCents: 5000 });
+    await openActivity(employee);
+
+    await expectText('Desconto na folha de setembro · Mercado Exemplo');
+    await expectRows(
+      'Desconto na folha de setembro · Padaria Aurora: R$ 200,00'
+    );
+  });
+
+  test('a total owed only to the unlinked employer names it', async () => {
+    await openActivity(await createEmployeeWithTwoEmployers());
+
+    await expectText('Desconto na folha de setembro · Padaria Aurora');
+  });
+
+  test('an item and its receipt name the employer that deducts it', async () => {
+    await openActivity(await createEmployeeWithTwoEmployers());
+    await pressButton(/Padaria Aurora/);
+
+    await expectRows('Empresa: Padaria Aurora');
+  });
 });

@@ -5,6 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TabScreenProps } from '../../navigation/routes';
 import { queryKeys } from '../../services/queryKeys';
@@ -39,6 +40,14 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
     () => query.data?.pages.flatMap((page) => page.items) ?? [],
     [query.data]
   );
+  const linkedEmployment = useAccount().data?.employment;
+  const hasOtherEmployer = [
+    ...withdrawals,
+    ...(overview?.upcomingDeductions ?? []),
+  ].some(
+    ({ employerName }) =>
+      employerName !== linkedEmployment?.agreement.employerName
+  );
   const emptyKey = filter === 'all' ? 'empty' : 'emptyFilter';
 
   function openReceipt(withdrawal: Withdrawal) {
@@ -62,7 +71,11 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
       <RefreshFailedBanner query={query} />
       {overview && overview.items.length > 0 && (
         <>
-          <UpcomingDeductionsCard deductions={overview.upcomingDeductions} />
+          <UpcomingDeductionsCard
+            deductions={overview.upcomingDeductions}
+            linkedEmploymentId={linkedEmployment?.id}
+            showsEmployer={hasOtherEmployer}
+          />
           <StatusFilters selectedFilter={filter} onSelect={setFilter} />
         </>
       )}
@@ -75,7 +88,11 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
         data={withdrawals}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ActivityItem withdrawal={item} onPress={() => openReceipt(item)} />
+          <ActivityItem
+            withdrawal={item}
+            showsEmployer={hasOtherEmployer}
+            onPress={() => openReceipt(item)}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -22,7 +22,6 @@ export function ReceiptScreen({
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: t('title'),
       headerLeft: () => (
         <IconButton
           icon={X}

@@ -1,10 +1,10 @@
 import type { withdrawal as portuguese } from '../pt-BR/withdrawal';
 
 export const withdrawal: typeof portuguese = {
-  title: 'Receipt',
   close: 'Close',
   backToHome: 'Back to Home',
   offline: 'The status updates once you are back online.',
+  failureAdvice: 'You can try again. If it is rejected again, contact support.',
   prompt: {
     advance: 'Confirm the advance of {{amount}}',
     billPayment: 'Confirm the payment of {{amount}}',
@@ -44,22 +44,18 @@ export const withdrawal: typeof portuguese = {
     net: 'Amount',
     date: 'Date',
     amount: 'Amount advanced',
+    failedAmount: 'Amount requested',
     fee: 'Fee',
     feeNotCharged: 'Not charged',
     payee: 'Payee',
     boletoLine: 'Boleto line',
+    employer: 'Employer',
     authCode: 'Authentication code',
   },
   deductions: {
     past: 'Deducted {{payroll}}',
     next: 'To be deducted {{payroll}}',
     remainder: 'Left to deduct {{payroll}}',
-  },
-  payrollNames: {
-    monthly: '{{month}} payroll',
-    thirteenthFirst: 'First instalment of the {{year}} 13th',
-    thirteenthFinal: 'Final instalment of the {{year}} 13th',
-    termination: 'Termination pay',
   },
   payrollPhrases: {
     monthly: 'from the {{month}} payroll',

@@ -17,7 +17,7 @@ export const activity = {
       'Suas antecipações e contas pagas aparecem aqui, com o comprovante e a folha que desconta cada uma.',
   },
   emptyFilter: {
-    title: 'Nada nessa situação',
+    title: 'Nenhum pedido neste filtro',
     message: 'Toque em "Todos" para ver o extrato completo.',
   },
 };

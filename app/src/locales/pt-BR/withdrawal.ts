@@ -1,8 +1,9 @@
 export const withdrawal = {
-  title: 'Comprovante',
   close: 'Fechar',
   backToHome: 'Voltar ao início',
   offline: 'A situação do pedido atualiza quando a conexão voltar.',
+  failureAdvice:
+    'Você pode tentar de novo. Se for recusado outra vez, fale com o suporte.',
   prompt: {
     advance: 'Confirme a antecipação de {{amount}}',
     billPayment: 'Confirme o pagamento de {{amount}}',
@@ -42,22 +43,18 @@ export const withdrawal = {
     net: 'Valor',
     date: 'Data',
     amount: 'Valor antecipado',
+    failedAmount: 'Valor pedido',
     fee: 'Tarifa',
     feeNotCharged: 'Não cobrada',
     payee: 'Conta',
     boletoLine: 'Código do boleto',
+    employer: 'Empresa',
     authCode: 'Autenticação',
   },
   deductions: {
     past: 'Descontado {{payroll}}',
     next: 'Desconto {{payroll}}',
     remainder: 'Falta descontar {{payroll}}',
-  },
-  payrollNames: {
-    monthly: 'Folha de {{month}}',
-    thirteenthFirst: '1ª parcela do 13º de {{year}}',
-    thirteenthFinal: '2ª parcela do 13º de {{year}}',
-    termination: 'Rescisão',
   },
   payrollPhrases: {
     monthly: 'na folha de {{month}}',

@@ -10,10 +10,15 @@ import { getDisplayStatus } from '../../withdrawal/utils/withdrawalStatus';
 
 interface ActivityItemProps {
   withdrawal: Withdrawal;
+  showsEmployer: boolean;
   onPress: () => void;
 }
 
-export function ActivityItem({ withdrawal, onPress }: ActivityItemProps) {
+export function ActivityItem({
+  withdrawal,
+  showsEmployer,
+  onPress,
+}: ActivityItemProps) {
   const { t } = useTranslation(['withdrawal', 'activity']);
   const { formatDateTime } = useDateFormatter();
   const { formatPayrollPhrase } = useWithdrawalTexts();
@@ -60,6 +65,9 @@ export function ActivityItem({ withdrawal, onPress }: ActivityItemProps) {
       {deductionText ? (
         <AppText variant="detail">{deductionText}</AppText>
       ) : null}
+      {showsEmployer && (
+        <AppText variant="detail">{withdrawal.employerName}</AppText>
+      )}
     </Card>
   );
 }

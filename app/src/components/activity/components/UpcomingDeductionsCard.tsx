@@ -6,44 +6,46 @@ import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
 interface UpcomingDeductionsCardProps {
   /** Earliest first. */
   deductions: UpcomingDeduction[];
+  linkedEmploymentId: string | undefined;
+  showsEmployer: boolean;
 }
 
 export function UpcomingDeductionsCard({
   deductions,
+  linkedEmploymentId,
+  showsEmployer,
 }: UpcomingDeductionsCardProps) {
   const { t } = useTranslation(['activity', 'withdrawal']);
-  const { formatPayrollName, formatPayrollPhrase } = useWithdrawalTexts();
-  const paycheckDeduction = deductions.find(
+  const { formatPayrollPhrase } = useWithdrawalTexts();
+  const paycheckDeductions = deductions.filter(
     ({ kind }) => kind === 'monthly' || kind === 'termination'
   );
+  const mainDeduction =
+    paycheckDeductions.find(
+      ({ employmentId }) => employmentId === linkedEmploymentId
+    ) ?? paycheckDeductions[0];
   const otherDeductions = deductions.filter(
-    (deduction) => deduction !== paycheckDeduction
+    (deduction) => deduction !== mainDeduction
   );
-  const hasSeveralEmployments =
-    new Set(deductions.map(({ employmentId }) => employmentId)).size > 1;
-  const appendEmployer = (
-    label: string,
-    { employerName }: UpcomingDeduction
-  ) => (hasSeveralEmployments ? `${label} · ${employerName}` : label);
+
+  function formatLabel(deduction: UpcomingDeduction) {
+    const label = t('withdrawal:deductions.next', {
+      payroll: formatPayrollPhrase(deduction),
+    });
+    return showsEmployer ? `${label} · ${deduction.employerName}` : label;
+  }
 
   return (
     <Card prominent>
       <AppText variant="detail">
-        {paycheckDeduction
-          ? appendEmployer(
-              t('withdrawal:deductions.next', {
-                payroll: formatPayrollPhrase(paycheckDeduction),
-              }),
-              paycheckDeduction
-            )
-          : t('nothingOwed')}
+        {mainDeduction ? formatLabel(mainDeduction) : t('nothingOwed')}
       </AppText>
-      <LargeAmount cents={paycheckDeduction?.amountCents ?? 0} />
+      <LargeAmount cents={mainDeduction?.amountCents ?? 0} />
       {otherDeductions.length > 0 && <Divider />}
       {otherDeductions.map((deduction, index) => (
         <MoneyRow
           key={index}
-          label={appendEmployer(formatPayrollName(deduction), deduction)}
+          label={formatLabel(deduction)}
           cents={deduction.amountCents}
         />
       ))}

@@ -1,6 +1,6 @@
 import type { Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { Card, MoneyRow } from '../../ui';
+import { Card, MoneyRow, ValueRow } from '../../ui';
 import { useWithdrawalTexts } from '../hooks/useWithdrawalTexts';
 
 interface DeductionsCardProps {
@@ -8,7 +8,7 @@ interface DeductionsCardProps {
 }
 
 export function DeductionsCard({
-  withdrawal: { deductions, nextDeduction, laterDeduction },
+  withdrawal: { deductions, nextDeduction, laterDeduction, employerName },
 }: DeductionsCardProps) {
   const { t } = useTranslation('withdrawal');
   const { formatPayrollPhrase } = useWithdrawalTexts();
@@ -34,6 +34,7 @@ export function DeductionsCard({
           cents={deduction.amountCents}
         />
       ))}
+      <ValueRow label={t('rows.employer')} value={employerName} />
     </Card>
   );
 }

@@ -39,7 +39,11 @@ export function ReceiptDetails({
         <Banner title={t('delayed.title')} message={t('delayed.accepted')} />
       )}
       {status === 'failed' && (
-        <Banner tone="error" message={translateError(withdrawal.failureCode)} />
+        <Banner
+          tone="error"
+          title={translateError(withdrawal.failureCode)}
+          message={t('failureAdvice')}
+        />
       )}
       <ReceiptTimeline withdrawal={withdrawal} />
       <Card>

@@ -16,6 +16,7 @@ export function useReceiptRows(withdrawal: Withdrawal): ReceiptRow[] {
   const { formatDateTime } = useDateFormatter();
   const { formatDestination, formatDestinationKind } = useWithdrawalTexts();
   const { destination, payee, boletoLine, authCode } = withdrawal;
+  const hasFailed = withdrawal.status === 'failed';
 
   const rows: ReceiptRow[] = [
     {
@@ -25,13 +26,15 @@ export function useReceiptRows(withdrawal: Withdrawal): ReceiptRow[] {
   ];
   if (destination) {
     rows.push(
-      { label: t('rows.amount'), value: formatMoney(withdrawal.amountCents) },
+      {
+        label: t(hasFailed ? 'rows.failedAmount' : 'rows.amount'),
+        value: formatMoney(withdrawal.amountCents),
+      },
       {
         label: t('rows.fee'),
-        value:
-          withdrawal.status === 'failed'
-            ? t('rows.feeNotCharged')
-            : formatMoney(withdrawal.feeCents),
+        value: hasFailed
+          ? t('rows.feeNotCharged')
+          : formatMoney(withdrawal.feeCents),
       },
       {
         label: formatDestinationKind(destination),

@@ -10,18 +10,14 @@ import { useDateFormatter } from '../../../utils/useDateFormatter';
 export function useWithdrawalTexts() {
   const { t } = useTranslation('withdrawal');
   const { formatMonth } = useDateFormatter();
-  const getPayrollValues = ({ month }: PayrollReference) => ({
-    month: formatMonth(month),
-    year: getYear(month),
-  });
 
   return {
-    /** "Folha de setembro" */
-    formatPayrollName: (payroll: PayrollReference) =>
-      t(`payrollNames.${payroll.kind}`, getPayrollValues(payroll)),
     /** "na folha de setembro", for use inside a sentence. */
-    formatPayrollPhrase: (payroll: PayrollReference) =>
-      t(`payrollPhrases.${payroll.kind}`, getPayrollValues(payroll)),
+    formatPayrollPhrase: ({ kind, month }: PayrollReference) =>
+      t(`payrollPhrases.${kind}`, {
+        month: formatMonth(month),
+        year: getYear(month),
+      }),
     formatDestinationKind: ({ kind }: MaskedDestination) =>
       t(`destinationKinds.${kind}`),
     formatDestination: (destination: MaskedDestination) =>
