@@ -74,6 +74,11 @@ test('the employer is shown with its fee and only its enabled benefits', async (
   expect(screen.queryByText('Antecipação de salário')).toBeNull();
 });
 
+test('an employee with no destination is told how to register one', async () => {
+  await launchAtProfile({ employment: { pixKey: null, bankAccount: null } });
+  await expectText(/^Nenhuma conta ou chave Pix cadastrada/);
+});
+
 test('an employee with no Pix key can register the CPF', async () => {
   await launchAtProfile({
     employment: { cpf: '00123456797', pixKey: undefined },

@@ -25,7 +25,8 @@ export const profile: typeof portuguese = {
   },
   destination: {
     title: 'Destination account',
-    hint: 'For your safety, only HR can register another account or key.',
+    hint: 'For your safety, only HR can change these details.',
+    empty: 'No account or Pix key is registered. Talk to HR, or use your CPF.',
   },
   notifications: {
     title: 'Notifications',

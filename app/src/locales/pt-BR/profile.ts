@@ -23,7 +23,9 @@ export const profile = {
   },
   destination: {
     title: 'Onde você recebe',
-    hint: 'Para sua segurança, só o RH pode cadastrar outra conta ou chave.',
+    hint: 'Para sua segurança, só o RH pode trocar esses dados.',
+    empty:
+      'Nenhuma conta ou chave Pix cadastrada. Fale com o RH ou use seu CPF.',
   },
   notifications: {
     title: 'Avisos',

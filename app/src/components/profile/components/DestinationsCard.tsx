@@ -25,7 +25,9 @@ export function DestinationsCard({ destinations }: DestinationsCardProps) {
           description={formatDestination(destination)}
         />
       ))}
-      <AppText variant="detail">{t('destination.hint')}</AppText>
+      <AppText variant="detail">
+        {t(destinations.length > 0 ? 'destination.hint' : 'destination.empty')}
+      </AppText>
     </Card>
   );
 }
