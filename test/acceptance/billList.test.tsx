@@ -63,6 +63,19 @@ test('offline, the cached list is shown with the time of its last update', async
   await expectText('Energia');
 });
 
+test('a failed refresh is reported above the cached list', async () => {
+  const { app } = await launchWithBills(server, [{}]);
+  await app.waitForPersistedQuery('bills');
+  await app.terminateApp();
+  // The launch and the tab each send a request and one retry.
+  for (let count = 0; count < 4; count++)
+    app.network.dropNextRequest('getBills');
+  await app.restartApp();
+  await openTab('Contas');
+  await expectText('Não deu para atualizar');
+  await expectText('Energia');
+});
+
 test('Home shows the next 3 bills', async () => {
   await launchWithBills(server, FOUR_BILLS);
   await openTab('Início');

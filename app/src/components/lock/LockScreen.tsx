@@ -60,7 +60,9 @@ export function LockScreen() {
       variant="fullScreen"
       footer={
         <>
-          {failureText && <Banner tone="warning" message={failureText} />}
+          {failureText && (
+            <Banner tone="warning" message={failureText} announced />
+          )}
           <Button label={t('unlock')} onPress={requestUnlock} />
           <TextLink
             label={t('auth:signOut.action')}

@@ -50,7 +50,7 @@ export const bills = {
     reminderDays_zero: 'Só no dia',
     reminderDays_one: '1 dia antes',
     reminderDays_other: '{{count}} dias antes',
-    reminderHint: 'Avisamos às 9h, e sempre no dia do vencimento.',
+    reminderHint: 'Avisamos às 9h, e também no vencimento.',
     remindersOff: 'Os avisos de vencimento estão desligados no Perfil.',
     recurrence: 'Repetir todo mês',
     recurrenceHint: 'Ao pagar, criamos a do mês seguinte.',

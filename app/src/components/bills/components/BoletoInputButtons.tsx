@@ -66,13 +66,14 @@ export function BoletoInputButtons({
         </View>
       </View>
       {state === 'clipboardEmpty' && (
-        <Banner message={t('boleto.clipboardEmpty')} />
+        <Banner message={t('boleto.clipboardEmpty')} announced />
       )}
       {state === 'cameraDenied' && (
         <Banner
           tone="warning"
           icon={CameraOff}
           message={t('boleto.cameraDenied')}
+          announced
           action={{
             label: t('boleto.openSettings'),
             onPress: permissions.openSystemSettings,

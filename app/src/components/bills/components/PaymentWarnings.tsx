@@ -22,6 +22,7 @@ export function PaymentWarnings({ bill, boleto, today }: PaymentWarningsProps) {
       <Banner
         tone="warning"
         message={t('payment.amountDiffers', { saved, encoded })}
+        announced
       />
     );
   }

@@ -4,11 +4,10 @@ import {
   type QuizProfile,
   type QuizQuestionId,
 } from '@folego/core';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { AppText, ProgressBar, RadioOption } from '../../ui';
+import { AppText, ProgressBar, RadioOption, useAnnouncement } from '../../ui';
 
 interface QuizQuestionProps {
   questionId: QuizQuestionId;
@@ -30,11 +29,7 @@ export function QuizQuestion({
   const questionText = t(`quiz.questions.${questionId}.text`);
 
   // Each question replaces the previous one with no navigation, which a screen reader would not notice.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      `${progressText}. ${questionText}`
-    );
-  }, [progressText, questionText]);
+  useAnnouncement(`${progressText}. ${questionText}`);
 
   return (
     <>
