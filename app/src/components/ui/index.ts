@@ -30,7 +30,6 @@ export { TextLink } from './TextLink';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { estimateAmountWidth, useAmountFontSize } from './useAmountFontSize';
 export { useAnnouncement } from './useAnnouncement';
-export { useHasLargeText } from './useHasLargeText';
 export { useHeaderTitle } from './useHeaderTitle';
 export { useRefreshControl } from './useRefreshControl';
 export { ValueRow } from './ValueRow';

@@ -23,7 +23,6 @@ export const withdrawal: typeof portuguese = {
   },
   headlines: {
     processing: 'Processing your request',
-    repaid: 'Paid and deducted',
     failed: 'Payment rejected',
   },
   paidHeadlines: {
@@ -31,6 +30,7 @@ export const withdrawal: typeof portuguese = {
     bankAccount: 'Transfer sent',
     bill: 'Bill paid',
   },
+  repaidCaption: '{{typeName}} · repaid',
   requestedAmount: {
     advance: 'Amount requested, before the fee',
     billPayment: 'Bill amount',

@@ -22,7 +22,6 @@ export const withdrawal = {
   },
   headlines: {
     processing: 'Processando seu pedido',
-    repaid: 'Pago e já descontado',
     failed: 'Pagamento recusado',
   },
   paidHeadlines: {
@@ -30,6 +29,7 @@ export const withdrawal = {
     bankAccount: 'Transferência enviada',
     bill: 'Conta paga',
   },
+  repaidCaption: '{{typeName}} · já descontada',
   requestedAmount: {
     advance: 'Valor pedido, antes da tarifa',
     billPayment: 'Valor da conta',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { Banner, Card, OfflineBanner, ValueRow } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
-import { getDisplayStatus } from '../utils/withdrawalStatus';
+import { getPaymentStatus } from '../utils/withdrawalStatus';
 import { DeductionsCard } from './DeductionsCard';
 import { ReceiptHeadline } from './ReceiptHeadline';
 import { ReceiptTimeline } from './ReceiptTimeline';
@@ -20,11 +20,12 @@ export function ReceiptDetails({
   const { t } = useTranslation('withdrawal');
   const translateError = useErrorTranslator();
   const rows = useReceiptRows(withdrawal);
-  const status = getDisplayStatus(withdrawal);
+  const status = getPaymentStatus(withdrawal);
   const title =
     status === 'paid'
       ? t(`paidHeadlines.${withdrawal.destination?.kind ?? 'bill'}`)
       : t(`headlines.${status}`);
+  const typeName = t(`types.${withdrawal.type}`);
 
   return (
     <>
@@ -32,7 +33,11 @@ export function ReceiptDetails({
         status={status}
         title={title}
         cents={withdrawal.netCents}
-        caption={t(`types.${withdrawal.type}`)}
+        caption={
+          withdrawal.status === 'repaid'
+            ? t('repaidCaption', { typeName })
+            : typeName
+        }
       />
       {status === 'processing' && <OfflineBanner message={t('offline')} />}
       {status === 'processing' && hasPollingEnded && (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../hooks/useServices';
 import { Button, InlineError } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
-import { getDisplayStatus } from '../utils/withdrawalStatus';
+import { getPaymentStatus } from '../utils/withdrawalStatus';
 
 interface ShareReceiptButtonProps {
   withdrawal: Withdrawal;
@@ -22,7 +22,7 @@ export function ShareReceiptButton({ withdrawal }: ShareReceiptButtonProps) {
   const rows = [
     {
       label: t('rows.status'),
-      value: t(`statuses.${getDisplayStatus(withdrawal)}`),
+      value: t(`statuses.${getPaymentStatus(withdrawal)}`),
     },
     { label: t('rows.net'), value: formatMoney(withdrawal.netCents) },
     ...useReceiptRows(withdrawal),

@@ -6,6 +6,12 @@ export function getDisplayStatus({ status }: Withdrawal): DisplayStatus {
   return status === 'requested' ? 'processing' : status;
 }
 
+/** Returns the status of the payment itself, which a later payroll deduction does not change. */
+export function getPaymentStatus(withdrawal: Withdrawal) {
+  const status = getDisplayStatus(withdrawal);
+  return status === 'repaid' ? 'paid' : status;
+}
+
 export function isSettled(withdrawal: Withdrawal): boolean {
   return getDisplayStatus(withdrawal) !== 'processing';
 }
