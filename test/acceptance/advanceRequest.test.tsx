@@ -48,6 +48,17 @@ test('acceptance check 9: suspended employment shows the paused message and no f
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 
+test('on an English device an over-limit amount says "exceeds available"', async () => {
+  await launchAsNewEmployee(server, {}, { locale: 'en-US' });
+  await pressButton('Advance salary');
+  fireEvent.changeText(
+    await screen.findByLabelText('How much do you want early?'),
+    '600'
+  );
+
+  await expectText('Amount exceeds available balance (R$ 500,00)');
+});
+
 test('the form opens with no amount and with the terms of the agreement', async () => {
   const { field } = await openForm();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AdvanceConfirmScreen } from '../../app/src/components/advance';
 import { enableFakeTimers } from '../support/fakeTimers';
 import { setUpTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
@@ -45,6 +46,20 @@ test('a double tap prompts once and ends in one receipt', async () => {
       title.includes('antecipação')
     )
   ).toHaveLength(1);
+  expect(await countWithdrawals(employee)).toBe(1);
+});
+
+test('going back while the request is in flight still ends in its receipt', async () => {
+  const { app, employee } = await launchAsNewEmployee(server);
+  const releaseResponse = app.network.holdNextResponse('createAdvance');
+  await confirmAdvance();
+  await waitUntil(() => app.network.getRequests('createAdvance').length);
+
+  const { navigation } = screen.UNSAFE_getByType(AdvanceConfirmScreen).props;
+  await act(async () => navigation.goBack());
+  releaseResponse();
+
+  await expectText('Pix enviado');
   expect(await countWithdrawals(employee)).toBe(1);
 });
 
