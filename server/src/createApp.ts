@@ -40,12 +40,13 @@ export function createApp(
   routes.addPublicRoute(employeeEndpoints.getHealth, async () => {
     await context.pool.query('SELECT 1');
   });
-  registerAuthRoutes(routes, context);
-  registerAccountRoutes(routes, context);
-  registerEmploymentRoutes(routes, context);
+  // Express tries routes in order, so the busiest come first.
   registerHomeRoutes(routes, context);
   registerAdvanceRoutes(routes, context);
   registerActivityRoutes(routes, context);
+  registerAuthRoutes(routes, context);
+  registerAccountRoutes(routes, context);
+  registerEmploymentRoutes(routes, context);
   registerBillRoutes(routes, context);
   registerAlertRoutes(routes, context);
   registerGuidanceRoutes(routes, context);

@@ -1,5 +1,6 @@
 import type { ProfileType } from '@folego/core';
 import type { ServerContext } from '../context';
+import { selectJsonRows } from '../database/jsonRows';
 import { computeSha256 } from '../hashing';
 import { ApiError } from '../http/errors';
 
@@ -25,26 +26,37 @@ export interface Session {
   employment: LinkedEmployment | null;
 }
 
-export async function authenticateAccessToken(
+/** SQL columns that a route reads together with its session, which saves a round trip. */
+interface ExtraColumns {
+  statementName: string;
+  /** Each can refer to the row `account`, and to the current time as $1. */
+  columns: string[];
+}
+
+const SESSION_COLUMNS = `
+  session.id, session.sign_in_method AS "signInMethod", account.id AS "accountId",
+  account.cpf, account.phone, account.has_cpf_pix_key AS "hasCpfPixKey",
+  account.profile_type AS "profileType", account.article_reads AS "articleReads",
+  (SELECT json_build_object('id', employment.id, 'employerId', employer.id,
+                            'today', timezone(employer.time_zone, $1::timestamptz)::date)
+   FROM employments employment
+   JOIN employers employer ON employer.id = employment.employer_id
+   WHERE employment.id = account.linked_employment_id
+     AND employment.cpf = account.cpf AND employment.phone = account.phone) AS employment`;
+
+export async function authenticateAccessToken<Row extends Session>(
   { pool, clock }: ServerContext,
-  accessToken: string
-): Promise<Session> {
-  const { rows } = await pool.query<Session>({
-    name: 'find-session',
+  accessToken: string,
+  extra: ExtraColumns = { statementName: 'select-session', columns: [] }
+): Promise<Row> {
+  const rows = await selectJsonRows<Row>(pool, {
+    name: extra.statementName,
     text: `
-      SELECT session.id, session.sign_in_method AS "signInMethod", account.id AS "accountId",
-             account.cpf, account.phone, account.has_cpf_pix_key AS "hasCpfPixKey",
-             account.profile_type AS "profileType", account.article_reads AS "articleReads",
-             (SELECT json_build_object('id', employment.id, 'employerId', employer.id,
-                                       'today', timezone(employer.time_zone, $2::timestamptz)::date)
-              FROM employments employment
-              JOIN employers employer ON employer.id = employment.employer_id
-              WHERE employment.id = account.linked_employment_id
-                AND employment.cpf = account.cpf AND employment.phone = account.phone) AS employment
+      SELECT ${[SESSION_COLUMNS, ...extra.columns].join(',')}
       FROM sessions session
       JOIN accounts account ON account.id = session.account_id
-      WHERE session.access_token_hash = $1 AND session.access_expires_at > $2`,
-    values: [computeSha256(accessToken), clock.getTime()],
+      WHERE session.access_expires_at > $1 AND session.access_token_hash = $2`,
+    values: [clock.getTime(), computeSha256(accessToken)],
   });
   if (!rows[0])
     throw new ApiError(

@@ -8,6 +8,7 @@ import type {
 } from '@folego/core';
 import type { BankAccount, PixKey } from '@folego/core/provider';
 import type { Session } from '../auth/session';
+import { selectJsonRows } from '../database/jsonRows';
 import type { Queryable } from '../database/pool';
 
 export interface SnapshotRow {
@@ -18,13 +19,13 @@ export interface SnapshotRow {
   bankAccount: BankAccount | null;
   latestMonthlyRun: { month: string; isOpen: boolean } | null;
   /** Those that cover the employment and are open, and this year's that cover all employments. */
-  thirteenthRuns: { kind: PayrollKind; year: number; isOpen: boolean }[] | null;
+  thirteenthRuns: { kind: PayrollKind; year: number; isOpen: boolean }[];
   thirteenthPaidCents: number;
   currentWorkDays: WorkDays | null;
   daysWorkedByMonth: Record<string, number> | null;
   lastReportedOn: string | null;
-  commissions: CommissionEntry[] | null;
-  withdrawals: WithdrawalEntry[] | null;
+  commissions: CommissionEntry[];
+  withdrawals: WithdrawalEntry[];
 }
 
 /** The `Agreement` of the row aliased `employer`. */
@@ -36,9 +37,11 @@ export const AGREEMENT_JSON = `
     'payrollCutoffDay', employer.payroll_cutoff_day, 'firstPayrollMonth', employer.first_payroll_month
   )`;
 
-// One statement, so that every part comes from the same database snapshot.
-// $1 and $2 are the account's CPF and phone, and $3 is the current time.
-const SELECT_ALL_SNAPSHOTS = `
+/**
+ * Selects a `SnapshotRow` at time $1 for each `employment` that the caller's WHERE clause matches.
+ * It is one statement, so that every part comes from the same database snapshot.
+ */
+export const SELECT_SNAPSHOTS = `
   SELECT
     local_time::date AS today,
     json_build_object(
@@ -56,7 +59,8 @@ const SELECT_ALL_SNAPSHOTS = `
      WHERE employer_id = employer.id AND kind = 'monthly'
      ORDER BY month DESC LIMIT 1) AS "latestMonthlyRun",
 
-    (SELECT json_agg(json_build_object('kind', kind, 'year', year, 'isOpen', closed_at IS NULL))
+    ARRAY(
+     SELECT json_build_object('kind', kind, 'year', year, 'isOpen', closed_at IS NULL)
      FROM payroll_runs run
      WHERE employer_id = employer.id AND kind IN ('thirteenthFirst', 'thirteenthFinal')
        AND (closed_at IS NULL OR (covers_all_employments AND year = current_year))
@@ -76,25 +80,26 @@ const SELECT_ALL_SNAPSHOTS = `
     year_to_date.days_by_month AS "daysWorkedByMonth",
     timezone(employer.time_zone, year_to_date.updated_at)::date AS "lastReportedOn",
 
-    (SELECT json_agg(total)
-     FROM (SELECT payroll_month AS "payrollMonth", status, sum(amount_cents) AS "amountCents"
-           FROM commissions
-           WHERE employment_id = employment.id AND payroll_month >= current_month
-           GROUP BY payroll_month, status) total) AS commissions,
+    ARRAY(
+     SELECT json_build_object('payrollMonth', payroll_month, 'status', status, 'amountCents', sum(amount_cents))
+     FROM commissions
+     WHERE employment_id = employment.id AND payroll_month >= current_month
+     GROUP BY payroll_month, status) AS commissions,
 
-    (SELECT json_agg(json_build_object(
+    ARRAY(
+     SELECT json_build_object(
        'type', type, 'amountCents', amount_cents, 'outstandingCents', amount_cents - deducted_cents,
        'requestMonth', request_month, 'payrollMonth', payroll_month,
        'openRun', (SELECT json_build_object('kind', run.kind, 'month', run.month, 'amountCents', frozen_cents)
                    FROM payroll_deductions deduction
                    JOIN payroll_runs run ON run.id = deduction.run_id
-                   WHERE deduction.withdrawal_id = withdrawal.id AND deduction.deducted_cents IS NULL)))
+                   WHERE deduction.withdrawal_id = withdrawal.id AND deduction.deducted_cents IS NULL))
      FROM withdrawals withdrawal
      WHERE employment_id = employment.id AND last_balance_month >= current_month) AS withdrawals
 
   FROM employments employment
   JOIN employers employer ON employer.id = employment.employer_id
-  CROSS JOIN timezone(employer.time_zone, $3::timestamptz) local_time
+  CROSS JOIN timezone(employer.time_zone, $1::timestamptz) local_time
   CROSS JOIN LATERAL (
     SELECT to_char(local_time, 'YYYY-MM') AS current_month, to_char(local_time, 'YYYY-01') AS january,
            date_part('year', local_time)::integer AS current_year
@@ -103,11 +108,7 @@ const SELECT_ALL_SNAPSHOTS = `
     SELECT json_object_agg(month, days_worked) AS days_by_month, max(updated_at) AS updated_at
     FROM work_days
     WHERE employment_id = employment.id AND month BETWEEN january AND current_month
-  ) year_to_date
-  WHERE employment.cpf = $1 AND employment.phone = $2`;
-
-/** Takes the account's CPF and phone, the current time and the employment id as $1 to $4. */
-export const SELECT_SNAPSHOT = `${SELECT_ALL_SNAPSHOTS} AND employment.id = $4`;
+  ) year_to_date`;
 
 /** Returns undefined unless the employment has the session's CPF and phone. */
 export async function selectSnapshot(
@@ -116,10 +117,10 @@ export async function selectSnapshot(
   employmentId: string,
   now: Date
 ): Promise<SnapshotRow | undefined> {
-  const { rows } = await database.query<SnapshotRow>({
+  const rows = await selectJsonRows<SnapshotRow>(database, {
     name: 'select-snapshot',
-    text: SELECT_SNAPSHOT,
-    values: [session.cpf, session.phone, now, employmentId],
+    text: `${SELECT_SNAPSHOTS} WHERE employment.cpf = $2 AND employment.phone = $3 AND employment.id = $4`,
+    values: [now, session.cpf, session.phone, employmentId],
   });
   return rows[0];
 }
@@ -129,10 +130,9 @@ export async function selectAllSnapshots(
   session: Session,
   now: Date
 ): Promise<SnapshotRow[]> {
-  const { rows } = await database.query<SnapshotRow>({
+  return selectJsonRows<SnapshotRow>(database, {
     name: 'select-all-snapshots',
-    text: SELECT_ALL_SNAPSHOTS,
-    values: [session.cpf, session.phone, now],
+    text: `${SELECT_SNAPSHOTS} WHERE employment.cpf = $2 AND employment.phone = $3`,
+    values: [now, session.cpf, session.phone],
   });
-  return rows;
 }

@@ -66,9 +66,8 @@ export function buildSnapshot(
   row: SnapshotRow,
   session: Session
 ): EmploymentSnapshot {
-  const { today } = row;
+  const { today, withdrawals } = row;
   const payroll = buildPayrollState(row);
-  const withdrawals = row.withdrawals ?? [];
   const destinations = listDestinations(row, session);
 
   const summary: EmploymentSummary = {
@@ -90,18 +89,14 @@ export function buildSnapshot(
         row.daysWorkedByMonth?.[buildMonth(getYear(today), index + 1)] ?? null
     ),
     lastReportedOn: row.lastReportedOn,
-    commissions: summarizeCommissions(row.commissions ?? [], {
-      today,
-      payroll,
-    }),
+    commissions: summarizeCommissions(row.commissions, { today, payroll }),
     withdrawals: summarizeWithdrawals(withdrawals, { today, payroll }),
   };
   return { summary, destinations, withdrawals };
 }
 
 function buildPayrollState(row: SnapshotRow): PayrollState {
-  const run = row.latestMonthlyRun;
-  const thirteenthRuns = row.thirteenthRuns ?? [];
+  const { latestMonthlyRun: run, thirteenthRuns } = row;
   const currentYearRuns = thirteenthRuns.filter(
     ({ year }) => year === getYear(row.today)
   );

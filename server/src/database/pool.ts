@@ -1,7 +1,7 @@
 import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
-export const DEFAULT_POOL_SIZE = 20;
+export const DEFAULT_POOL_SIZE = 10;
 export const LOCK_TIMEOUT_MS = 10_000;
 
 /** The pool, or the client of an open transaction. */

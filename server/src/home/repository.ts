@@ -1,11 +1,12 @@
 import type { Commission, UpcomingBill } from '@folego/core';
-import type { Session } from '../auth/session';
-import { SELECT_SNAPSHOT, type SnapshotRow } from '../balances/repository';
+import { authenticateAccessToken, type Session } from '../auth/session';
+import { SELECT_SNAPSHOTS, type SnapshotRow } from '../balances/repository';
 import type { BillRow } from '../bills/repository';
+import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
 
-interface HomeRow {
-  snapshot: SnapshotRow;
+export interface SessionWithHome extends Session {
+  snapshot: SnapshotRow | null;
   /** The 3 unpaid bills with the earliest due dates, overdue ones included. */
   nextBills: Pick<BillRow, keyof UpcomingBill>[];
 }
@@ -15,26 +16,22 @@ interface CommissionRow extends Omit<Commission, 'isDue'> {
   lastReportedOn: string;
 }
 
-/** Returns undefined unless the employment has the session's CPF and phone. */
-export async function selectHome(
-  database: Queryable,
-  session: Session,
-  employmentId: string,
-  now: Date
-): Promise<HomeRow | undefined> {
-  const { rows } = await database.query<HomeRow>({
-    name: 'select-home',
-    text: `
-      SELECT to_json(snapshot) AS snapshot,
-             (SELECT coalesce(json_agg(bill), '[]')
-              FROM (SELECT id, payee, amount_cents AS "amountCents", due_date AS "dueDate", status
-                    FROM bills
-                    WHERE account_id = $5 AND status <> 'paid'
-                    ORDER BY due_date, id LIMIT 3) bill) AS "nextBills"
-      FROM (${SELECT_SNAPSHOT}) snapshot`,
-    values: [session.cpf, session.phone, now, employmentId, session.accountId],
+export function authenticateWithHome(
+  context: ServerContext,
+  accessToken: string
+): Promise<SessionWithHome> {
+  return authenticateAccessToken(context, accessToken, {
+    statementName: 'select-session-with-home',
+    columns: [
+      `(SELECT snapshot
+        FROM (${SELECT_SNAPSHOTS} WHERE employment.id = account.linked_employment_id) snapshot) AS snapshot`,
+      `ARRAY(SELECT json_build_object('id', id, 'payee', payee, 'amountCents', amount_cents,
+                                      'dueDate', due_date, 'status', status)
+             FROM bills
+             WHERE account_id = account.id AND status <> 'paid'
+             ORDER BY due_date, id LIMIT 3) AS "nextBills"`,
+    ],
   });
-  return rows[0];
 }
 
 export async function selectCommissions(

@@ -6,32 +6,21 @@ import {
   type CommissionList,
   type Home,
 } from '@folego/core';
-import {
-  createNotLinkedError,
-  requireLinkedEmployment,
-  type Session,
-} from '../auth/session';
+import { createNotLinkedError, type Session } from '../auth/session';
 import { buildSnapshot, loadLinkedSnapshot } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import { selectGuidanceCard } from '../guidance/feed';
 import { ApiError } from '../http/errors';
-import { selectCommissions, selectHome } from './repository';
+import { selectCommissions, type SessionWithHome } from './repository';
 
-export async function getHome(
-  { pool, clock }: ServerContext,
-  session: Session
-): Promise<Home> {
-  const employment = requireLinkedEmployment(session);
-  const now = clock.getTime();
-  const row = await selectHome(pool, session, employment.id, now);
-  if (!row) throw createNotLinkedError();
-
-  const { summary } = buildSnapshot(row.snapshot, session);
+export function buildHome(session: SessionWithHome, now: Date): Home {
+  if (!session.employment || !session.snapshot) throw createNotLinkedError();
+  const { summary } = buildSnapshot(session.snapshot, session);
   return {
     currency: 'BRL',
     updatedAt: now.toISOString(),
     balances: listBalances(summary),
-    nextBills: row.nextBills.map((bill) => ({
+    nextBills: session.nextBills.map((bill) => ({
       ...bill,
       status: getBillStatus(bill, summary.today),
     })),

@@ -85,13 +85,14 @@ export function createRouteRegistry(
       endpoint: E,
       handler: RouteHandler<E, void>
     ) => addRoute(endpoint, () => {}, handler),
-    addEmployeeRoute: <E extends Endpoint>(
+    addEmployeeRoute: <E extends Endpoint, Caller extends Session = Session>(
       endpoint: E,
-      handler: RouteHandler<E, Session>
+      handler: RouteHandler<E, Caller>,
+      authenticate = authenticateAccessToken<Caller>
     ) =>
       addRoute(
         endpoint,
-        (request) => authenticateAccessToken(context, getBearerToken(request)),
+        (request) => authenticate(context, getBearerToken(request)),
         handler
       ),
     addProviderRoute: <E extends Endpoint>(

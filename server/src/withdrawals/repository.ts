@@ -4,6 +4,7 @@ import type {
   WithdrawalType,
 } from '@folego/core';
 import type { Session } from '../auth/session';
+import { selectJsonRows } from '../database/jsonRows';
 import type { Queryable } from '../database/pool';
 import type { Destination } from './destinations';
 
@@ -19,9 +20,9 @@ export interface WithdrawalRow {
   destination: Destination;
   billId: string | null;
   authCode: string | null;
-  createdAt: Date;
-  processingAt: Date | null;
-  settledAt: Date | null;
+  createdAt: string;
+  processingAt: string | null;
+  settledAt: string | null;
   /** The runs that include the withdrawal, oldest first; `deductedCents` is null in an open one. */
   runs: (PayrollReference & {
     frozenCents: number;
@@ -29,18 +30,22 @@ export interface WithdrawalRow {
   })[];
 }
 
+/** The format of `Date.prototype.toISOString`. */
+const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+
 const WITHDRAWAL_COLUMNS = `
   withdrawal.id, employment_id AS "employmentId", type, withdrawal.status,
   amount_cents AS "amountCents", fee_cents AS "feeCents", request_month AS "requestMonth",
   payroll_month AS "payrollMonth", destination, bill_id AS "billId", auth_code AS "authCode",
-  created_at AS "createdAt", processing_at AS "processingAt", settled_at AS "settledAt",
-  (SELECT coalesce(json_agg(json_build_object(
-            'kind', run.kind, 'month', run.month,
-            'frozenCents', frozen_cents, 'deductedCents', deduction.deducted_cents
-          ) ORDER BY run.id), '[]')
-   FROM payroll_deductions deduction
-   JOIN payroll_runs run ON run.id = deduction.run_id
-   WHERE deduction.withdrawal_id = withdrawal.id) AS runs`;
+  to_char(created_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "createdAt",
+  to_char(processing_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "processingAt",
+  to_char(settled_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "settledAt",
+  ARRAY(SELECT json_build_object('kind', run.kind, 'month', run.month,
+                                 'frozenCents', frozen_cents, 'deductedCents', deduction.deducted_cents)
+        FROM payroll_deductions deduction
+        JOIN payroll_runs run ON run.id = deduction.run_id
+        WHERE deduction.withdrawal_id = withdrawal.id
+        ORDER BY run.id) AS runs`;
 
 export async function insertWithdrawal(
   database: Queryable,
@@ -90,7 +95,7 @@ export async function selectWithdrawal(
   session: Session,
   id: string
 ): Promise<WithdrawalRow | undefined> {
-  const { rows } = await database.query<WithdrawalRow>({
+  const rows = await selectJsonRows<WithdrawalRow>(database, {
     name: 'select-withdrawal',
     text: `
       SELECT ${WITHDRAWAL_COLUMNS}
@@ -112,7 +117,7 @@ export async function selectWithdrawalPage(
     limit: number;
   }
 ): Promise<WithdrawalRow[]> {
-  const { rows } = await database.query<WithdrawalRow>({
+  return selectJsonRows<WithdrawalRow>(database, {
     name: 'select-withdrawal-page',
     text: `
       SELECT ${WITHDRAWAL_COLUMNS}
@@ -137,5 +142,4 @@ export async function selectWithdrawalPage(
       page.limit,
     ],
   });
-  return rows;
 }

@@ -90,7 +90,7 @@ async function acceptWithdrawal(
       destination: terms.destination,
       billId: terms.billId ?? null,
       authCode: null,
-      createdAt: now,
+      createdAt: now.toISOString(),
       processingAt: null,
       settledAt: null,
       runs: [],
