@@ -26,8 +26,4 @@ export * from './money';
 export * from './payroll/calendar';
 export * from './payroll/deductions';
 export type { BalanceLine, BasisLine, ZeroReason } from './balances/breakdown';
-export {
-  countMonthsWorked,
-  getThirteenthDeadline,
-  THIRTEENTH_MIN_DAYS,
-} from './balances/thirteenth';
+export { countMonthsWorked, THIRTEENTH_MIN_DAYS } from './balances/thirteenth';

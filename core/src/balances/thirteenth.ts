@@ -1,15 +1,10 @@
-import { getYear } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
 import { prorateCents, sumAmounts } from '../money';
+import { getThirteenthDeadline } from '../payroll/calendar';
 import { createSubtraction, type FormulaResult } from './breakdown';
 
 /** A month counts toward the 13th salary with this many days worked. */
 export const THIRTEENTH_MIN_DAYS = 15;
-
-/** Returns 20 December, the legal deadline of the final instalment. */
-export function getThirteenthDeadline(today: string): string {
-  return `${getYear(today)}-12-20`;
-}
 
 export function countMonthsWorked({
   daysWorkedByMonth,

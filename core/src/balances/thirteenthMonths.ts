@@ -6,12 +6,12 @@ import {
   shiftDate,
 } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
+import { getThirteenthDeadline } from '../payroll/calendar';
 import { totalFormulaResult } from './breakdown';
 import { findFirstDate, projectDaysWorked } from './projections';
 import {
   applyThirteenthFormula,
   countMonthsWorked,
-  getThirteenthDeadline,
   THIRTEENTH_MIN_DAYS,
 } from './thirteenth';
 

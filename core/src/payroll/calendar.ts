@@ -1,3 +1,4 @@
+import type { AdvanceType } from '../agreement';
 import { buildDate, getMonth, getYear, shiftDate, shiftMonth } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
 
@@ -34,6 +35,19 @@ export function getCutoffDate({
   return buildDate(payroll.oldestUnclosedMonth, agreement.payrollCutoffDay);
 }
 
-export function getLastRequestDate(summary: EmploymentSummary): string {
-  return shiftDate(getCutoffDate(summary), -1);
+/** Returns 20 December, the legal deadline of the final instalment. */
+export function getThirteenthDeadline(today: string): string {
+  return `${getYear(today)}-12-20`;
+}
+
+/** Returns the day before the cutoff, unless the 13th salary ends first. */
+export function getLastRequestDate(
+  summary: EmploymentSummary,
+  type: AdvanceType
+): string {
+  const payrollDeadline = shiftDate(getCutoffDate(summary), -1);
+  const thirteenthDeadline = getThirteenthDeadline(summary.today);
+  return type === 'thirteenth' && thirteenthDeadline < payrollDeadline
+    ? thirteenthDeadline
+    : payrollDeadline;
 }

@@ -1,9 +1,8 @@
-import type { Balance, Home } from '@folego/core';
+import { getLastRequestDate, type Balance, type Home } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
 import { useDateFormatter } from '../../../utils/useDateFormatter';
-import { getRequestDeadline } from '../../balance/utils/getRequestDeadline';
 import { Card, MoneyRow, TextLink, ValueRow } from '../../ui';
 
 interface AdvanceTermsCardProps {
@@ -30,7 +29,7 @@ export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
       />
       <ValueRow
         label={t('terms.lastDay')}
-        value={formatDayAndMonth(getRequestDeadline(home, balance.type))}
+        value={formatDayAndMonth(getLastRequestDate(home, balance.type))}
       />
       <TextLink
         label={t('balance:calculation')}

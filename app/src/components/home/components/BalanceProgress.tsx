@@ -1,8 +1,12 @@
-import { countMonthsWorked, type Balance, type Home } from '@folego/core';
+import {
+  countMonthsWorked,
+  getLastRequestDate,
+  type Balance,
+  type Home,
+} from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../../utils/useDateFormatter';
-import { getRequestDeadline } from '../../balance/utils/getRequestDeadline';
 import { AppText, ProgressBar, SplitRow } from '../../ui';
 import { useBalanceCaption } from '../hooks/useBalanceCaption';
 
@@ -34,7 +38,7 @@ export function BalanceProgress({ home, balance }: BalanceProgressProps) {
         {home.agreement.benefits.includes(type) && (
           <AppText variant="detail">
             {t('requestBy', {
-              date: formatDayAndMonth(getRequestDeadline(home, type)),
+              date: formatDayAndMonth(getLastRequestDate(home, type)),
             })}
           </AppText>
         )}
