@@ -51,6 +51,20 @@ async function synchronizeAlerts({ app, employee }) {
   });
 }
 
+async function pressReminderWhileLocked(app) {
+  await app.setAppState('background');
+  const [notification] = deliverTriggersAt(app, '09:01');
+  app.device.authenticationResult = 'cancelled';
+  await app.setAppState('active');
+  await app.pressNotification(notification);
+  await screen.findByRole('button', { name: 'Desbloquear', disabled: false });
+}
+
+function unlockApp(app) {
+  app.device.authenticationResult = 'success';
+  return pressButton('Desbloquear');
+}
+
 function listDisplayedTitles(app) {
   return app.device.notifications.displayed.map(({ title }) => title);
 }
@@ -71,16 +85,10 @@ test('acceptance check 6: Due-date alert arrives at 09:00 with the app closed, a
 
 test('a reminder pressed behind the lock opens Pay Bill after unlocking', async () => {
   const { app } = await launchBeforeReminder();
-  await app.setAppState('background');
-  const [notification] = deliverTriggersAt(app, '09:01');
-  app.device.authenticationResult = 'cancelled';
-  await app.setAppState('active');
-  await app.pressNotification(notification);
-  await screen.findByRole('button', { name: 'Desbloquear', disabled: false });
+  await pressReminderWhileLocked(app);
   expect(screen.queryByText('Confirmar pagamento')).toBeNull();
 
-  app.device.authenticationResult = 'success';
-  await pressButton('Desbloquear');
+  await unlockApp(app);
 
   await expectText('Confirmar pagamento');
 });
@@ -117,6 +125,20 @@ test('a reminder pressed over an editor with typed text asks before opening Pay 
   await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
   await pressButton('Sair sem salvar');
   await expectText('Confirmar pagamento');
+});
+
+test('a reminder pressed behind the lock opens no discard confirmation until the app is unlocked', async () => {
+  const { app } = await launchBeforeReminder();
+  await openNewBill();
+  await fillField('Nome da conta', 'Aluguel');
+  await pressReminderWhileLocked(app);
+  expect(
+    screen.queryByText('Sair sem salvar', { includeHiddenElements: true })
+  ).toBeNull();
+
+  await unlockApp(app);
+
+  await expectText('Sair sem salvar');
 });
 
 test('a payment that starts from a reminder pressed over the quiz ends on the Receipt', async () => {

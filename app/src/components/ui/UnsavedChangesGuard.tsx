@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { ConfirmationModal } from './ConfirmationModal';
 
 interface UnsavedChangesGuardProps {
@@ -23,10 +24,14 @@ export function UnsavedChangesGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
   );
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action)
-  );
-  if (!blockedAction) return null;
+  const [attemptCount, setAttemptCount] = useState(0);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    setAttemptCount(attemptCount + 1);
+  });
+  // Android would draw a modal that opens while the app is locked above the lock screen.
+  const isLocked = useIsLocked();
+  if (!blockedAction || isLocked) return null;
 
   const handleConfirm = () => {
     setBlockedAction(null);
@@ -34,6 +39,8 @@ export function UnsavedChangesGuard({
   };
   return (
     <ConfirmationModal
+      // iOS never presents a modal that opened over another, so each attempt mounts a new one.
+      key={attemptCount}
       {...texts}
       visible
       destructive

@@ -12,7 +12,12 @@ export function UnavailableScreen(
   const navigation = useNavigation<AppNavigation>();
   return (
     <Screen
-      footer={<Button label={t('backToHome')} onPress={navigation.popToTop} />}
+      footer={
+        <Button
+          label={t('backToHome')}
+          onPress={() => navigation.popTo('MainTabs', { screen: 'Home' })}
+        />
+      }
     >
       <EmptyState {...explanation} />
     </Screen>

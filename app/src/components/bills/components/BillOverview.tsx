@@ -70,7 +70,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
         <PaymentFields bill={bill} home={home} payment={payment} />
       )}
       {bill.boletoLine !== null && <BoletoCard line={bill.boletoLine} />}
-      {!isProcessing && (
+      {!isProcessing && !payment.isSubmitting && (
         <BillActionsCard
           onMarkPaid={() => setIsMarkingPaid(true)}
           onEdit={() => navigation.navigate('BillEditor', { billId: bill.id })}
