@@ -17,7 +17,7 @@ export const errors: typeof portuguese = {
   BILL_NOT_EDITABLE: 'This bill is paid or being paid, and cannot be changed.',
   BILL_NOT_PAYABLE: 'This bill is already paid or being paid.',
   BOLETO_ALREADY_PAID:
-    'This boleto is already paid or being paid through Fôlego. Check Activity.',
+    'This boleto is already paid, is being paid, or you marked it as paid.',
   BOLETO_REQUIRED: 'Enter the boleto line to pay this bill.',
   AMOUNT_CHANGED:
     'The bill amount has changed. Check the new amount and confirm again.',

@@ -20,7 +20,7 @@ export const errors = {
     'Essa conta já foi paga ou está em pagamento e não pode ser alterada.',
   BILL_NOT_PAYABLE: 'Essa conta já foi paga ou está em pagamento.',
   BOLETO_ALREADY_PAID:
-    'Esse boleto já foi pago ou está em pagamento pelo Fôlego. Confira o Extrato.',
+    'Esse boleto já foi pago, está em pagamento ou foi marcado como pago por você.',
   BOLETO_REQUIRED: 'Informe o código do boleto para pagar essa conta.',
   AMOUNT_CHANGED:
     'O valor da conta mudou. Confira o novo valor e confirme de novo.',
