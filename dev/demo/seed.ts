@@ -35,7 +35,7 @@ export async function seedDemoData(serverUrl: string): Promise<void> {
   }
 }
 
-export async function signInBySms(
+async function signInBySms(
   serverUrl: string,
   { cpf, phone }: TestLogin
 ): Promise<HttpClient> {
@@ -61,7 +61,7 @@ export async function signInBySms(
 }
 
 /** Links the first employment that matches `cpf`, and returns its id. */
-export async function linkFirstEmployment(
+async function linkFirstEmployment(
   employee: HttpClient,
   cpf: string
 ): Promise<string> {

@@ -10,15 +10,15 @@ export async function startDatabaseProxy(databaseUrl) {
     sockets.push(socket);
     pipeline(socket, connect(Number(port || 5432), hostname), socket, () => {});
   });
-  const listen = (proxyPort) =>
+  const listenOnPort = (proxyPort) =>
     once(server.listen(proxyPort, '127.0.0.1'), 'listening');
-  await listen(0);
+  await listenOnPort(0);
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${server.address().port}`;
   return {
     databaseUrl: proxyUrl.href,
-    restart: () => listen(Number(proxyUrl.port)),
+    restart: () => listenOnPort(Number(proxyUrl.port)),
     async stop() {
       server.close();
       for (const socket of sockets) socket.destroy();

@@ -9,7 +9,7 @@ import {
 import axios, { type AxiosResponse } from 'axios';
 import { RequestError } from './requestError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type EndpointName = keyof EmployeeEndpoints;
 
