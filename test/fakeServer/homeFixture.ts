@@ -1,3 +1,5 @@
+import { buildSummary } from '../support/summaryFactory';
+
 const SALARY_BALANCE = {
   type: 'salary',
   availableCents: 50000,
@@ -47,64 +49,12 @@ const COMMISSION_BALANCE = {
 };
 
 export const HOME = {
+  ...buildSummary({
+    employment: { id: '00000000-0000-4000-8000-000000000001' },
+    commissions: { dueCents: 80000 },
+  }),
   currency: 'BRL',
-  today: '2027-09-10',
   updatedAt: '2027-09-10T12:41:00.000Z',
-  employment: {
-    id: '00000000-0000-4000-8000-000000000001',
-    employeeName: 'Ana Souza',
-    status: 'active',
-    admissionDate: '2025-03-03',
-    grossMonthlySalaryCents: 360000,
-    netMonthlySalaryCents: 300000,
-  },
-  agreement: {
-    employerName: 'Mercado Exemplo',
-    benefits: ['salary', 'thirteenth', 'commission', 'billPay'],
-    advanceCapPct: 50,
-    feePerAdvanceCents: 500,
-    monthlyAdvanceLimit: 3,
-    payrollCutoffDay: 25,
-    firstPayrollMonth: '2027-09',
-  },
-  destinations: [
-    { kind: 'pix', keyType: 'cpf', maskedKey: '•••.456.789-••' },
-    {
-      kind: 'bankAccount',
-      bank: '001',
-      branch: '0001',
-      maskedNumber: '••••21-0',
-    },
-  ],
-  payroll: {
-    oldestUnclosedMonth: '2027-09',
-    isMonthlyRunOpen: false,
-    isThirteenthRunOpen: false,
-    hasThirteenthFirstRun: false,
-    hasThirteenthFinalRun: false,
-    isThirteenthFinalClosed: false,
-    thirteenthPaidCents: 0,
-  },
-  workDays: {
-    daysWorked: 10,
-    daysInMonth: 30,
-    absences: 0,
-    prepaidCents: 0,
-    reportedOn: '2027-09-10',
-  },
-  daysWorkedByMonth: [31, 28, 31, 30, 31, 30, 31, 31],
-  lastReportedOn: '2027-09-10',
-  commissions: { dueCents: 80000, laterCents: 0, pendingCents: 0 },
-  withdrawals: {
-    advanceCount: 0,
-    salaryAdvancedCents: 0,
-    billsPaidCents: 0,
-    carriedOverCents: 0,
-    thirteenthAdvancedCents: 0,
-    thirteenthOutstandingCents: 0,
-    commissionOutstandingCents: 0,
-    paycheckDeductionCents: 0,
-  },
   balances: [SALARY_BALANCE, THIRTEENTH_BALANCE, COMMISSION_BALANCE],
   nextBills: [],
   guidanceCard: null,
