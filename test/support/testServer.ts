@@ -13,8 +13,11 @@ import { startServer } from '../../server/src/startServer';
 export const PROVIDER_API_KEY =
   'test-provider-api-key-of-32-or-more-characters';
 
-/** Starts the real server and its workers on a new database, with stand-ins for the clock and gateways. */
-export async function startTestServer() {
+/**
+ * Starts the real app on a new database, with stand-ins for the clock and gateways.
+ * The default `serveApp` also runs the workers.
+ */
+export async function startTestServer(serveApp = startServer) {
   const databaseUrl = await createTemporaryDatabase(
     process.env.TEMPLATE_DATABASE_URL
   );
@@ -30,7 +33,7 @@ export async function startTestServer() {
     providerApiKey: PROVIDER_API_KEY,
     trustedProxyCount: 0,
   });
-  const server = await startServer(app, context, {
+  const server = await serveApp(app, context, {
     host: '127.0.0.1',
     port: 0,
   });
