@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
 
 export interface SessionWithHome extends Session {
+  /** Usable only if `employment` is set, which is what checks the CPF and phone. */
   snapshot: SnapshotRow | null;
   /** The 3 unpaid bills with the earliest due dates, overdue ones included. */
   nextBills: Pick<BillRow, keyof UpcomingBill>[];
