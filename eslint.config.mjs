@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,21 +7,105 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-/** Forbids the shipped code of `workspace` to import tooling or `otherWorkspaces`. */
-function restrictImports(workspace, otherWorkspaces) {
+// A directory imports only from those listed before it, so no cycle can form.
+const APP_FEATURE_ORDER = [
+  'ui',
+  'auth',
+  'lock',
+  'guidance',
+  'withdrawal',
+  'alerts',
+  'balance',
+  'payments',
+  'limit',
+  'employment',
+  'advance',
+  'bills',
+  'activity',
+  'profile',
+  'home',
+  'root',
+];
+const SERVER_DIRECTORY_ORDER = [
+  'errors',
+  'destinations',
+  'gateways',
+  'database',
+  'metrics',
+  'queue',
+  'sms',
+  'sessions',
+  'http',
+  'employers',
+  'guidance',
+  'ledger',
+  'balances',
+  'withdrawals',
+  'advances',
+  'activity',
+  'bills',
+  'payments',
+  'payroll',
+  'alerts',
+  'accounts',
+  'auth',
+  'employments',
+  'commissions',
+  'limits',
+  'home',
+  'provider',
+  'support',
+];
+
+function forbidWorkspaces(otherWorkspaces) {
   const directories = ['dev', 'test', 'bench', ...otherWorkspaces];
-  const pattern = {
-    regex: `^((\\.\\./)+|@folego/)(${directories.join('|')})(/|$)`,
-    message: `${workspace} must not import from ${directories.join(', ')}.`,
-  };
   return {
-    files: [`${workspace}/src/**/*.{ts,tsx}`, `${workspace}/index.js`],
+    regex: `^((\\.\\./)+|@folego/)(${directories.join('|')})(/|$)`,
+    message: `Shipped code must not import from ${directories.join(', ')}.`,
+  };
+}
+
+const APP_PATTERNS = [
+  forbidWorkspaces(['server']),
+  {
+    regex: `^(\\.\\.?/)+(components/)?(${APP_FEATURE_ORDER.join('|')})/`,
+    message: 'Import a feature through its index.ts.',
+  },
+];
+const SERVER_PATTERNS = [forbidWorkspaces(['app'])];
+
+function restrictImports(files, patterns) {
+  return {
+    files,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [pattern] }],
+      'no-restricted-imports': ['error', { patterns }],
       'no-restricted-globals': ['error', '__DEV__'],
     },
   };
+}
+
+/** Adds to `patterns`, for each directory in `parentPath`, those that follow it in `order`. */
+function restrictImportOrder(parentPath, order, patterns) {
+  return readdirSync(new URL(parentPath, import.meta.url), {
+    withFileTypes: true,
+  })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => {
+      if (!order.includes(name))
+        throw new Error(
+          `${parentPath}/${name} is missing from the import order`
+        );
+      const laterNames = order.slice(order.indexOf(name));
+      const pattern = {
+        regex: `^(\\.\\./)+(${laterNames.join('|')})(/|$)`,
+        message: `${name} may import only the directories before it in eslint.config.mjs.`,
+      };
+      return restrictImports(
+        [`${parentPath}/${name}/**/*.{ts,tsx}`],
+        [...patterns, pattern]
+      );
+    });
 }
 
 export default defineConfig(
@@ -50,7 +135,19 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
     },
   },
-  restrictImports('app', ['server']),
-  restrictImports('server', ['app']),
-  restrictImports('core', ['app', 'server'])
+  restrictImports(['core/src/**/*.ts'], [forbidWorkspaces(['app', 'server'])]),
+  restrictImports(['server/src/*.ts'], SERVER_PATTERNS),
+  restrictImportOrder('server/src', SERVER_DIRECTORY_ORDER, SERVER_PATTERNS),
+  restrictImports(['app/src/**/*.{ts,tsx}', 'app/index.js'], APP_PATTERNS),
+  restrictImports(
+    ['app/src/{hooks,services,utils}/**/*.{ts,tsx}'],
+    [
+      ...APP_PATTERNS,
+      {
+        regex: '/components/(?!ui$)',
+        message: 'Code that features share must not import a feature.',
+      },
+    ]
+  ),
+  restrictImportOrder('app/src/components', APP_FEATURE_ORDER, APP_PATTERNS)
 );

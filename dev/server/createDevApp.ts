@@ -1,7 +1,7 @@
 import express, { type Express } from 'express';
 import type { ServerContext } from '../../server/src/context';
 import { createApp } from '../../server/src/createApp';
-import { createErrorHandler } from '../../server/src/http/errors';
+import { createErrorHandler } from '../../server/src/http/errorHandler';
 import { createRouteRegistry } from '../../server/src/http/routeRegistry';
 import { PROVIDER_API_KEY } from '../settings';
 import type { AdjustableClock } from '../standIns/adjustableClock';

@@ -1,6 +1,6 @@
 import { createPool } from '../../server/src/database/pool';
+import type { SmsMessage } from '../../server/src/gateways/smsGateway';
 import { createLogger } from '../../server/src/logger';
-import type { SmsMessage } from '../../server/src/sms/smsGateway';
 import { startServer } from '../../server/src/startServer';
 import { seedDemoData } from '../demo/seed';
 import { LOOPBACK_HOST } from '../settings';

@@ -3,7 +3,7 @@ import type {
   PaymentGateway,
   PaymentOrder,
   PaymentOutcome,
-} from '../../server/src/payments/paymentGateway';
+} from '../../server/src/gateways/paymentGateway';
 import type { PaymentMode } from './paymentModes';
 
 /** Longer than the 2 minutes for which the app polls. */

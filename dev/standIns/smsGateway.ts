@@ -1,4 +1,7 @@
-import type { SmsGateway, SmsMessage } from '../../server/src/sms/smsGateway';
+import type {
+  SmsGateway,
+  SmsMessage,
+} from '../../server/src/gateways/smsGateway';
 
 export interface SmsGatewayStandIn extends SmsGateway {
   /** Oldest first. */

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import type { PaymentGateway } from './payments/paymentGateway';
-import type { SmsGateway } from './sms/smsGateway';
+import type { PaymentGateway } from './gateways/paymentGateway';
+import type { SmsGateway } from './gateways/smsGateway';
 
 /** Business time. Retry delays use PostgreSQL's clock, which all instances share. */
 export interface Clock {

@@ -3,10 +3,10 @@ import type { ServerContext } from './context';
 import { createApp } from './createApp';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
+import { createHttpPaymentGateway } from './gateways/paymentGateway';
+import { createHttpSmsGateway } from './gateways/smsGateway';
 import { createLogger } from './logger';
-import { createHttpPaymentGateway } from './payments/paymentGateway';
 import { parseSettings } from './settings';
-import { createHttpSmsGateway } from './sms/smsGateway';
 import { startServer } from './startServer';
 
 async function runServer(): Promise<void> {

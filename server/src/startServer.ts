@@ -4,7 +4,7 @@ import type { Express } from 'express';
 import { startExpiredRowCleanup } from './auth/expiredRows';
 import type { ServerContext } from './context';
 import { startPaymentWorker } from './payments/paymentWorker';
-import { startSmsOutboxWorker } from './payments/smsOutbox';
+import { startSmsOutboxWorker } from './sms/smsOutbox';
 
 /** Above the 60 s idle timeout of common load balancers, so that they close a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

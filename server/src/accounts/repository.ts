@@ -1,8 +1,8 @@
 import type { Account, NotificationSettings } from '@folego/core';
 import type { PoolClient } from 'pg';
-import type { Session } from '../auth/session';
 import { AGREEMENT_JSON, type SnapshotRow } from '../balances/repository';
 import type { Queryable } from '../database/pool';
+import type { Session } from '../sessions/session';
 
 export type Identity = Pick<Account, 'cpf' | 'phone'>;
 

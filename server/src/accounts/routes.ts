@@ -1,11 +1,13 @@
 import { employeeEndpoints, type Account } from '@folego/core';
-import { setCredentials } from '../auth/passwords';
-import type { Session } from '../auth/session';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
-import { ApiError } from '../http/errors';
+import {
+  listDestinations,
+  maskDestination,
+} from '../destinations/destinations';
+import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
-import { listDestinations, maskDestination } from '../withdrawals/destinations';
+import type { Session } from '../sessions/session';
 import {
   deleteAccount,
   enableCpfPixKey,
@@ -25,11 +27,6 @@ export function registerAccountRoutes(
     if (!row) throw new ApiError('UNAUTHENTICATED', 'The account was deleted');
     return serializeAccount(row, session);
   });
-
-  routes.addEmployeeRoute(
-    employeeEndpoints.setCredentials,
-    ({ session, body }) => setCredentials(context, session, body)
-  );
 
   routes.addEmployeeRoute(employeeEndpoints.registerCpfPixKey, ({ session }) =>
     enableCpfPixKey(pool, session.accountId)

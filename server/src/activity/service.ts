@@ -4,12 +4,12 @@ import {
   type UpcomingDeduction,
   type WithdrawalStatus,
 } from '@folego/core';
-import type { Session } from '../auth/session';
 import {
   loadAllSnapshots,
   type EmploymentSnapshot,
 } from '../balances/snapshot';
 import type { ServerContext } from '../context';
+import type { Session } from '../sessions/session';
 import { selectWithdrawalPage } from '../withdrawals/repository';
 import { serializeWithdrawals } from '../withdrawals/serialization';
 

@@ -1,8 +1,8 @@
 import { employeeEndpoints } from '@folego/core';
-import { requireLinkedEmployment } from '../auth/session';
 import type { ServerContext } from '../context';
 import { assertKnownTimeZone } from '../database/timeZones';
 import type { RouteRegistry } from '../http/routeRegistry';
+import { requireLinkedEmployment } from '../sessions/session';
 import { selectAlerts, updatePushToken } from './repository';
 
 export function registerAlertRoutes(

@@ -3,11 +3,11 @@ import type { Tokens } from '@folego/core';
 import { argon2id, hash } from 'argon2';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
+import { requireSmsSignIn, type Session } from '../sessions/session';
+import { createSession, revokeOtherSessions } from '../sessions/tokens';
 import { consumeRateLimit } from './rateLimits';
-import { requireSmsSignIn, type Session } from './session';
-import { createSession, revokeOtherSessions } from './tokens';
 
 /** OWASP's minimum. Hashes are compared as text, so a change invalidates the stored passwords. */
 const ARGON2_OPTIONS = {

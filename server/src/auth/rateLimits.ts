@@ -1,8 +1,8 @@
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
 
 const WINDOW_SECONDS = 60 * 60;
 /** The limits per network are high because a whole workplace can share one address. */

@@ -1,10 +1,10 @@
 import { employeeEndpoints } from '@folego/core';
 import type { ServerContext } from '../context';
 import type { RouteRegistry } from '../http/routeRegistry';
-import { signInWithPassword } from './passwords';
+import { refreshSession, revokeSession } from '../sessions/tokens';
+import { setCredentials, signInWithPassword } from './passwords';
 import { getClientNetwork } from './rateLimits';
 import { sendSmsCode, signInWithSmsCode } from './smsSignIn';
-import { refreshSession, revokeSession } from './tokens';
 
 export function registerAuthRoutes(
   routes: RouteRegistry,
@@ -24,6 +24,11 @@ export function registerAuthRoutes(
     employeeEndpoints.signInWithPassword,
     ({ body, request }) =>
       signInWithPassword(context, body, getClientNetwork(request.ip))
+  );
+
+  routes.addEmployeeRoute(
+    employeeEndpoints.setCredentials,
+    ({ session, body }) => setCredentials(context, session, body)
   );
 
   routes.addPublicRoute(employeeEndpoints.refreshTokens, ({ body }) =>

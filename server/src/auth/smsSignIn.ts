@@ -3,10 +3,10 @@ import { SMS_CODE_LENGTH, type Tokens } from '@folego/core';
 import { upsertAccount, type Identity } from '../accounts/repository';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
+import { createSession } from '../sessions/tokens';
 import { consumeRateLimit, refundRateLimit } from './rateLimits';
-import { createSession } from './tokens';
 
 const CODE_LIFETIME_MS = 5 * 60 * 1000;
 const MAX_CODE_ATTEMPTS = 5;

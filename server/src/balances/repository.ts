@@ -7,9 +7,9 @@ import type {
   WorkDays,
 } from '@folego/core';
 import type { BankAccount, PixKey } from '@folego/core/provider';
-import type { Session } from '../auth/session';
 import { selectJsonRows } from '../database/jsonRows';
 import type { Queryable } from '../database/pool';
+import type { Session } from '../sessions/session';
 
 export interface SnapshotRow {
   today: string;

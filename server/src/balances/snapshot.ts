@@ -11,17 +11,17 @@ import {
   type PayrollState,
   type WithdrawalEntry,
 } from '@folego/core';
-import {
-  createNotLinkedError,
-  requireLinkedEmployment,
-  type Session,
-} from '../auth/session';
 import type { Queryable } from '../database/pool';
 import {
   listDestinations,
   maskDestination,
   type AdvanceDestination,
-} from '../withdrawals/destinations';
+} from '../destinations/destinations';
+import {
+  createNotLinkedError,
+  requireLinkedEmployment,
+  type Session,
+} from '../sessions/session';
 import {
   selectAllSnapshots,
   selectSnapshot,

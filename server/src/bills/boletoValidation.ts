@@ -4,7 +4,7 @@ import {
   type Boleto,
   type BoletoFailureReason,
 } from '@folego/core';
-import { createFieldError } from '../http/validation';
+import { createFieldError } from '../errors/fieldErrors';
 
 const FAILURE_DESCRIPTIONS: Record<BoletoFailureReason, string> = {
   LENGTH: 'must have 47 digits (bank), 48 (utility) or 44 (barcode)',

@@ -4,10 +4,10 @@ import type {
   Withdrawal,
 } from '@folego/core';
 import type { PoolClient } from 'pg';
-import { requireSmsSignIn, type Session } from '../auth/session';
 import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
+import { requireSmsSignIn, type Session } from '../sessions/session';
 import { assertEligible } from '../withdrawals/eligibility';
 import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
 import { requireValidBoleto } from './boletoValidation';

@@ -5,9 +5,9 @@ import {
   type BillFields,
 } from '@folego/core';
 import type { Pool, PoolClient } from 'pg';
-import { requireLinkedEmployment, type Session } from '../auth/session';
 import { runInTransaction } from '../database/pool';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
+import { requireLinkedEmployment, type Session } from '../sessions/session';
 import { reconcileWithBoleto } from './boletoValidation';
 import { recordBillPaid } from './paymentOutcome';
 import {

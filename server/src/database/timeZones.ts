@@ -1,5 +1,5 @@
 import { DatabaseError } from 'pg';
-import { createFieldError } from '../http/validation';
+import { createFieldError } from '../errors/fieldErrors';
 import type { Queryable } from './pool';
 
 const INVALID_PARAMETER_VALUE = '22023';

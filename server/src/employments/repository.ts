@@ -1,6 +1,6 @@
 import type { MatchedEmployment } from '@folego/core';
-import type { Session } from '../auth/session';
 import type { Queryable } from '../database/pool';
+import type { Session } from '../sessions/session';
 
 /** Lists active employments first, then the most recent admission. */
 export async function selectMatchedEmployments(

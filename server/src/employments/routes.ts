@@ -1,7 +1,7 @@
 import { employeeEndpoints } from '@folego/core';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
 import {
   selectMatchedEmployments,

@@ -1,5 +1,5 @@
 import type { ArticleFeed, GuidanceCardData, ProfileType } from '@folego/core';
-import type { Session } from '../auth/session';
+import type { Session } from '../sessions/session';
 import { ARTICLE_CATALOG, type CatalogArticle } from './catalog';
 
 type GuidanceState = Pick<Session, 'profileType' | 'articleReads'>;

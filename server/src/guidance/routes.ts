@@ -1,6 +1,6 @@
 import { employeeEndpoints, scoreQuiz } from '@folego/core';
 import type { ServerContext } from '../context';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
 import { ARTICLE_CATALOG } from './catalog';
 import { buildArticleFeed } from './feed';

@@ -1,9 +1,9 @@
 import type { Commission, UpcomingBill } from '@folego/core';
-import { authenticateAccessToken, type Session } from '../auth/session';
 import { SELECT_SNAPSHOTS, type SnapshotRow } from '../balances/repository';
 import type { BillRow } from '../bills/repository';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
+import { authenticateAccessToken, type Session } from '../sessions/session';
 
 export interface SessionWithHome extends Session {
   /** Usable only if `employment` is set, which is what checks the CPF and phone. */

@@ -6,11 +6,11 @@ import {
   type CommissionList,
   type Home,
 } from '@folego/core';
-import { createNotLinkedError, type Session } from '../auth/session';
 import { buildSnapshot, loadLinkedSnapshot } from '../balances/snapshot';
 import type { ServerContext } from '../context';
+import { ApiError } from '../errors/apiError';
 import { selectGuidanceCard } from '../guidance/feed';
-import { ApiError } from '../http/errors';
+import { createNotLinkedError, type Session } from '../sessions/session';
 import { selectCommissions, type SessionWithHome } from './repository';
 
 export function buildHome(session: SessionWithHome, now: Date): Home {

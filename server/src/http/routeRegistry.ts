@@ -1,10 +1,10 @@
 import { timingSafeEqual } from 'node:crypto';
 import { uuidSchema, type Endpoint, type EndpointOutput } from '@folego/core';
 import express, { type Express, type Request } from 'express';
-import { authenticateAccessToken, type Session } from '../auth/session';
 import type { ServerContext } from '../context';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from './errors';
+import { authenticateAccessToken, type Session } from '../sessions/session';
 import { parseRequestPart } from './validation';
 
 const DEFAULT_BODY_LIMIT = '64kb';

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context';
-import { GATEWAY_TIMEOUT_MS } from '../http/gatewayClient';
-import type { PaymentOutcome } from './paymentGateway';
-import { startQueueWorker, type QueueWorker } from './queueWorker';
+import { GATEWAY_TIMEOUT_MS } from '../gateways/gatewayClient';
+import type { PaymentOutcome } from '../gateways/paymentGateway';
+import { startQueueWorker, type QueueWorker } from '../queue/queueWorker';
 import {
   claimDuePayments,
   scheduleRetry,

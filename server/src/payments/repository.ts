@@ -1,5 +1,5 @@
 import type { Queryable } from '../database/pool';
-import type { PaymentOrder } from './paymentGateway';
+import type { PaymentOrder } from '../gateways/paymentGateway';
 
 export interface QueuedPayment extends PaymentOrder {
   billId: string | null;

@@ -3,13 +3,13 @@ import { formatDecimal } from '@folego/core';
 import { applyPaymentOutcome } from '../bills/paymentOutcome';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
-import type { PaymentOutcome } from './paymentGateway';
+import type { PaymentOutcome } from '../gateways/paymentGateway';
+import { enqueueSms } from '../sms/smsOutbox';
 import {
   recordSettlement,
   type QueuedPayment,
   type Settlement,
 } from './repository';
-import { enqueueSms } from './smsOutbox';
 
 /** The app stops polling after this long, and no push can wake it once it is closed. */
 const SLOW_PAYMENT_MS = 120_000;

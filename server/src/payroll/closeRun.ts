@@ -1,8 +1,8 @@
 import { allocateDeduction, sumAmounts } from '@folego/core';
 import type { ClosedRun, RunDeduction, RunResult } from '@folego/core/provider';
-import { assertNoFieldErrors } from '../http/validation';
-import type { EmployerTransaction } from '../provider/employers';
-import { findEmployments } from '../provider/employmentLookup';
+import type { EmployerTransaction } from '../employers/employerTransaction';
+import { findEmployments } from '../employers/employmentLookup';
+import { assertNoFieldErrors } from '../errors/fieldErrors';
 import {
   applyAllocations,
   findLaterRunsByWithdrawal,

@@ -1,6 +1,6 @@
 import type { OutstandingReport, RunDeduction } from '@folego/core/provider';
 import type { Queryable } from '../database/pool';
-import type { EmployerTransaction } from '../provider/employers';
+import type { EmployerTransaction } from '../employers/employerTransaction';
 import type { RunRow } from './runRepository';
 
 export interface Allocation {

@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getLastCarriedOverYear, getYear, shiftMonth } from '@folego/core';
 import type { OpenRunRequest } from '@folego/core/provider';
-import type { ApiError } from '../http/errors';
-import { assertNoFieldErrors, createFieldError } from '../http/validation';
-import type { EmployerTransaction } from '../provider/employers';
+import type { EmployerTransaction } from '../employers/employerTransaction';
 import {
   describeUnknownEmployment,
   findEmployments,
   type StoredEmployment,
-} from '../provider/employmentLookup';
+} from '../employers/employmentLookup';
+import type { ApiError } from '../errors/apiError';
+import { assertNoFieldErrors, createFieldError } from '../errors/fieldErrors';
 import {
   findOpenRunsByEmployment,
   freezeDeductions,

@@ -3,7 +3,7 @@ import type { RunDeduction, RunResult } from '@folego/core/provider';
 import {
   describeUnknownEmployment,
   type StoredEmployment,
-} from '../provider/employmentLookup';
+} from '../employers/employmentLookup';
 import { isThirteenthRun, type RunRow } from './runRepository';
 
 /** Every key is the provider's id of an employment. */

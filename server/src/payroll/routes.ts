@@ -1,10 +1,10 @@
 import { providerEndpoints } from '@folego/core/provider';
 import type { ServerContext } from '../context';
-import { FileResponse, type RouteRegistry } from '../http/routeRegistry';
 import {
   requireEmployerId,
   runEmployerTransaction,
-} from '../provider/employers';
+} from '../employers/employerTransaction';
+import { FileResponse, type RouteRegistry } from '../http/routeRegistry';
 import { closeRun } from './closeRun';
 import {
   selectDeductions,

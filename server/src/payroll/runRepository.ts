@@ -1,7 +1,7 @@
 import type { PayrollKind, PayrollReference } from '@folego/core';
 import type { Queryable } from '../database/pool';
-import { ApiError } from '../http/errors';
-import type { EmployerTransaction } from '../provider/employers';
+import type { EmployerTransaction } from '../employers/employerTransaction';
+import { ApiError } from '../errors/apiError';
 
 export interface RunRow extends PayrollReference {
   id: number;

@@ -2,8 +2,11 @@ import { benefitSchema } from '@folego/core';
 import type { AgreementRequest } from '@folego/core/provider';
 import type { ServerContext } from '../context';
 import { assertKnownTimeZone } from '../database/timeZones';
-import { createFieldError } from '../http/validation';
-import { runEmployerTransaction, type EmployerTransaction } from './employers';
+import {
+  runEmployerTransaction,
+  type EmployerTransaction,
+} from '../employers/employerTransaction';
+import { createFieldError } from '../errors/fieldErrors';
 
 const AGREEMENT_COLUMNS = `
   name, benefits, advance_cap_pct, fee_per_advance_cents, monthly_advance_limit,

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FieldError } from '@folego/core';
 import type { BatchResult } from '@folego/core/provider';
-import { assertNoFieldErrors } from '../http/validation';
-import type { EmployerTransaction } from './employers';
+import type { EmployerTransaction } from '../employers/employerTransaction';
+import { assertNoFieldErrors } from '../errors/fieldErrors';
 
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 

@@ -1,7 +1,10 @@
 import type { BatchResult, CommissionRow } from '@folego/core/provider';
+import type { EmployerTransaction } from '../employers/employerTransaction';
+import {
+  describeUnknownEmployment,
+  findEmployments,
+} from '../employers/employmentLookup';
 import { storeBatch } from './batch';
-import type { EmployerTransaction } from './employers';
-import { describeUnknownEmployment, findEmployments } from './employmentLookup';
 
 export const UPSERT_COMMISSIONS = `
   INSERT INTO commissions (

@@ -1,7 +1,7 @@
 import type { FieldError } from '@folego/core';
 import type { BatchResult, EmploymentRow } from '@folego/core/provider';
+import type { EmployerTransaction } from '../employers/employerTransaction';
 import { storeBatch } from './batch';
-import type { EmployerTransaction } from './employers';
 
 export const UPSERT_EMPLOYMENTS = `
   INSERT INTO employments (

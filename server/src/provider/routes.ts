@@ -1,9 +1,9 @@
 import { providerEndpoints } from '@folego/core/provider';
 import type { ServerContext } from '../context';
+import { runEmployerTransaction } from '../employers/employerTransaction';
 import type { RouteRegistry } from '../http/routeRegistry';
 import { saveAgreement } from './agreement';
 import { storeCommissions } from './commissions';
-import { runEmployerTransaction } from './employers';
 import { storeEmployments } from './employments';
 import { storeWorkDays } from './workDays';
 

@@ -4,9 +4,12 @@ import {
   type FieldError,
 } from '@folego/core';
 import type { BatchResult, WorkDayRow } from '@folego/core/provider';
+import type { EmployerTransaction } from '../employers/employerTransaction';
+import {
+  describeUnknownEmployment,
+  findEmployments,
+} from '../employers/employmentLookup';
 import { storeBatch } from './batch';
-import type { EmployerTransaction } from './employers';
-import { describeUnknownEmployment, findEmployments } from './employmentLookup';
 
 /** Brazilian payrolls commonly divide every monthly salary by 30. */
 const COMMERCIAL_MONTH_DAYS = 30;

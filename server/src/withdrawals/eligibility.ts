@@ -6,7 +6,7 @@ import {
   type EmploymentSummary,
   type RefusalCode,
 } from '@folego/core';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
 
 export function assertEligible(
   summary: EmploymentSummary,

@@ -3,10 +3,10 @@ import type {
   WithdrawalStatus,
   WithdrawalType,
 } from '@folego/core';
-import type { Session } from '../auth/session';
 import { selectJsonRows } from '../database/jsonRows';
 import type { Queryable } from '../database/pool';
-import type { Destination } from './destinations';
+import type { Destination } from '../destinations/destinations';
+import type { Session } from '../sessions/session';
 
 export interface WithdrawalRow {
   id: string;

@@ -7,7 +7,7 @@ import {
   type WithdrawalEntry,
 } from '@folego/core';
 import type { EmploymentSnapshot } from '../balances/snapshot';
-import { maskDestination } from './destinations';
+import { maskDestination } from '../destinations/destinations';
 import type { WithdrawalRow } from './repository';
 
 /** Omits a row whose employment is not in `snapshots`: the account has just lost access to it. */

@@ -1,6 +1,5 @@
 import { getMonth, getPayrollMonth, type Withdrawal } from '@folego/core';
 import type { PoolClient } from 'pg';
-import { requireLinkedEmployment, type Session } from '../auth/session';
 import {
   loadAllSnapshots,
   loadLinkedSnapshot,
@@ -8,9 +7,10 @@ import {
 } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
-import { runWithEmploymentLock } from '../database/locks';
+import { runWithEmploymentLock } from '../employers/locks';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
+import { requireLinkedEmployment, type Session } from '../sessions/session';
 import {
   insertWithdrawal,
   selectRequestHash,

@@ -8,11 +8,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppScreenProps } from '../../navigation/routes';
 import {
   BalanceLoader,
+  StaleBalancesBanner,
+  UnavailableScreen,
+  useBalanceTexts,
   type LoadedBalance,
-} from '../balance/components/BalanceLoader';
-import { UnavailableScreen } from '../balance/components/UnavailableScreen';
-import { useBalanceTexts } from '../balance/hooks/useBalanceTexts';
-import { StaleBalancesBanner } from '../home/components/StaleBalancesBanner';
+} from '../balance';
 import { AppText, Banner, Button, Screen } from '../ui';
 import { useWithdrawalSubmission } from '../withdrawal';
 import { PaymentEstimateCard } from './components/PaymentEstimateCard';

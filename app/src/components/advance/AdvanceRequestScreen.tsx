@@ -6,11 +6,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppNavigation, AppScreenProps } from '../../navigation/routes';
 import {
   BalanceLoader,
+  StaleBalancesBanner,
+  UnavailableScreen,
+  useBalanceTexts,
   type LoadedBalance,
-} from '../balance/components/BalanceLoader';
-import { UnavailableScreen } from '../balance/components/UnavailableScreen';
-import { useBalanceTexts } from '../balance/hooks/useBalanceTexts';
-import { StaleBalancesBanner } from '../home/components/StaleBalancesBanner';
+} from '../balance';
 import { Button, InlineError, Screen, useHeaderTitle } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
 import { AdvanceTermsCard } from './components/AdvanceTermsCard';

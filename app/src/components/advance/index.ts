@@ -1,2 +1,3 @@
 export { AdvanceConfirmScreen } from './AdvanceConfirmScreen';
 export { AdvanceRequestScreen } from './AdvanceRequestScreen';
+export { CpfPixKeyOffer } from './components/CpfPixKeyOffer';

@@ -1,3 +1,3 @@
 export { AlertSync } from './AlertSync';
 export { NotificationPermissionBanner } from './components/NotificationPermissionBanner';
-export { useNotificationPermission } from './hooks/useNotificationPermission';
+export { useNotificationPermission } from '../../hooks/useNotificationPermission';

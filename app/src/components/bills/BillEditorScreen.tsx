@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHome } from '../../hooks/useHome';
 import { useServices } from '../../hooks/useServices';
 import type { AppScreenProps } from '../../navigation/routes';
-import { useHome } from '../home/hooks/useHome';
 import { QueryPlaceholder, Screen, useHeaderTitle } from '../ui';
 import { BillForm, type EditorSource } from './components/BillForm';
 import { MissingBillScreen } from './components/MissingBillScreen';

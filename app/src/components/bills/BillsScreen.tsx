@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import type { TabScreenProps } from '../../navigation/routes';
-import { useDateFormatter } from '../../utils/useDateFormatter';
-import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
 import { NotificationPermissionBanner } from '../alerts';
 import {
   EmptyState,

@@ -1,5 +1,5 @@
+import { useHome } from '../../hooks/useHome';
 import type { AppScreenProps } from '../../navigation/routes';
-import { useHome } from '../home/hooks/useHome';
 import { QueryPlaceholder, Screen } from '../ui';
 import { BillOverview } from './components/BillOverview';
 import { MissingBillScreen } from './components/MissingBillScreen';

@@ -1,12 +1,11 @@
-import { UpcomingBillsCard } from '../bills/components/UpcomingBillsCard';
-import { GuidanceCard } from '../guidance/components/GuidanceCard';
+import { useHome } from '../../hooks/useHome';
+import { BenefitsPausedBanner, StaleBalancesBanner } from '../balance';
+import { UpcomingBillsCard } from '../bills';
+import { GuidanceCard } from '../guidance';
 import { QueryPlaceholder, Screen } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
 import { BalanceList } from './components/BalanceList';
-import { BenefitsPausedBanner } from './components/BenefitsPausedBanner';
 import { HomeGreeting } from './components/HomeGreeting';
-import { StaleBalancesBanner } from './components/StaleBalancesBanner';
-import { useHome } from './hooks/useHome';
 
 export function HomeScreen() {
   const query = useHome();

@@ -1,9 +1,9 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import type { TabScreenProps } from '../../navigation/routes';
-import { useRefetchOnScreenFocus } from '../../utils/useRefetchOnScreenFocus';
-import { CpfPixKeyOffer } from '../advance/components/CpfPixKeyOffer';
+import { CpfPixKeyOffer } from '../advance';
 import { NotificationPermissionBanner } from '../alerts';
 import { SupportLink } from '../auth';
 import {

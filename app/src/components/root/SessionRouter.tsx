@@ -1,6 +1,6 @@
+import { useSessionState } from './hooks/useSessionState';
 import { SignedInApp } from './SignedInApp';
 import { SignedOutApp } from './SignedOutApp';
-import { useSessionState } from './useSessionState';
 
 export function SessionRouter() {
   const { state, signIn } = useSessionState();

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { TextLink } from './TextLink';
 import { TONES, type Tone } from './tones';
-import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;

@@ -1,5 +1,5 @@
 import { AppText } from './AppText';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from './hooks/useAnnouncement';
 
 interface InlineErrorProps {
   /** Nothing is drawn without a message. */

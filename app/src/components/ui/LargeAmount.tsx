@@ -1,7 +1,7 @@
 import { formatMoney } from '@folego/core';
 import type { ColorName } from '../../theme';
 import { AppText } from './AppText';
-import { useAmountFontSize } from './useAmountFontSize';
+import { useAmountFontSize } from './hooks/useAmountFontSize';
 
 interface LargeAmountProps {
   cents: number;

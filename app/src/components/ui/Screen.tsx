@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
-import { useHasLargeText } from './useHasLargeText';
-import { useRefreshControl } from './useRefreshControl';
-import { useScrollOverflow } from './useScrollOverflow';
+import { useHasLargeText } from './hooks/useHasLargeText';
+import { useRefreshControl } from './hooks/useRefreshControl';
+import { useScrollOverflow } from './hooks/useScrollOverflow';
 
 interface ScreenProps {
   /** `stack` is below a navigation header, `tab` is above the tab bar, `fullScreen` has neither. */

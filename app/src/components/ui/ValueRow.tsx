@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
-import { useHasLargeText } from './useHasLargeText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 
 const VALUE_VARIANTS = {
   plain: 'label',

@@ -28,9 +28,12 @@ export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
-export { estimateAmountWidth, useAmountFontSize } from './useAmountFontSize';
-export { useAnnouncement } from './useAnnouncement';
-export { useHeaderTitle } from './useHeaderTitle';
-export { useRefreshControl } from './useRefreshControl';
+export {
+  estimateAmountWidth,
+  useAmountFontSize,
+} from './hooks/useAmountFontSize';
+export { useAnnouncement } from './hooks/useAnnouncement';
+export { useHeaderTitle } from './hooks/useHeaderTitle';
+export { useRefreshControl } from './hooks/useRefreshControl';
 export { ValueRow } from './ValueRow';
 export { TONES, type Tone } from './tones';

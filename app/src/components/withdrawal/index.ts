@@ -1,5 +1,9 @@
 export { UnresolvedRequestBanner } from './components/UnresolvedRequestBanner';
 export { useWithdrawalSubmission } from './hooks/useWithdrawalSubmission';
+export { useWithdrawalTexts } from './hooks/useWithdrawalTexts';
 export { ReceiptScreen } from './ReceiptScreen';
 export { StoredRequestProvider } from './StoredRequestProvider';
 export { StoredRequestRecovery } from './StoredRequestRecovery';
+export { invalidateDependentQueries } from './utils/invalidateDependentQueries';
+export { STATUS_APPEARANCE } from './utils/statusAppearance';
+export { getDisplayStatus } from './utils/withdrawalStatus';

@@ -3,8 +3,8 @@ import { formatLocalDate, parseLocalDate } from '@folego/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, SheetModal } from '../../components/ui';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { colors } from '../../theme';
-import { useDateFormatter } from '../../utils/useDateFormatter';
 import type { DatePickerProps } from '../deviceServices';
 
 /** The iOS picker is only a view, so the sheet and its buttons are the app's. */

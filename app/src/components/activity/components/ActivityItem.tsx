@@ -1,12 +1,14 @@
 import { formatMoney, type Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { spacing } from '../../../theme';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, Card, SplitRow, StatusBadge } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
-import { STATUS_APPEARANCE } from '../../withdrawal/utils/statusAppearance';
-import { getDisplayStatus } from '../../withdrawal/utils/withdrawalStatus';
+import {
+  getDisplayStatus,
+  STATUS_APPEARANCE,
+  useWithdrawalTexts,
+} from '../../withdrawal';
 
 interface ActivityItemProps {
   withdrawal: Withdrawal;

@@ -1,7 +1,7 @@
 import type { UpcomingDeduction } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Divider, LargeAmount, MoneyRow } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 
 interface UpcomingDeductionsCardProps {
   /** Earliest first. */

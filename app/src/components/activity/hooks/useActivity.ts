@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useApi } from '../../../hooks/useApi';
+import { useRefetchOnScreenFocus } from '../../../hooks/useRefetchOnScreenFocus';
 import { queryKeys } from '../../../services/queryKeys';
-import { useRefetchOnScreenFocus } from '../../../utils/useRefetchOnScreenFocus';
 
 export const ACTIVITY_FILTERS = [
   'all',

@@ -1,8 +1,8 @@
 import { getLastRequestDate, type Balance, type Home } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { AppNavigation } from '../../../navigation/routes';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { Card, MoneyRow, TextLink, ValueRow } from '../../ui';
 
 interface AdvanceTermsCardProps {

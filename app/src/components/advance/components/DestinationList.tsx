@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText, RadioOption } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 
 interface DestinationListProps {
   destinations: MaskedDestination[];

@@ -6,9 +6,9 @@ import {
   type Home,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { AppText, Card, MoneyRow, ProgressBar } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 
 interface PaymentEstimateCardProps {
   home: Home;

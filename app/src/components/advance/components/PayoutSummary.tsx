@@ -6,7 +6,7 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { AmountHeadline, Card, MoneyRow } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 
 interface PayoutSummaryProps {
   request: AdvanceRequest;

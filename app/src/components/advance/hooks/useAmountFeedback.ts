@@ -8,7 +8,7 @@ import {
   type Home,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { AdvanceFormError } from './useAdvanceForm';
 
 export interface AmountFeedback {

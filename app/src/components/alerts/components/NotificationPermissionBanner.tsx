@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useServices } from '../../../hooks/useServices';
 import { Banner } from '../../ui';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 /** Draws nothing while notifications are allowed. */
 export function NotificationPermissionBanner() {

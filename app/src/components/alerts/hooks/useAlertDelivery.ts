@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../../hooks/useServices';
 import type { TimedAlert } from '../../../services/pushGateway';
 import { queryKeys } from '../../../services/queryKeys';
-import { invalidateDependentQueries } from '../../withdrawal/utils/invalidateDependentQueries';
+import { invalidateDependentQueries } from '../../withdrawal';
 import { readDeliveryLog, writeDeliveryLog } from '../utils/deliveryLogStorage';
 import { planDelivery } from '../utils/planDelivery';
 import { useNotificationBuilder } from './useNotificationBuilder';

@@ -1,8 +1,8 @@
 import { formatMoney } from '@folego/core';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { ScheduledNotification } from '../../../services/deviceServices';
 import type { AlertTarget, TimedAlert } from '../../../services/pushGateway';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 
 export function useNotificationBuilder() {
   const { t } = useTranslation('alerts');

@@ -1,11 +1,5 @@
 import { extractDigits, SMS_CODE_LENGTH } from '@folego/core';
-
-/** In `pattern`, `#` stands for a digit and every other character for itself. */
-export function buildMask(pattern: string): (string | RegExp)[] {
-  return [...pattern].map((character) =>
-    character === '#' ? /\d/ : character
-  );
-}
+import { buildMask } from '../../../utils/buildMask';
 
 export const SMS_CODE_MASK = buildMask('#'.repeat(SMS_CODE_LENGTH));
 

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHome } from '../../home/hooks/useHome';
+import { useHome } from '../../../hooks/useHome';
 import { QueryPlaceholder, Screen } from '../../ui';
 import { UnavailableScreen } from './UnavailableScreen';
 

@@ -7,7 +7,7 @@ import {
   type Home,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { Card, Divider, MoneyRow } from '../../ui';
 
 interface CalculationCardProps {

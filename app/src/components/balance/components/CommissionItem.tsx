@@ -1,10 +1,10 @@
 import { formatMoney, type Commission } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { colors, spacing } from '../../../theme';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, SplitRow, StatusBadge } from '../../ui';
-import { STATUS_APPEARANCE } from '../../withdrawal/utils/statusAppearance';
+import { STATUS_APPEARANCE } from '../../withdrawal';
 
 const APPEARANCE_BY_STATUS = {
   confirmed: STATUS_APPEARANCE.paid,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { AppText } from '../../ui';
 
 interface ReportDateNoteProps {

@@ -6,8 +6,8 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { colors, radii, sizes, spacing, type ColorName } from '../../../theme';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText } from '../../ui';
 
 /** The window width, divided by the font scale, at which "10/15" fits one of six columns. */

@@ -10,8 +10,8 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { spacing } from '../../../theme';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, Card } from '../../ui';
 import { ThirteenthMonthItem } from './ThirteenthMonthItem';
 

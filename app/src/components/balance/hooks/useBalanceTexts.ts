@@ -12,7 +12,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { Tone } from '../../ui';
 
 /** Why nothing can be drawn from a balance, and when that ends if it is known. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { formatBoletoLine } from '../../../utils/boletoMask';
 import { AppText, Card } from '../../ui';
-import { formatBoletoLine } from '../utils/boletoMask';
 import { CopyLineLink } from './CopyLineLink';
 
 interface BoletoCardProps {

@@ -9,8 +9,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
+import { selectBoletoMask } from '../../../utils/boletoMask';
 import { SplitRow, TextField, TextLink } from '../../ui';
-import { selectBoletoMask } from '../utils/boletoMask';
 import { BoletoInputButtons } from './BoletoInputButtons';
 import { CopyLineLink } from './CopyLineLink';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import type { AppNavigation } from '../../../navigation/routes';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText } from '../../ui';
 import type { BillDraft } from '../utils/draftStorage';
 import { BillItem } from './BillItem';

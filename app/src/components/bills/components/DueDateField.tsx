@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useServices } from '../../../hooks/useServices';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { SelectionField } from './SelectionField';
 
 interface DueDateFieldProps {

@@ -1,6 +1,6 @@
 import { countDaysBetween, getYear, type UpcomingBill } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { AppText } from '../../ui';
 
 const COLOR_BY_STATE = {

@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { UnavailableScreen } from '../../balance/components/UnavailableScreen';
+import { UnavailableScreen } from '../../balance';
 
 export function MissingBillScreen() {
   const { t } = useTranslation('bills');

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
 import { AppText, Card, MoneyRow, TextLink, ValueRow } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 import type { BillPaymentState } from '../hooks/useBillPayment';
 
 interface PaymentSourceCardProps {

@@ -1,8 +1,8 @@
 import { formatCpf, formatPhone } from '@folego/core';
 import { useTranslation } from 'react-i18next';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, Card, InlineError, TextLink, ValueRow } from '../../ui';
 import type { EmploymentSelection } from '../hooks/useEmploymentSelection';
 

@@ -6,7 +6,7 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { AppText, ProgressBar, SplitRow } from '../../ui';
 import { useBalanceCaption } from '../hooks/useBalanceCaption';
 

@@ -1,6 +1,6 @@
 import { formatLocalDate, type Home } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { ScreenTitle } from '../../ui';
 
 interface HomeGreetingProps {

@@ -6,7 +6,7 @@ import {
   type Home,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 
 /** Returns the short line under a balance: what it comes from, or why it is zero. */
 export function useBalanceCaption(

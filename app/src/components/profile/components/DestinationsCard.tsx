@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { IconListItem } from '../../auth';
 import { AppText, Card } from '../../ui';
-import { useWithdrawalTexts } from '../../withdrawal/hooks/useWithdrawalTexts';
+import { useWithdrawalTexts } from '../../withdrawal';
 
 const DESTINATION_ICONS = { pix: KeyRound, bankAccount: Landmark };
 

@@ -2,9 +2,9 @@ import type { Withdrawal } from '@folego/core';
 import Circle from 'lucide-react-native/icons/circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { colors, sizes, spacing } from '../../../theme';
 import { getDeviceDate } from '../../../utils/dateFormatter';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
 import { AppText, Card, SplitRow, TONES } from '../../ui';
 import { STATUS_APPEARANCE } from '../utils/statusAppearance';
 

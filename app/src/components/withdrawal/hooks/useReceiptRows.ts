@@ -1,7 +1,7 @@
 import { formatMoney, type Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
-import { formatBoletoLine } from '../../bills/utils/boletoMask';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { formatBoletoLine } from '../../../utils/boletoMask';
 import { useWithdrawalTexts } from './useWithdrawalTexts';
 
 interface ReceiptRow {

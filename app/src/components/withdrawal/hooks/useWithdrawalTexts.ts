@@ -4,7 +4,7 @@ import {
   type PayrollReference,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 
 /** Names for payrolls and destinations, shared by every screen that shows them. */
 export function useWithdrawalTexts() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { colors } from '../../theme';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { colors } from '../../../theme';
 
 /** Returns a `refreshControl` that spins for a pull only, never for a background refetch. */
 export function useRefreshControl(onRefresh?: () => Promise<unknown>) {

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useServices } from '../../../hooks/useServices';
-import type { PermissionStatus } from '../../../services/deviceServices';
-import { queryKeys } from '../../../services/queryKeys';
+import type { PermissionStatus } from '../services/deviceServices';
+import { queryKeys } from '../services/queryKeys';
+import { useServices } from './useServices';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 

@@ -1,5 +1,5 @@
 import type { EmploymentStatus, FieldError } from '@folego/core';
-import type { EmployerTransaction } from './employers';
+import type { EmployerTransaction } from './employerTransaction';
 
 export interface StoredEmployment {
   id: string;

@@ -1,8 +1,8 @@
 import type { PoolClient } from 'pg';
 import type { ServerContext } from '../context';
-import { lockEmployer } from '../database/locks';
 import { runInTransaction, type Queryable } from '../database/pool';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../errors/apiError';
+import { lockEmployer } from './locks';
 
 /** A transaction in which nothing else can withdraw from or write to the employer. */
 export interface EmployerTransaction {

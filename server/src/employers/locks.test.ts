@@ -5,7 +5,7 @@ import { openRun } from '../payroll/openRun';
 import {
   requireEmployerId,
   runEmployerTransaction,
-} from '../provider/employers';
+} from './employerTransaction';
 import * as locks from './locks';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
-import type { SmsMessage } from '../sms/smsGateway';
-import { startQueueWorker, type QueueWorker } from './queueWorker';
+import type { SmsMessage } from '../gateways/smsGateway';
+import { startQueueWorker, type QueueWorker } from '../queue/queueWorker';
 
 /** With a delay that doubles from one minute, the attempts span about 17 hours. */
 const MAX_ATTEMPTS = 11;

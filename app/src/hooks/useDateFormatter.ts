@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createDateFormatter } from './dateFormatter';
+import { createDateFormatter } from '../utils/dateFormatter';
 
 export function useDateFormatter() {
   const { t } = useTranslation('ui');

@@ -2,8 +2,8 @@ import { createHmac, randomBytes } from 'node:crypto';
 import type { Tokens } from '@folego/core';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
 import type { Session } from './session';
 
 const ACCESS_LIFETIME_MS = 15 * 60 * 1000;

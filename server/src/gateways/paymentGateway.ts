@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { postToGateway, type GatewaySettings } from '../http/gatewayClient';
-import type { Destination } from '../withdrawals/destinations';
+import type { Destination } from '../destinations/destinations';
+import { postToGateway, type GatewaySettings } from './gatewayClient';
 
 export interface PaymentOrder {
   /** The gateway's idempotency key: it pays an id at most once, and never changes a final outcome. */

@@ -1,16 +1,16 @@
 import type { Tokens } from '@folego/core';
 import { useCallback, useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
+import { useServices } from '../../../hooks/useServices';
+import { useSettings } from '../../../hooks/useSettings';
 import {
   createSession,
   type Session,
   type SignOutReason,
-} from '../../services/session/session';
+} from '../../../services/session/session';
 import {
   readStoredSession,
   writeStoredSession,
-} from '../../services/session/sessionStorage';
+} from '../../../services/session/sessionStorage';
 
 type SessionState =
   | { status: 'restoring' }

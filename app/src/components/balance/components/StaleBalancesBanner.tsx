@@ -1,7 +1,7 @@
 import type { Home } from '@folego/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../utils/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { OfflineBanner, RefreshFailedBanner } from '../../ui';
 
 interface StaleBalancesBannerProps {

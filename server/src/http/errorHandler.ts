@@ -1,10 +1,11 @@
-import type { ErrorCode, FieldError } from '@folego/core';
+import type { ErrorCode } from '@folego/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import {
   isDatabaseUnavailable,
   isDeletedAccountReference,
 } from '../database/errors';
+import { ApiError } from '../errors/apiError';
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   VALIDATION_FAILED: 400,
@@ -36,18 +37,6 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   SERVICE_UNAVAILABLE: 503,
   SMS_UNAVAILABLE: 503,
 };
-
-export class ApiError extends Error {
-  override name = 'ApiError';
-
-  constructor(
-    readonly code: ErrorCode,
-    message: string,
-    readonly details: { errors?: FieldError[]; retryAfterSeconds?: number } = {}
-  ) {
-    super(message);
-  }
-}
 
 /** Express and its body parser set `status` on the errors that the request caused. */
 function convertToApiError(

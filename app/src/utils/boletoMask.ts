@@ -1,6 +1,6 @@
 import { extractDigits, getBoletoKind } from '@folego/core';
 import { formatWithMask, type MaskArray } from 'react-native-mask-input';
-import { buildMask } from '../../auth/utils/masks';
+import { buildMask } from './buildMask';
 
 const LINE_PATTERNS = {
   bank: '#####.##### #####.###### #####.###### # ##############',

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { spacing, typography } from '../../theme';
+import { spacing, typography } from '../../../theme';
 
 /** An upper bound on the mean glyph width of an amount in the bold system fonts, in em. */
 const GLYPH_WIDTH_EM = 0.58;

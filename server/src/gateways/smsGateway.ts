@@ -1,4 +1,4 @@
-import { postToGateway, type GatewaySettings } from '../http/gatewayClient';
+import { postToGateway, type GatewaySettings } from './gatewayClient';
 
 export interface SmsMessage {
   /** In E.164. */

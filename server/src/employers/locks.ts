@@ -2,8 +2,8 @@
 // An advisory lock queues its waiters in order; shared row locks would starve the provider.
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool, PoolClient } from 'pg';
-import { ApiError } from '../http/errors';
-import { LOCK_TIMEOUT_MS, runInTransaction } from './pool';
+import { LOCK_TIMEOUT_MS, runInTransaction } from '../database/pool';
+import { ApiError } from '../errors/apiError';
 
 const EMPLOYER_LOCK_NAMESPACE = 1;
 const RETRY_INTERVAL_MS = 200;

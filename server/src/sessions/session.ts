@@ -1,8 +1,8 @@
 import type { ProfileType } from '@folego/core';
 import type { ServerContext } from '../context';
 import { selectJsonRows } from '../database/jsonRows';
+import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
-import { ApiError } from '../http/errors';
 
 export interface LinkedEmployment {
   id: string;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useApi } from '../../../hooks/useApi';
-import { queryKeys } from '../../../services/queryKeys';
-import { useRefetchOnScreenFocus } from '../../../utils/useRefetchOnScreenFocus';
+import { queryKeys } from '../services/queryKeys';
+import { useApi } from './useApi';
+import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 
 export function useHome() {
   const api = useApi();
