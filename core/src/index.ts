@@ -25,5 +25,6 @@ export * from './identifiers';
 export * from './money';
 export * from './payroll/calendar';
 export * from './payroll/deductions';
+export * from './securityHold';
 export type { BalanceLine, BasisLine, ZeroReason } from './balances/breakdown';
 export { countMonthsWorked, THIRTEENTH_MIN_DAYS } from './balances/thirteenth';

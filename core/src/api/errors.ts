@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from './fields';
 
 export const errorCodeSchema = z.enum([
   'VALIDATION_FAILED',
@@ -10,8 +11,10 @@ export const errorCodeSchema = z.enum([
   'NOT_FOUND',
   'IDEMPOTENCY_CONFLICT',
   'PAYROLL_CONFLICT',
+  'LEDGER_CONFLICT',
   'BILL_NOT_EDITABLE',
   'BILL_NOT_PAYABLE',
+  'BILL_LIMIT_REACHED',
   'BOLETO_ALREADY_PAID',
   'BOLETO_REQUIRED',
   'AMOUNT_CHANGED',
@@ -19,12 +22,18 @@ export const errorCodeSchema = z.enum([
   'EMPLOYMENT_NOT_LINKED',
   'BENEFIT_DISABLED',
   'BENEFITS_PAUSED',
+  'SECURITY_HOLD',
   'PAYROLL_CUTOFF',
+  'PAYROLL_DATA_STALE',
+  'PAYROLL_DATA_INVALID',
   'LIMIT_REACHED',
   'AMOUNT_TOO_LOW',
   'INSUFFICIENT_BALANCE',
+  'PERSONAL_LIMIT_REACHED',
   'DESTINATION_MISSING',
+  'DESTINATION_CHANGED',
   'FEE_CHANGED',
+  'APP_UPDATE_REQUIRED',
   'RATE_LIMITED',
   'INTERNAL_ERROR',
   'SERVICE_UNAVAILABLE',
@@ -43,4 +52,9 @@ export const errorResponseSchema = z.object({
   code: errorCodeSchema,
   message: z.string(),
   errors: z.array(fieldErrorSchema).optional(),
+  holdUntil: timestampSchema
+    .nullish()
+    .describe(
+      'With SECURITY_HOLD: when it ends, or null until the provider lifts it'
+    ),
 });

@@ -14,6 +14,12 @@ import {
   uuidSchema,
 } from './fields';
 
+/**
+ * For this long after a confirmation, the app resends the request and polls for its outcome.
+ * A later outcome also goes by SMS, because no push can wake a closed app.
+ */
+export const REQUEST_WINDOW_MS = 120_000;
+
 export const withdrawalStatusSchema = z.enum([
   'requested',
   'processing',

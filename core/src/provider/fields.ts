@@ -20,3 +20,15 @@ export function createRowsSchema<Row extends z.ZodType>(
     return rows;
   }, z.array(rowSchema).max(maxRowCount));
 }
+
+export const EMPLOYMENT_PATH = `${EMPLOYER_PATH}/employments/:id`;
+export const employmentParamsSchema = employerParamsSchema.extend({
+  id: externalIdSchema,
+});
+
+/** The audit fields of every write that a person decides. */
+export const decisionSchema = z.object({
+  reason: createTextSchema(1000),
+  operator: createTextSchema(200).describe('Who decided'),
+});
+export type Decision = z.infer<typeof decisionSchema>;

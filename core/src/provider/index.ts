@@ -3,6 +3,7 @@ import { batchEndpoints } from './batches';
 import { payrollRunEndpoints } from './payrollRuns';
 
 export type * from './batches';
+export type { Decision } from './fields';
 export type * from './payrollRuns';
 export type { PixKey } from './pixKey';
 

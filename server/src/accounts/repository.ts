@@ -10,7 +10,11 @@ type EmploymentRow = Omit<NonNullable<Account['employment']>, 'destinations'> &
   Pick<SnapshotRow, 'pixKey' | 'bankAccount'>;
 
 /** The parts of an account that its `Session` lacks. */
-export interface AccountRow extends Pick<Account, 'email' | 'notifications'> {
+export interface AccountRow extends Pick<
+  Account,
+  'email' | 'profileType' | 'notifications'
+> {
+  hasCpfPixKey: boolean;
   employment: EmploymentRow | null;
 }
 
@@ -35,7 +39,7 @@ export async function selectAccount(
   session: Session
 ): Promise<AccountRow | undefined> {
   const { rows } = await database.query<AccountRow>(
-    `SELECT email,
+    `SELECT email, profile_type AS "profileType", has_cpf_pix_key AS "hasCpfPixKey",
             json_build_object('billReminders', bill_reminders_enabled,
                               'paymentUpdates', payment_updates_enabled) AS notifications,
             (SELECT json_build_object(

@@ -44,7 +44,7 @@ export function registerAccountRoutes(
 }
 
 function serializeAccount(
-  { email, notifications, employment }: AccountRow,
+  { email, profileType, hasCpfPixKey, notifications, employment }: AccountRow,
   session: Session
 ): Account {
   return {
@@ -52,7 +52,7 @@ function serializeAccount(
     cpf: session.cpf,
     phone: session.phone,
     email,
-    profileType: session.profileType,
+    profileType,
     notifications,
     currency: 'BRL',
     employment: employment && {
@@ -60,7 +60,10 @@ function serializeAccount(
       employeeName: employment.employeeName,
       status: employment.status,
       agreement: employment.agreement,
-      destinations: listDestinations(employment, session).map(maskDestination),
+      destinations: listDestinations(employment, {
+        cpf: session.cpf,
+        hasCpfPixKey,
+      }).map(maskDestination),
     },
   };
 }

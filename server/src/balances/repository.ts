@@ -15,6 +15,7 @@ export interface SnapshotRow {
   today: string;
   employment: EmploymentSummary['employment'];
   agreement: Agreement;
+  account: { cpf: string; hasCpfPixKey: boolean };
   pixKey: PixKey | null;
   bankAccount: BankAccount | null;
   latestMonthlyRun: { month: string; isOpen: boolean } | null;
@@ -51,6 +52,7 @@ export const SELECT_SNAPSHOTS = `
       'netMonthlySalaryCents', employment.net_monthly_salary_cents
     ) AS employment,
     ${AGREEMENT_JSON} AS agreement,
+    json_build_object('cpf', account.cpf, 'hasCpfPixKey', account.has_cpf_pix_key) AS account,
     employment.pix_key AS "pixKey",
     employment.bank_account AS "bankAccount",
 
@@ -97,7 +99,9 @@ export const SELECT_SNAPSHOTS = `
      FROM withdrawals withdrawal
      WHERE employment_id = employment.id AND last_balance_month >= current_month) AS withdrawals
 
-  FROM employments employment
+  FROM account_employments access
+  JOIN accounts account ON account.id = access.account_id
+  JOIN employments employment ON employment.id = access.employment_id
   JOIN employers employer ON employer.id = employment.employer_id
   CROSS JOIN timezone(employer.time_zone, $1::timestamptz) local_time
   CROSS JOIN LATERAL (
@@ -119,8 +123,8 @@ export async function selectSnapshot(
 ): Promise<SnapshotRow | undefined> {
   const rows = await selectJsonRows<SnapshotRow>(database, {
     name: 'select-snapshot',
-    text: `${SELECT_SNAPSHOTS} WHERE employment.cpf = $2 AND employment.phone = $3 AND employment.id = $4`,
-    values: [now, session.cpf, session.phone, employmentId],
+    text: `${SELECT_SNAPSHOTS} WHERE account.id = $2 AND employment.id = $3`,
+    values: [now, session.accountId, employmentId],
   });
   return rows[0];
 }
@@ -132,7 +136,7 @@ export async function selectAllSnapshots(
 ): Promise<SnapshotRow[]> {
   return selectJsonRows<SnapshotRow>(database, {
     name: 'select-all-snapshots',
-    text: `${SELECT_SNAPSHOTS} WHERE employment.cpf = $2 AND employment.phone = $3`,
-    values: [now, session.cpf, session.phone],
+    text: `${SELECT_SNAPSHOTS} WHERE account.id = $2`,
+    values: [now, session.accountId],
   });
 }

@@ -49,7 +49,7 @@ export async function loadLinkedSnapshot(
     now
   );
   if (!row) throw createNotLinkedError();
-  return buildSnapshot(row, session);
+  return buildSnapshot(row);
 }
 
 /** Loads every employment that the account can use, linked or not. */
@@ -59,16 +59,13 @@ export async function loadAllSnapshots(
   now: Date
 ): Promise<EmploymentSnapshot[]> {
   const rows = await selectAllSnapshots(database, session, now);
-  return rows.map((row) => buildSnapshot(row, session));
+  return rows.map((row) => buildSnapshot(row));
 }
 
-export function buildSnapshot(
-  row: SnapshotRow,
-  session: Session
-): EmploymentSnapshot {
+function buildSnapshot(row: SnapshotRow): EmploymentSnapshot {
   const { today, withdrawals } = row;
   const payroll = buildPayrollState(row);
-  const destinations = listDestinations(row, session);
+  const destinations = listDestinations(row, row.account);
 
   const summary: EmploymentSummary = {
     today,

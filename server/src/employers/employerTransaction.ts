@@ -4,10 +4,14 @@ import { runInTransaction, type Queryable } from '../database/pool';
 import { ApiError } from '../errors/apiError';
 import { lockEmployer } from './locks';
 
-/** A transaction in which nothing else can withdraw from or write to the employer. */
-export interface EmployerTransaction {
-  client: PoolClient;
+export interface EmployerScope {
+  client: Queryable;
   employerId: number;
+}
+
+/** A transaction in which nothing else can withdraw from or write to the employer. */
+export interface EmployerTransaction extends EmployerScope {
+  client: PoolClient;
   firstPayrollMonth: string;
   now: Date;
   /** In the employer's time zone. */

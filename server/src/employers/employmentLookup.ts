@@ -1,5 +1,6 @@
 import type { EmploymentStatus, FieldError } from '@folego/core';
-import type { EmployerTransaction } from './employerTransaction';
+import { ApiError } from '../errors/apiError';
+import type { EmployerScope } from './employerTransaction';
 
 export interface StoredEmployment {
   id: string;
@@ -10,7 +11,7 @@ export interface StoredEmployment {
 
 /** Maps each known id of `externalIds` to its employment. */
 export async function findEmployments(
-  { client, employerId }: EmployerTransaction,
+  { client, employerId }: EmployerScope,
   externalIds: string[]
 ): Promise<Map<string, StoredEmployment>> {
   const { rows } = await client.query<StoredEmployment>(
@@ -19,6 +20,19 @@ export async function findEmployments(
     [employerId, externalIds]
   );
   return new Map(rows.map((employment) => [employment.externalId, employment]));
+}
+
+export async function requireEmployment(
+  scope: EmployerScope,
+  externalId: string
+): Promise<StoredEmployment> {
+  const employments = await findEmployments(scope, [externalId]);
+  const employment = employments.get(externalId);
+  if (employment) return employment;
+  throw new ApiError(
+    'NOT_FOUND',
+    `The employer has no employment "${externalId}"`
+  );
 }
 
 export function describeUnknownEmployment(

@@ -1,12 +1,18 @@
 import type { ErrorCode, FieldError } from '@folego/core';
 
+interface ErrorDetails {
+  errors?: FieldError[];
+  holdUntil?: string | null;
+  retryAfterSeconds?: number;
+}
+
 export class ApiError extends Error {
   override name = 'ApiError';
 
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { errors?: FieldError[]; retryAfterSeconds?: number } = {}
+    readonly details: ErrorDetails = {}
   ) {
     super(message);
   }

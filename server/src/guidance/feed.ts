@@ -1,8 +1,6 @@
 import type { ArticleFeed, GuidanceCardData, ProfileType } from '@folego/core';
-import type { Session } from '../sessions/session';
 import { ARTICLE_CATALOG, type CatalogArticle } from './catalog';
-
-type GuidanceState = Pick<Session, 'profileType' | 'articleReads'>;
+import type { GuidanceState } from './repository';
 
 export function buildArticleFeed({
   profileType,

@@ -1,5 +1,27 @@
 import type { ProfileType } from '@folego/core';
 import type { Queryable } from '../database/pool';
+import { ApiError } from '../errors/apiError';
+
+export interface GuidanceState {
+  profileType: ProfileType;
+  /** Maps an article id to the time it was first read. */
+  articleReads: Record<string, string>;
+}
+
+export async function selectGuidanceState(
+  database: Queryable,
+  accountId: string
+): Promise<GuidanceState> {
+  const { rows } = await database.query<GuidanceState>({
+    name: 'select-guidance-state',
+    text: `SELECT profile_type AS "profileType", article_reads AS "articleReads"
+           FROM accounts WHERE id = $1`,
+    values: [accountId],
+  });
+  if (!rows[0])
+    throw new ApiError('UNAUTHENTICATED', 'The account was deleted');
+  return rows[0];
+}
 
 export async function updateProfileType(
   database: Queryable,

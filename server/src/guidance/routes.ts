@@ -4,14 +4,18 @@ import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
 import { ARTICLE_CATALOG } from './catalog';
 import { buildArticleFeed } from './feed';
-import { recordArticleRead, updateProfileType } from './repository';
+import {
+  recordArticleRead,
+  selectGuidanceState,
+  updateProfileType,
+} from './repository';
 
 export function registerGuidanceRoutes(
   routes: RouteRegistry,
   { pool, clock }: ServerContext
 ): void {
   routes.addEmployeeRoute(employeeEndpoints.getArticles, async ({ session }) =>
-    buildArticleFeed(session)
+    buildArticleFeed(await selectGuidanceState(pool, session.accountId))
   );
 
   routes.addEmployeeRoute(
@@ -28,7 +32,9 @@ export function registerGuidanceRoutes(
     async ({ session, body }) => {
       const profileType = scoreQuiz(body.answers);
       await updateProfileType(pool, session.accountId, profileType);
-      return buildArticleFeed({ ...session, profileType });
+      return buildArticleFeed(
+        await selectGuidanceState(pool, session.accountId)
+      );
     }
   );
 }

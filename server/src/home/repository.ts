@@ -1,38 +1,27 @@
 import type { Commission, UpcomingBill } from '@folego/core';
-import { SELECT_SNAPSHOTS, type SnapshotRow } from '../balances/repository';
 import type { BillRow } from '../bills/repository';
-import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
-import { authenticateAccessToken, type Session } from '../sessions/session';
-
-export interface SessionWithHome extends Session {
-  /** Usable only if `employment` is set, which is what checks the CPF and phone. */
-  snapshot: SnapshotRow | null;
-  /** The 3 unpaid bills with the earliest due dates, overdue ones included. */
-  nextBills: Pick<BillRow, keyof UpcomingBill>[];
-}
 
 interface CommissionRow extends Omit<Commission, 'isDue'> {
   /** The latest report of any selected row. */
   lastReportedOn: string;
 }
 
-export function authenticateWithHome(
-  context: ServerContext,
-  accessToken: string
-): Promise<SessionWithHome> {
-  return authenticateAccessToken(context, accessToken, {
-    statementName: 'select-session-with-home',
-    columns: [
-      `(SELECT snapshot
-        FROM (${SELECT_SNAPSHOTS} WHERE employment.id = account.linked_employment_id) snapshot) AS snapshot`,
-      `ARRAY(SELECT json_build_object('id', id, 'payee', payee, 'amountCents', amount_cents,
-                                      'dueDate', due_date, 'status', status)
-             FROM bills
-             WHERE account_id = account.id AND status <> 'paid'
-             ORDER BY due_date, id LIMIT 3) AS "nextBills"`,
-    ],
+type NextBillRow = Pick<BillRow, keyof UpcomingBill>;
+
+/** Selects the 3 unpaid bills with the earliest due dates, overdue ones included. */
+export async function selectNextBills(
+  database: Queryable,
+  accountId: string
+): Promise<NextBillRow[]> {
+  const { rows } = await database.query<NextBillRow>({
+    name: 'select-next-bills',
+    text: `SELECT id, payee, amount_cents AS "amountCents", due_date AS "dueDate", status
+           FROM bills WHERE account_id = $1 AND status <> 'paid'
+           ORDER BY due_date, id LIMIT 3`,
+    values: [accountId],
   });
+  return rows;
 }
 
 export async function selectCommissions(

@@ -6,25 +6,31 @@ import {
   type CommissionList,
   type Home,
 } from '@folego/core';
-import { buildSnapshot, loadLinkedSnapshot } from '../balances/snapshot';
+import { loadLinkedSnapshot } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors/apiError';
 import { selectGuidanceCard } from '../guidance/feed';
-import { createNotLinkedError, type Session } from '../sessions/session';
-import { selectCommissions, type SessionWithHome } from './repository';
+import { selectGuidanceState } from '../guidance/repository';
+import type { Session } from '../sessions/session';
+import { selectCommissions, selectNextBills } from './repository';
 
-export function buildHome(session: SessionWithHome, now: Date): Home {
-  if (!session.employment || !session.snapshot) throw createNotLinkedError();
-  const { summary } = buildSnapshot(session.snapshot, session);
+export async function loadHome(
+  { pool, clock }: ServerContext,
+  session: Session
+): Promise<Home> {
+  const now = clock.getTime();
+  const { summary } = await loadLinkedSnapshot(pool, session, now);
+  const nextBills = await selectNextBills(pool, session.accountId);
+  const guidanceState = await selectGuidanceState(pool, session.accountId);
   return {
     currency: 'BRL',
     updatedAt: now.toISOString(),
     balances: listBalances(summary),
-    nextBills: session.nextBills.map((bill) => ({
+    nextBills: nextBills.map((bill) => ({
       ...bill,
       status: getBillStatus(bill, summary.today),
     })),
-    guidanceCard: selectGuidanceCard(session),
+    guidanceCard: selectGuidanceCard(guidanceState),
     ...summary,
   };
 }

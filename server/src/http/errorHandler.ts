@@ -17,21 +17,29 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   NOT_FOUND: 404,
   IDEMPOTENCY_CONFLICT: 409,
   PAYROLL_CONFLICT: 409,
+  LEDGER_CONFLICT: 409,
   BILL_NOT_EDITABLE: 409,
   BILL_NOT_PAYABLE: 409,
   BOLETO_ALREADY_PAID: 409,
   PAYLOAD_TOO_LARGE: 413,
+  BILL_LIMIT_REACHED: 422,
   BOLETO_REQUIRED: 422,
   AMOUNT_CHANGED: 422,
   EMPLOYMENT_NOT_LINKED: 422,
   BENEFIT_DISABLED: 422,
   BENEFITS_PAUSED: 422,
+  SECURITY_HOLD: 422,
   PAYROLL_CUTOFF: 422,
+  PAYROLL_DATA_STALE: 422,
+  PAYROLL_DATA_INVALID: 422,
   LIMIT_REACHED: 422,
   AMOUNT_TOO_LOW: 422,
   INSUFFICIENT_BALANCE: 422,
+  PERSONAL_LIMIT_REACHED: 422,
   DESTINATION_MISSING: 422,
+  DESTINATION_CHANGED: 422,
   FEE_CHANGED: 422,
+  APP_UPDATE_REQUIRED: 426,
   RATE_LIMITED: 429,
   INTERNAL_ERROR: 500,
   SERVICE_UNAVAILABLE: 503,
@@ -76,9 +84,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
         'Request failed'
       );
     }
-    if (details.retryAfterSeconds !== undefined) {
-      response.set('Retry-After', String(details.retryAfterSeconds));
+    const { retryAfterSeconds, ...fields } = details;
+    if (retryAfterSeconds !== undefined) {
+      response.set('Retry-After', String(retryAfterSeconds));
     }
-    response.status(status).json({ code, message, errors: details.errors });
+    response.status(status).json({ code, message, ...fields });
   };
 }

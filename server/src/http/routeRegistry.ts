@@ -66,6 +66,10 @@ export function createRouteRegistry(
     });
   }
 
+  function authenticateEmployee(request: Request): Promise<Session> {
+    return authenticateAccessToken(context, getBearerToken(request));
+  }
+
   function authenticateProvider(request: Request): void {
     if (
       !timingSafeEqual(
@@ -85,16 +89,10 @@ export function createRouteRegistry(
       endpoint: E,
       handler: RouteHandler<E, void>
     ) => addRoute(endpoint, () => {}, handler),
-    addEmployeeRoute: <E extends Endpoint, Caller extends Session = Session>(
+    addEmployeeRoute: <E extends Endpoint>(
       endpoint: E,
-      handler: RouteHandler<E, Caller>,
-      authenticate = authenticateAccessToken<Caller>
-    ) =>
-      addRoute(
-        endpoint,
-        (request) => authenticate(context, getBearerToken(request)),
-        handler
-      ),
+      handler: RouteHandler<E, Session>
+    ) => addRoute(endpoint, authenticateEmployee, handler),
     addProviderRoute: <E extends Endpoint>(
       endpoint: E,
       handler: RouteHandler<E, void>

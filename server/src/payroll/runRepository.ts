@@ -1,6 +1,9 @@
 import type { PayrollKind, PayrollReference } from '@folego/core';
 import type { Queryable } from '../database/pool';
-import type { EmployerTransaction } from '../employers/employerTransaction';
+import type {
+  EmployerScope,
+  EmployerTransaction,
+} from '../employers/employerTransaction';
 import { ApiError } from '../errors/apiError';
 
 export interface RunRow extends PayrollReference {
@@ -8,11 +11,6 @@ export interface RunRow extends PayrollReference {
   externalId: string;
   coversAllEmployments: boolean;
   isOpen: boolean;
-}
-
-interface EmployerScope {
-  client: Queryable;
-  employerId: number;
 }
 
 const RUN_COLUMNS = `

@@ -1,6 +1,4 @@
-import type { ProfileType } from '@folego/core';
 import type { ServerContext } from '../context';
-import { selectJsonRows } from '../database/jsonRows';
 import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
 
@@ -18,41 +16,24 @@ export interface Session {
   accountId: string;
   cpf: string;
   phone: string;
-  hasCpfPixKey: boolean;
-  profileType: ProfileType;
-  /** Maps an article id to the time it was first read. */
-  articleReads: Record<string, string>;
   /** Null unless payroll still holds the account's CPF and phone for the linked employment. */
   employment: LinkedEmployment | null;
 }
 
-/** SQL columns that a route reads together with its session, which saves a round trip. */
-interface ExtraColumns {
-  statementName: string;
-  /** Each can refer to the row `account`, and to the current time as $1. */
-  columns: string[];
-}
-
-const SESSION_COLUMNS = `
-  session.id, session.sign_in_method AS "signInMethod", account.id AS "accountId",
-  account.cpf, account.phone, account.has_cpf_pix_key AS "hasCpfPixKey",
-  account.profile_type AS "profileType", account.article_reads AS "articleReads",
-  (SELECT json_build_object('id', employment.id, 'employerId', employer.id,
-                            'today', timezone(employer.time_zone, $1::timestamptz)::date)
-   FROM employments employment
-   JOIN employers employer ON employer.id = employment.employer_id
-   WHERE employment.id = account.linked_employment_id
-     AND employment.cpf = account.cpf AND employment.phone = account.phone) AS employment`;
-
-export async function authenticateAccessToken<Row extends Session>(
+export async function authenticateAccessToken(
   { pool, clock }: ServerContext,
-  accessToken: string,
-  extra: ExtraColumns = { statementName: 'select-session', columns: [] }
-): Promise<Row> {
-  const rows = await selectJsonRows<Row>(pool, {
-    name: extra.statementName,
+  accessToken: string
+): Promise<Session> {
+  const { rows } = await pool.query<Session>({
+    name: 'select-session',
     text: `
-      SELECT ${[SESSION_COLUMNS, ...extra.columns].join(',')}
+      SELECT session.id, session.sign_in_method AS "signInMethod",
+             account.id AS "accountId", account.cpf, account.phone,
+             (SELECT json_build_object('id', employment_id, 'employerId', employer_id,
+                                       'today', timezone(employer.time_zone, $1::timestamptz)::date)
+              FROM account_employments
+              JOIN employers employer ON employer.id = employer_id
+              WHERE account_id = account.id AND is_linked) AS employment
       FROM sessions session
       JOIN accounts account ON account.id = session.account_id
       WHERE session.access_expires_at > $1 AND session.access_token_hash = $2`,

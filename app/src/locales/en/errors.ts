@@ -33,6 +33,22 @@ export const errors: typeof portuguese = {
   DESTINATION_MISSING:
     'This Pix key or account is no longer registered. Choose where to receive.',
   FEE_CHANGED: 'The fee has changed. Check the new amount and confirm again.',
+  LEDGER_CONFLICT: 'This amount is already settled. Check Activity.',
+  BILL_LIMIT_REACHED:
+    'You have reached the maximum of open bills. Delete one or mark it as paid to save another.',
+  SECURITY_HOLD:
+    'For your security, this action is blocked for now. If you do not know why, contact support.',
+  PAYROLL_DATA_STALE:
+    'Your employer has sent no payroll data for over 7 days. Advances and payments return as soon as it does.',
+  PAYROLL_DATA_INVALID:
+    'The salary that your employer reported looks wrong. Advances and payments return as soon as it is corrected.',
+  PERSONAL_LIMIT_REACHED:
+    'The amount is above the monthly limit that you chose.',
+  DESTINATION_CHANGED:
+    'Your employer changed the Pix key or account. Check where you will receive and confirm again.',
+  APP_UPDATE_REQUIRED: 'Update Fôlego to continue.',
+  PAYOUT_RETURNED:
+    'The bank returned the payment. You owe neither this amount nor a fee.',
   RATE_LIMITED: 'Too many attempts in a row. Wait up to an hour and try again.',
   INTERNAL_ERROR: 'Something failed on our side. Try again in a moment.',
   SERVICE_UNAVAILABLE:

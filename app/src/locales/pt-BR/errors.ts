@@ -38,6 +38,21 @@ export const errors = {
   DESTINATION_MISSING:
     'Essa chave Pix ou conta não está mais cadastrada. Escolha onde receber.',
   FEE_CHANGED: 'A tarifa mudou. Confira o novo valor e confirme de novo.',
+  LEDGER_CONFLICT: 'Esse valor já foi acertado. Confira o Extrato.',
+  BILL_LIMIT_REACHED:
+    'Você chegou ao máximo de contas em aberto. Exclua uma ou marque como paga para salvar outra.',
+  SECURITY_HOLD:
+    'Por segurança, essa ação está bloqueada por enquanto. Se você não reconhece o motivo, fale com o suporte.',
+  PAYROLL_DATA_STALE:
+    'Sua empresa não envia os dados da folha há mais de 7 dias. Antecipações e pagamentos voltam assim que ela enviar.',
+  PAYROLL_DATA_INVALID:
+    'O salário que sua empresa informou parece incorreto. Antecipações e pagamentos voltam assim que ela corrigir.',
+  PERSONAL_LIMIT_REACHED: 'O valor passa do limite mensal que você escolheu.',
+  DESTINATION_CHANGED:
+    'Sua empresa mudou a chave Pix ou a conta. Confira onde você vai receber e confirme de novo.',
+  APP_UPDATE_REQUIRED: 'Atualize o Fôlego para continuar.',
+  PAYOUT_RETURNED:
+    'O banco devolveu o pagamento. Você não deve esse valor nem paga tarifa.',
   RATE_LIMITED:
     'Muitas tentativas seguidas. Espere até uma hora e tente de novo.',
   INTERNAL_ERROR:
@@ -50,6 +65,6 @@ export const errors = {
     'Não foi possível conectar. Confira sua internet e tente de novo.',
   UNKNOWN_ERROR: 'Algo deu errado. Tente de novo.',
 } satisfies Record<
-  RequestErrorCode | 'PROVIDER_REJECTED' | 'UNKNOWN_ERROR',
+  RequestErrorCode | 'PROVIDER_REJECTED' | 'PAYOUT_RETURNED' | 'UNKNOWN_ERROR',
   string
 >;
