@@ -70,11 +70,24 @@ test("a 4xx with the API's error body is a refusal with that code", async () => 
 });
 
 test.each([
+  ['2027-09-11T12:00:00.000Z', '2027-09-11T12:00:00.000Z'],
+  [null, null],
+  [undefined, null],
+])(
+  'an error body with holdUntil %s gives an error with holdUntil %s',
+  async (holdUntil, expected) => {
+    respondWith(403, { code: 'SECURITY_HOLD', message: '', holdUntil });
+    await expect(getAdvance()).rejects.toMatchObject({ holdUntil: expected });
+  }
+);
+
+test.each([
   [200, '<html>Wi-Fi login</html>', 'NETWORK_ERROR'],
   [200, { id: 'incomplete' }, 'NETWORK_ERROR'],
   [401, '<html>Proxy login</html>', 'NETWORK_ERROR'],
   [404, '<html>Not found</html>', 'NETWORK_ERROR'],
   [422, { code: 'ADDED_IN_LATER_VERSION', message: '' }, 'NETWORK_ERROR'],
+  [426, { code: 'APP_UPDATE_REQUIRED', message: '' }, 'APP_UPDATE_REQUIRED'],
   [500, { code: 'INTERNAL_ERROR', message: '' }, 'INTERNAL_ERROR'],
   [502, '<html>Bad gateway</html>', 'SERVICE_UNAVAILABLE'],
 ])(

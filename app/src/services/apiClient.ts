@@ -58,7 +58,7 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse) {
   }
   const failure = errorResponseSchema.safeParse(data);
   if (status >= 400 && failure.success) {
-    throw new RequestError(failure.data.code, status);
+    throw new RequestError(failure.data.code, status, failure.data.holdUntil);
   }
   if (status >= 500) throw new RequestError('SERVICE_UNAVAILABLE', status);
   // A proxy or a captive portal answered, so `status` says nothing about the API's decision.

@@ -7,11 +7,18 @@ export class RequestError extends Error {
   readonly code: RequestErrorCode;
   /** Null when no valid API response arrived. */
   readonly status: number | null;
+  /** When a `SECURITY_HOLD` ends. Null for a hold with no end, and for every other code. */
+  readonly holdUntil: string | null;
 
-  constructor(code: RequestErrorCode, status: number | null) {
+  constructor(
+    code: RequestErrorCode,
+    status: number | null,
+    holdUntil: string | null = null
+  ) {
     super(`Request failed with code ${code} and status ${status}.`);
     this.code = code;
     this.status = status;
+    this.holdUntil = holdUntil;
   }
 }
 
@@ -19,9 +26,15 @@ export function hasErrorCode(error: unknown, code: RequestErrorCode): boolean {
   return error instanceof RequestError && error.code === code;
 }
 
-/** Whether the API answered 4xx. After any other error the request may have taken effect. */
+/**
+ * Whether the API answered 4xx to the request itself. After any other error the request may have
+ * taken effect, or can be sent again: `APP_UPDATE_REQUIRED` refuses only the app's version.
+ */
 export function isRefusal(error: unknown): boolean {
   return (
-    error instanceof RequestError && error.status !== null && error.status < 500
+    error instanceof RequestError &&
+    error.status !== null &&
+    error.status < 500 &&
+    error.code !== 'APP_UPDATE_REQUIRED'
   );
 }
