@@ -4,9 +4,11 @@ import { createEmitter } from './emitter';
 
 export function createCameraStandIn() {
   const reads = createEmitter<string>();
+  const errors = createEmitter<void>();
 
-  function BarcodeCamera({ onRead }: BarcodeCameraProps) {
+  function BarcodeCamera({ onRead, onError }: BarcodeCameraProps) {
     useEffect(() => reads.addListener(onRead), [onRead]);
+    useEffect(() => errors.addListener(() => onError?.()), [onError]);
     return null;
   }
 
@@ -14,5 +16,6 @@ export function createCameraStandIn() {
     BarcodeCamera,
     isOpen: reads.hasListeners,
     readBarcode: reads.emitEvent,
+    reportError: errors.emitEvent,
   };
 }

@@ -79,6 +79,16 @@ export async function renderApp(
       await act(async () => device.camera.readBarcode(barcode));
     },
 
+    async failCamera() {
+      await waitFor(() => expect(device.camera.isOpen()).toBe(true));
+      await act(async () => device.camera.reportError());
+    },
+
+    async failDatePicker() {
+      await waitFor(() => expect(datePicker.props).not.toBeNull());
+      await act(async () => datePicker.props.onError());
+    },
+
     async pickDate(date) {
       await waitFor(() => expect(datePicker.props).not.toBeNull());
       await act(async () => datePicker.props.onConfirm(date));

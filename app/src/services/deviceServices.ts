@@ -90,6 +90,8 @@ export interface HapticService {
 export interface BarcodeCameraProps {
   /** Receives every Interleaved 2 of 5 read, valid or not. */
   onRead: (barcode: string) => void;
+  /** The camera could not start. */
+  onError?: () => void;
 }
 
 export interface DatePickerProps {
@@ -99,6 +101,8 @@ export interface DatePickerProps {
   cancelLabel: string;
   onConfirm: (date: string) => void;
   onCancel: () => void;
+  /** The picker could not open. */
+  onError?: () => void;
 }
 
 /** The device capabilities that an entry point hands to the app. */
