@@ -1,5 +1,7 @@
 // The boleto lines are synthetic.
 import { randomUUID } from 'node:crypto';
+import { parseBoleto } from '@folego/core';
+import { computeBankMod11 } from '../../core/src/boleto/checkDigits';
 import { requireSuccess } from './httpClient';
 import { waitUntil } from './waitUntil';
 
@@ -12,10 +14,29 @@ export const LINE_300 = '34191091233456788005871234570027119350000030000';
 export const LINE_600 = '34191091233456788005871234570035119350000060000';
 /** R$ 214.37, with no due date. */
 export const UTILITY_LINE = '836400000029143787117702059134752035294924997793';
+/** Due 2027-09-20, with no amount. */
+export const LINE_WITH_DATE_ONLY =
+  '34192340616892417840032127928995919400000000000';
+/** Encodes neither an amount nor a due date. */
 export const LINE_WITHOUT_AMOUNT =
   '34191091233456788005871234570043100000000000000';
 export const LINE_WITH_WRONG_DIGIT =
   '34191091243456788005871234570019719300000014327';
+
+let generatedLineCount = 0;
+
+/**
+ * Returns a new bank line with the amount and the due date of `templateLine`. A line with an amount
+ * is paid once per database, which the tests of a file share.
+ */
+export function generateUniqueLine(templateLine = LINE_143) {
+  generatedLineCount += 1;
+  const prefix = templateLine.slice(0, 4);
+  const suffix =
+    templateLine.slice(33) + String(generatedLineCount).padStart(25, '0');
+  const barcode = prefix + computeBankMod11(prefix + suffix) + suffix;
+  return parseBoleto(barcode, '2027-09-10').line;
+}
 
 export function buildBill(overrides = {}) {
   return {
