@@ -72,8 +72,14 @@ export const accountEndpoints = {
   setNotificationSettings: {
     method: 'put',
     path: '/account/notifications',
-    summary: 'Choose which alerts the account receives.',
-    body: notificationSettingsSchema,
+    summary:
+      'Choose which alerts the account receives. An omitted setting keeps its value.',
+    body: notificationSettingsSchema
+      .partial()
+      .refine(
+        (changes) => Object.keys(changes).length > 0,
+        'must have billReminders or paymentUpdates'
+      ),
     status: 204,
   },
   deleteAccount: {

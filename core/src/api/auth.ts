@@ -30,6 +30,15 @@ const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
+export const sessionEndReasonSchema = z.enum([
+  'accountDeleted',
+  'signedInElsewhere',
+  'passwordChanged',
+  'phoneChanged',
+  'blocked',
+]);
+export type SessionEndReason = z.infer<typeof sessionEndReasonSchema>;
+
 export const authEndpoints = {
   requestSmsCode: {
     method: 'post',

@@ -68,11 +68,11 @@ export async function enableCpfPixKey(
 export async function updateNotificationSettings(
   database: Queryable,
   accountId: string,
-  { billReminders, paymentUpdates }: NotificationSettings
+  changes: Partial<NotificationSettings>
 ): Promise<void> {
   await database.query(
-    'UPDATE accounts SET bill_reminders_enabled = $2, payment_updates_enabled = $3 WHERE id = $1',
-    [accountId, billReminders, paymentUpdates]
+    'UPDATE accounts SET notification_choices = notification_choices || $2 WHERE id = $1',
+    [accountId, changes]
   );
 }
 
