@@ -10,6 +10,7 @@ export const colors = {
   secondaryText: '#aaaaaa',
   accent: '#81b0ff',
   onAccent: '#1a1a1a',
+  selection: '#3d5a8a',
   success: '#4caf50',
   warning: '#ff9800',
   error: '#ff7b72',

@@ -25,7 +25,7 @@ body,
     sans-serif !important;
 }
 
-/* The app's fields draw their own focus state. */
+/* The app's fields render their own focus state. */
 input,
 textarea {
   outline: none;

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-/** Draws `children` over the whole window, including any open `Modal`. */
+/** Renders `children` over the whole window, including any open `Modal`. */
 export function WindowOverlay({ children }: PropsWithChildren) {
   // On iOS, a view controller that is presenting one Modal cannot present a second.
   if (Platform.OS === 'ios') {

@@ -2,7 +2,7 @@ import { AppText } from './AppText';
 import { useAnnouncement } from './hooks/useAnnouncement';
 
 interface InlineErrorProps {
-  /** Nothing is drawn without a message. */
+  /** Nothing is rendered without a message. */
   message?: string | null;
   centered?: boolean;
 }

@@ -8,7 +8,7 @@ interface OfflineBannerProps {
   message: string;
 }
 
-/** Draws nothing while the device is online. */
+/** Renders nothing while the device is online. */
 export function OfflineBanner({ message }: OfflineBannerProps) {
   const { t } = useTranslation('ui');
   if (useIsOnline()) return null;

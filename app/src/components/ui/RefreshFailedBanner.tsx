@@ -9,7 +9,7 @@ interface RefreshFailedBannerProps {
   message?: string;
 }
 
-/** Drawn while online when a query shows cached data because its refetch failed. */
+/** Rendered while online when a query shows cached data because its refetch failed. */
 export function RefreshFailedBanner({
   query,
   message,

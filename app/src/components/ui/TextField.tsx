@@ -1,11 +1,18 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  useMaskedInputProps,
+  type MaskInputProps,
+} from 'react-native-mask-input';
 import { colors, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 
-interface TextFieldProps extends Omit<MaskInputProps, 'style'> {
+interface TextFieldProps
+  extends
+    Omit<AppTextInputProps, 'style' | 'onChangeText'>,
+    Pick<MaskInputProps, 'mask' | 'onChangeText'> {
   label: string;
   error?: string | null;
   /** Shown below the field while there is no `error`. */
@@ -13,9 +20,8 @@ interface TextFieldProps extends Omit<MaskInputProps, 'style'> {
   prefix?: string;
   /** Large, spaced digits for a one-time code. */
   isCode?: boolean;
-  /** Drawn inside the field after the text, typically an `IconButton`. */
+  /** Rendered inside the field after the text, typically an `IconButton`. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -25,11 +31,15 @@ export function TextField({
   prefix,
   isCode = false,
   accessory,
+  mask,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const maskedProps = useMaskedInputProps({ mask, value, onChangeText });
   const isReadOnly = inputProps.editable === false;
 
   return (
@@ -42,12 +52,10 @@ export function TextField({
     >
       <View style={styles.row}>
         {prefix ? <AppText color="secondaryText">{prefix}</AppText> : null}
-        <MaskInput
+        <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
+          {...maskedProps}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -84,8 +92,6 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     color: colors.text,
     fontSize: typography.body.fontSize,
   },

@@ -1,5 +1,6 @@
 export { AmountHeadline } from './AmountHeadline';
 export { AppText } from './AppText';
+export { AppTextInput } from './AppTextInput';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';

@@ -4,6 +4,7 @@ export const ui: typeof portuguese = {
   loading: 'Loading',
   retry: 'Try again',
   cancel: 'Cancel',
+  keypadButton: 'Done',
   loadFailed: "We couldn't load this",
   refreshFailed: "We couldn't refresh this",
   offlineTitle: 'No connection',

@@ -2,6 +2,7 @@ export const ui = {
   loading: 'Carregando',
   retry: 'Tentar de novo',
   cancel: 'Cancelar',
+  keypadButton: 'OK',
   loadFailed: 'Não deu para carregar',
   refreshFailed: 'Não deu para atualizar',
   offlineTitle: 'Sem internet',
