@@ -3,7 +3,7 @@ import { QUIZ_QUESTION_IDS } from '@folego/core';
 import { generateCredentials } from './authClient';
 import {
   createBill,
-  LINE_143,
+  generateUniqueLine,
   LINE_WITHOUT_AMOUNT,
   payBill,
 } from './billFactories';
@@ -38,7 +38,9 @@ export async function createEmployeeWithHistory(server) {
     amountCents: 10000,
     boletoLine: LINE_WITHOUT_AMOUNT,
   });
-  const paidBill = await createBill(employee, { boletoLine: LINE_143 });
+  const paidBill = await createBill(employee, {
+    boletoLine: generateUniqueLine(),
+  });
   const billPayment = await payBill(employee, paidBill);
 
   return { ...employee, credentials, advance, openBill, paidBill, billPayment };
