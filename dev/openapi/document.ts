@@ -1,12 +1,16 @@
 import {
+  APP_VERSION_HEADER,
   employeeEndpoints,
   errorResponseSchema,
+  healthEndpoints,
+  isBodyRequired,
   uuidSchema,
   type Endpoint,
 } from '@folego/core';
 import { providerEndpoints } from '@folego/core/provider';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { appVersionSchema } from '../../server/src/http/appVersion';
 
 type Direction = 'input' | 'output';
 
@@ -38,7 +42,16 @@ export function buildOpenApiDocument() {
         provider: {
           type: 'http',
           scheme: 'bearer',
-          description: 'PROVIDER_API_KEY',
+          description: 'One of the keys in PROVIDER_API_KEY',
+        },
+      },
+      parameters: {
+        AppVersion: {
+          name: APP_VERSION_HEADER,
+          in: 'header',
+          description:
+            'A version below MIN_APP_VERSION gets 426 APP_UPDATE_REQUIRED',
+          schema: convertSchema(appVersionSchema, 'input'),
         },
       },
       responses: {
@@ -56,6 +69,9 @@ function buildOperation(endpoint: Endpoint, tag: string) {
   const headers =
     endpoint.requiresIdempotencyKey &&
     z.object({ 'Idempotency-Key': uuidSchema });
+  const checksAppVersion =
+    tag === 'employee' &&
+    !Object.values<Endpoint>(healthEndpoints).includes(endpoint);
   return {
     summary,
     tags: [tag],
@@ -64,9 +80,12 @@ function buildOperation(endpoint: Endpoint, tag: string) {
       ...buildParameters(params, 'path'),
       ...buildParameters(query, 'query'),
       ...buildParameters(headers, 'header'),
+      ...(checksAppVersion
+        ? [{ $ref: '#/components/parameters/AppVersion' }]
+        : []),
     ],
     requestBody: body && {
-      required: true,
+      required: isBodyRequired(body),
       content: buildContent(body, 'input'),
     },
     responses: {

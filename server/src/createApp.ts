@@ -1,4 +1,3 @@
-import { employeeEndpoints } from '@folego/core';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { registerAccountRoutes } from './accounts/routes';
@@ -12,15 +11,22 @@ import { registerEmploymentRoutes } from './employments/routes';
 import { ApiError } from './errors/apiError';
 import { registerGuidanceRoutes } from './guidance/routes';
 import { registerHomeRoutes } from './home/routes';
+import { createAppVersionCheck } from './http/appVersion';
 import { createErrorHandler } from './http/errorHandler';
-import { createRouteRegistry } from './http/routeRegistry';
+import { registerHealthRoutes } from './http/healthRoutes';
+import { createRouteRegistry, type ApiName } from './http/routeRegistry';
 import { registerPayrollRoutes } from './payroll/routes';
 import { registerProviderRoutes } from './provider/routes';
 
 export interface HttpSettings {
+  /** One key, or several separated by commas. */
   providerApiKey: string;
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
+  /** The APIs to serve. The default is both. */
+  apiNames?: readonly ApiName[];
+  /** The oldest app version to serve. The default is any. */
+  minAppVersion?: string;
 }
 
 export function createApp(
@@ -37,10 +43,16 @@ export function createApp(
     next();
   });
 
-  const routes = createRouteRegistry(app, context, settings.providerApiKey);
-  routes.addPublicRoute(employeeEndpoints.getHealth, async () => {
-    await context.pool.query('SELECT 1');
-  });
+  registerHealthRoutes(app, context);
+  if (settings.minAppVersion)
+    app.use(createAppVersionCheck(settings.minAppVersion));
+
+  const routes = createRouteRegistry(
+    app,
+    context,
+    settings.providerApiKey,
+    settings.apiNames
+  );
   // Express tries routes in order, so the busiest come first.
   registerHomeRoutes(routes, context);
   registerAdvanceRoutes(routes, context);

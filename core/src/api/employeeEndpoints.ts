@@ -7,7 +7,11 @@ import { guidanceEndpoints } from './guidance';
 import { homeEndpoints } from './home';
 import { withdrawalEndpoints } from './withdrawals';
 
-export const employeeEndpoints = {
+/** Carries the app's version, such as "1.1.0", on every employee request. */
+export const APP_VERSION_HEADER = 'X-App-Version';
+
+/** Every server process answers these, whichever API it serves. */
+export const healthEndpoints = {
   getHealth: {
     method: 'get',
     path: '/health',
@@ -15,6 +19,17 @@ export const employeeEndpoints = {
     isPublic: true,
     status: 204,
   },
+  getLiveness: {
+    method: 'get',
+    path: '/health/live',
+    summary: 'Answers while the process runs, without using the database.',
+    isPublic: true,
+    status: 204,
+  },
+} as const satisfies EndpointTable;
+
+export const employeeEndpoints = {
+  ...healthEndpoints,
   ...authEndpoints,
   ...accountEndpoints,
   ...homeEndpoints,

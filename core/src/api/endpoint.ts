@@ -30,3 +30,7 @@ export type EndpointOutput<E extends Endpoint, Name extends SchemaName> =
   E extends Record<Name, infer Schema> ? z.output<Schema> : void;
 
 export type EndpointTable = Record<string, Endpoint>;
+
+export function isBodyRequired(bodySchema: z.ZodType): boolean {
+  return !bodySchema.safeParse(undefined).success;
+}

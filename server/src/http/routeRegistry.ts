@@ -1,13 +1,14 @@
-import { timingSafeEqual } from 'node:crypto';
 import { uuidSchema, type Endpoint, type EndpointOutput } from '@folego/core';
-import express, { type Express, type Request } from 'express';
+import type { Express, Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
-import { ApiError } from '../errors/apiError';
-import { computeSha256 } from '../hashing';
 import { authenticateAccessToken, type Session } from '../sessions/session';
-import { parseRequestPart } from './validation';
+import { createProviderAuthenticator, getBearerToken } from './authentication';
+import { readJsonBody } from './jsonBody';
+import { createProviderQueue } from './providerQueue';
+import { parseRequestBody, parseRequestPart } from './validation';
 
-const DEFAULT_BODY_LIMIT = '64kb';
+export const API_NAMES = ['employee-api', 'provider-api'] as const;
+export type ApiName = (typeof API_NAMES)[number];
 
 /** A handler returns this to send a download instead of JSON. */
 export class FileResponse {
@@ -34,98 +35,80 @@ type RouteHandler<E extends Endpoint, Caller> = (
 
 export type RouteRegistry = ReturnType<typeof createRouteRegistry>;
 
-/** Each route authenticates, then reads and validates the request, then calls its handler. */
+/**
+ * Each route authenticates, then reads and validates the request, then calls its handler.
+ * The routes of an API that is not in `apiNames` are left out.
+ */
 export function createRouteRegistry(
   app: Express,
   context: ServerContext,
-  providerApiKey: string
+  providerApiKey: string,
+  apiNames: readonly ApiName[] = API_NAMES
 ) {
-  function addRoute<E extends Endpoint, Caller>(
-    endpoint: E,
-    authenticate: (request: Request) => Promise<Caller> | Caller,
-    handler: RouteHandler<E, Caller>
+  const authenticateProvider = createProviderAuthenticator(providerApiKey);
+  const runInProviderQueue = createProviderQueue(context.pool);
+
+  function addRoute(
+    apiName: ApiName,
+    { method, path }: Endpoint,
+    handleRequest: RequestHandler
   ): void {
-    const route = app.route(endpoint.path);
-    route[endpoint.method](async (request, response, next) => {
-      response.locals.session = await authenticate(request);
-      next();
-    });
-    if (endpoint.body) {
-      route[endpoint.method](
-        express.json({ limit: endpoint.bodyLimit ?? DEFAULT_BODY_LIMIT })
-      );
-    }
-    route[endpoint.method](async (request, response) => {
-      const input = parseRequest(endpoint, request, response.locals.session);
-      const result = await handler(input as RouteInput<E, Caller>);
-      response.status(endpoint.status);
-      if (result instanceof FileResponse)
-        response.attachment(result.fileName).send(result.content);
-      else if (endpoint.response) response.json(result);
-      else response.end();
-    });
-  }
-
-  function authenticateEmployee(request: Request): Promise<Session> {
-    return authenticateAccessToken(context, getBearerToken(request));
-  }
-
-  function authenticateProvider(request: Request): void {
-    if (
-      !timingSafeEqual(
-        computeSha256(getBearerToken(request)),
-        computeSha256(providerApiKey)
-      )
-    ) {
-      throw new ApiError(
-        'UNAUTHENTICATED',
-        'The bearer token is not the provider API key'
-      );
-    }
+    if (apiNames.includes(apiName)) app[method](path, handleRequest);
   }
 
   return {
-    addPublicRoute: <E extends Endpoint & { isPublic: true }>(
+    addPublicRoute<E extends Endpoint & { isPublic: true }>(
       endpoint: E,
       handler: RouteHandler<E, void>
-    ) => addRoute(endpoint, () => {}, handler),
-    addEmployeeRoute: <E extends Endpoint>(
+    ): void {
+      addRoute('employee-api', endpoint, async (request, response) => {
+        const input = await readInput(endpoint, request, response);
+        const result = await handler({ ...input, session: undefined });
+        sendResult(endpoint, response, result);
+      });
+    },
+
+    addEmployeeRoute<E extends Endpoint>(
       endpoint: E,
       handler: RouteHandler<E, Session>
-    ) => addRoute(endpoint, authenticateEmployee, handler),
-    addProviderRoute: <E extends Endpoint>(
+    ): void {
+      addRoute('employee-api', endpoint, async (request, response) => {
+        const token = getBearerToken(request);
+        const session = await authenticateAccessToken(context, token);
+        const input = await readInput(endpoint, request, response);
+        const result = await handler({ ...input, session });
+        sendResult(endpoint, response, result);
+      });
+    },
+
+    addProviderRoute<E extends Endpoint>(
       endpoint: E,
       handler: RouteHandler<E, void>
-    ) => addRoute(endpoint, authenticateProvider, handler),
+    ): void {
+      addRoute('provider-api', endpoint, async (request, response) => {
+        authenticateProvider(getBearerToken(request));
+        await runInProviderQueue(request, async () => {
+          const input = await readInput(endpoint, request, response);
+          const result = await handler({ ...input, session: undefined });
+          sendResult(endpoint, response, result);
+        });
+      });
+    },
   };
 }
 
-function getBearerToken(request: Request): string {
-  const token = /^Bearer +(\S+)$/i.exec(
-    request.get('Authorization') ?? ''
-  )?.[1];
-  if (!token)
-    throw new ApiError(
-      'UNAUTHENTICATED',
-      'The Authorization header has no bearer token'
-    );
-  return token;
-}
-
-function parseRequest(endpoint: Endpoint, request: Request, session: unknown) {
-  const { params, query, body, requiresIdempotencyKey } = endpoint;
-  if (body && request.body === undefined) {
-    throw new ApiError(
-      'VALIDATION_FAILED',
-      'body: is required, with Content-Type application/json'
-    );
-  }
+async function readInput<E extends Endpoint>(
+  endpoint: E,
+  request: Request,
+  response: Response
+) {
+  const { params, query, body, bodyLimit, requiresIdempotencyKey } = endpoint;
+  const json = body && (await readJsonBody(request, response, bodyLimit));
   return {
-    session,
     request,
     params: params && parseRequestPart(params, request.params, 'path'),
     query: query && parseRequestPart(query, request.query, 'query'),
-    body: body && parseRequestPart(body, request.body, 'body'),
+    body: body && parseRequestBody(body, json),
     idempotencyKey:
       requiresIdempotencyKey &&
       parseRequestPart(
@@ -133,5 +116,17 @@ function parseRequest(endpoint: Endpoint, request: Request, session: unknown) {
         request.get('Idempotency-Key'),
         'Idempotency-Key'
       ),
-  };
+  } as Omit<RouteInput<E, unknown>, 'session'>;
+}
+
+function sendResult(
+  endpoint: Endpoint,
+  response: Response,
+  result: unknown
+): void {
+  response.status(endpoint.status);
+  if (result instanceof FileResponse)
+    response.attachment(result.fileName).send(result.content);
+  else if (endpoint.response) response.json(result);
+  else response.end();
 }

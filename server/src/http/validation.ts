@@ -1,5 +1,6 @@
-import type { FieldError } from '@folego/core';
+import { isBodyRequired, type FieldError } from '@folego/core';
 import type { z } from 'zod';
+import { ApiError } from '../errors/apiError';
 import { createFieldError } from '../errors/fieldErrors';
 
 /** Parses one part of a request. `partName` names the field when the whole part is invalid. */
@@ -13,6 +14,16 @@ export function parseRequestPart<Schema extends z.ZodType>(
   throw createFieldError(
     result.error.issues.map((issue) => convertIssue(issue, partName))
   );
+}
+
+export function parseRequestBody(schema: z.ZodType, json: unknown): unknown {
+  if (json === undefined && isBodyRequired(schema)) {
+    throw new ApiError(
+      'VALIDATION_FAILED',
+      'body: is required, with Content-Type application/json'
+    );
+  }
+  return parseRequestPart(schema, json, 'body');
 }
 
 function convertIssue(

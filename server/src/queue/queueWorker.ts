@@ -7,6 +7,8 @@ export interface QueueWorker {
 }
 
 interface QueueWorkerOptions<Job> {
+  /** Labels the worker's logs and metrics. */
+  name?: string;
   logger: Logger;
   pollIntervalMs: number;
   /** Up to twice this many jobs run at once. */
@@ -19,7 +21,8 @@ interface QueueWorkerOptions<Job> {
 export function startQueueWorker<Job>(
   options: QueueWorkerOptions<Job>
 ): QueueWorker {
-  const { logger, pollIntervalMs, batchSize, claimJobs, processJob } = options;
+  const { name, pollIntervalMs, batchSize, claimJobs, processJob } = options;
+  const logger = options.logger.child({ worker: name });
   const runningJobs = new Set<Promise<unknown>>();
   let isStopping = false;
 

@@ -23,7 +23,8 @@ export async function enqueueSms(
 
 export function startSmsOutboxWorker(context: ServerContext): QueueWorker {
   return startQueueWorker({
-    logger: context.logger.child({ worker: 'sms' }),
+    name: 'sms',
+    logger: context.logger,
     pollIntervalMs: 500,
     batchSize: 20,
     claimJobs: (limit) => claimDueSms(context.pool, limit),
