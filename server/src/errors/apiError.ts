@@ -1,8 +1,9 @@
-import type { ErrorCode, FieldError } from '@folego/core';
+import type { ErrorCode, FieldError, SessionEndReason } from '@folego/core';
 
 interface ErrorDetails {
   errors?: FieldError[];
   holdUntil?: string | null;
+  sessionEndReason?: SessionEndReason;
   retryAfterSeconds?: number;
 }
 
