@@ -69,17 +69,11 @@ test("a 4xx with the API's error body is a refusal with that code", async () => 
   expect(isRefusal(error)).toBe(true);
 });
 
-test.each([
-  ['2027-09-11T12:00:00.000Z', '2027-09-11T12:00:00.000Z'],
-  [null, null],
-  [undefined, null],
-])(
-  'an error body with holdUntil %s gives an error with holdUntil %s',
-  async (holdUntil, expected) => {
-    respondWith(403, { code: 'SECURITY_HOLD', message: '', holdUntil });
-    await expect(getAdvance()).rejects.toMatchObject({ holdUntil: expected });
-  }
-);
+test("an error body's holdUntil is in the error's details", async () => {
+  const holdUntil = '2027-09-11T12:00:00.000Z';
+  respondWith(403, { code: 'SECURITY_HOLD', message: '', holdUntil });
+  await expect(getAdvance()).rejects.toHaveProperty('details', { holdUntil });
+});
 
 test.each([
   [200, '<html>Wi-Fi login</html>', 'NETWORK_ERROR'],

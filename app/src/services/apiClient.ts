@@ -58,7 +58,8 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse) {
   }
   const failure = errorResponseSchema.safeParse(data);
   if (status >= 400 && failure.success) {
-    throw new RequestError(failure.data.code, status, failure.data.holdUntil);
+    const { code, message, ...details } = failure.data;
+    throw new RequestError(code, status, details);
   }
   if (status >= 500) throw new RequestError('SERVICE_UNAVAILABLE', status);
   // A proxy or a captive portal answered, so `status` says nothing about the API's decision.

@@ -1,24 +1,30 @@
-import type { ErrorCode } from '@folego/core';
+import type { ErrorCode, errorResponseSchema } from '@folego/core';
+import type { z } from 'zod';
 
 export type RequestErrorCode = ErrorCode | 'NETWORK_ERROR';
+
+type ErrorDetails = Omit<
+  z.infer<typeof errorResponseSchema>,
+  'code' | 'message'
+>;
 
 export class RequestError extends Error {
   override readonly name = 'RequestError';
   readonly code: RequestErrorCode;
   /** Null when no valid API response arrived. */
   readonly status: number | null;
-  /** When a `SECURITY_HOLD` ends. Null for a hold with no end, and for every other code. */
-  readonly holdUntil: string | null;
+  /** The error body's other fields, such as `holdUntil`. */
+  readonly details: ErrorDetails;
 
   constructor(
     code: RequestErrorCode,
     status: number | null,
-    holdUntil: string | null = null
+    details: ErrorDetails = {}
   ) {
     super(`Request failed with code ${code} and status ${status}.`);
     this.code = code;
     this.status = status;
-    this.holdUntil = holdUntil;
+    this.details = details;
   }
 }
 
