@@ -54,6 +54,7 @@ function buildOwnerRequests(owner) {
     },
     deleteBill: { status: 404, params: billParams },
     markBillPaid: { status: 404, params: billParams },
+    markBillUnpaid: { status: 404, params: billParams },
     payBill: {
       status: 404,
       params: billParams,
