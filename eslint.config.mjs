@@ -135,6 +135,23 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    // app/tsconfig.json excludes the rest of what Hermes lacks.
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+            'Identifier[name=/^(Atomics|FinalizationRegistry|SharedArrayBuffer|formatRange|formatRangeToParts|formatToParts)$/]',
+          ].join(', '),
+          message: 'Hermes lacks this API on iOS or on both platforms.',
+        },
+      ],
+    },
+  },
   restrictImports(['core/src/**/*.ts'], [forbidWorkspaces(['app', 'server'])]),
   restrictImports(['server/src/*.ts'], SERVER_PATTERNS),
   restrictImportOrder('server/src', SERVER_DIRECTORY_ORDER, SERVER_PATTERNS),
