@@ -11,6 +11,10 @@ export const ACCOUNT = {
   phone: '+5511990000001',
   email: null,
   profileType: 'unknown',
+  hasLostEmployment: false,
+  securityHold: null,
+  outstandingCents: 0,
+  processingCents: 0,
   notifications: { billReminders: true, paymentUpdates: true },
   currency: 'BRL',
   employment: {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sessionEndReasonSchema } from './auth';
 import { timestampSchema } from './fields';
 
 export const errorCodeSchema = z.enum([
@@ -52,6 +53,7 @@ export const errorResponseSchema = z.object({
   code: errorCodeSchema,
   message: z.string(),
   errors: z.array(fieldErrorSchema).optional(),
+  sessionEndReason: sessionEndReasonSchema.optional(),
   holdUntil: timestampSchema
     .nullish()
     .describe(

@@ -1,5 +1,6 @@
 // A separate entry point keeps the provider's schemas out of the app's bundle.
 import { batchEndpoints } from './batches';
+import { blockEndpoints } from './blocks';
 import { payrollRunEndpoints } from './payrollRuns';
 
 export type * from './batches';
@@ -7,4 +8,8 @@ export type { Decision } from './fields';
 export type * from './payrollRuns';
 export type { PixKey } from './pixKey';
 
-export const providerEndpoints = { ...batchEndpoints, ...payrollRunEndpoints };
+export const providerEndpoints = {
+  ...batchEndpoints,
+  ...blockEndpoints,
+  ...payrollRunEndpoints,
+};
