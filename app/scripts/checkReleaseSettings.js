@@ -1,5 +1,6 @@
 // Gradle and Xcode run this in release builds, because react-native-config
 // builds successfully with a missing or invalid settings file.
+// Usage: node checkReleaseSettings.js [android|ios]. The default is both platforms.
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -14,6 +15,12 @@ const SETTING_RULES = [
     pattern: /^(https:\/\/|mailto:|tel:)[^\s"'\\]+$/,
     expected: 'an https:, mailto: or tel: URL',
   },
+  {
+    name: 'APP_STORE_URL',
+    pattern: /^https:\/\/[^\s"'\\]+$/,
+    expected: 'an https:// URL',
+    isIosOnly: true,
+  },
 ];
 
 /** Unlike Node's parser, react-native-config keeps an inline comment in the value. */
@@ -23,12 +30,13 @@ function readSetting(lines, name) {
   return assignment?.slice(prefix.length) ?? '';
 }
 
-function findErrors(settingsPath) {
+function findErrors(settingsPath, platform) {
   if (!fs.existsSync(settingsPath)) {
     return ['file not found; create it from app/.env.example'];
   }
   const lines = fs.readFileSync(settingsPath, 'utf8').split(/\r?\n/);
-  return SETTING_RULES.flatMap(({ name, pattern, expected }) => {
+  return SETTING_RULES.flatMap(({ name, pattern, expected, isIosOnly }) => {
+    if (isIosOnly && platform === 'android') return [];
     const value = readSetting(lines, name);
     return pattern.test(value) && URL.canParse(value)
       ? []
@@ -41,7 +49,7 @@ const settingsPath = path.resolve(
   '..',
   process.env.ENVFILE || '.env'
 );
-for (const error of findErrors(settingsPath)) {
+for (const error of findErrors(settingsPath, process.argv[2])) {
   console.error(`error: ${settingsPath}: ${error}`);
   process.exitCode = 1;
 }

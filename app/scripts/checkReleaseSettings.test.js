@@ -4,15 +4,15 @@ const os = require('node:os');
 const path = require('node:path');
 
 const VALID_SETTINGS =
-  'API_URL=https://api.example.com\r\nSUPPORT_URL=tel:08000000000\r\n';
+  'API_URL=https://api.example.com\r\nSUPPORT_URL=tel:08000000000\r\nAPP_STORE_URL=https://store.example.com/id1\r\n';
 const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'folego-settings-'));
 
 afterAll(() => fs.rmSync(directory, { recursive: true }));
 
-function checkFile(settingsPath) {
+function checkFile(settingsPath, platform = 'ios') {
   return spawnSync(
     process.execPath,
-    [path.join(__dirname, 'checkReleaseSettings.js')],
+    [path.join(__dirname, 'checkReleaseSettings.js'), platform],
     {
       env: { ENVFILE: settingsPath },
       encoding: 'utf8',
@@ -20,10 +20,10 @@ function checkFile(settingsPath) {
   );
 }
 
-function checkOverride(name, value) {
+function checkOverride(name, value, platform) {
   const settingsPath = path.join(directory, '.env');
   fs.writeFileSync(settingsPath, `${VALID_SETTINGS}${name}=${value}\n`);
-  return checkFile(settingsPath);
+  return checkFile(settingsPath, platform);
 }
 
 test.each([
@@ -41,6 +41,7 @@ test.each([
   ['API_URL', 'https://user:secret@api.example.com'],
   ['API_URL', 'https://api.example.com # production'],
   ['SUPPORT_URL', 'suporte@example.com'],
+  ['APP_STORE_URL', 'id1'],
 ])('%s=%s fails and names the setting', (name, value) => {
   expect(checkOverride(name, value)).toMatchObject({
     status: 1,
@@ -48,10 +49,16 @@ test.each([
   });
 });
 
-test('an unedited .env.example fails for both settings', () => {
+test('an empty APP_STORE_URL passes for android', () => {
+  expect(checkOverride('APP_STORE_URL', '', 'android').status).toBe(0);
+});
+
+test('an unedited .env.example fails for every setting', () => {
   expect(checkFile('.env.example')).toMatchObject({
     status: 1,
-    stderr: expect.stringMatching(/API_URL must be.*SUPPORT_URL must be/s),
+    stderr: expect.stringMatching(
+      /API_URL must be.*SUPPORT_URL must be.*APP_STORE_URL must be/s
+    ),
   });
 });
 

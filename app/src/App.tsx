@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary, SessionRouter } from './components/root';
+import { ErrorBoundary, SessionRouter, UpdateGate } from './components/root';
 import { useQueryManagers } from './hooks/useQueryManagers';
 import { ServicesContext } from './hooks/useServices';
 import { SettingsContext } from './hooks/useSettings';
@@ -28,7 +28,9 @@ export function App({ services, settings }: AppProps) {
           <SettingsContext value={settings}>
             <ServicesContext value={services}>
               <ErrorBoundary>
-                <SessionRouter />
+                <UpdateGate>
+                  <SessionRouter />
+                </UpdateGate>
               </ErrorBoundary>
             </ServicesContext>
           </SettingsContext>

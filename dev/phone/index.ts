@@ -5,4 +5,5 @@ import { registerApp } from '../../app/src/services/native/registerApp';
 registerApp({
   apiUrl: 'http://localhost:3000',
   supportUrl: 'mailto:suporte@example.com',
+  storeUrl: 'https://store.example.com/folego',
 });

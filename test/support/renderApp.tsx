@@ -10,6 +10,7 @@ import { createDatePickerStandIn } from './datePicker';
 import { createNetwork } from './network';
 
 export const SUPPORT_URL = 'mailto:suporte@example.com';
+export const STORE_URL = 'https://store.example.com/folego';
 
 /** At most one app runs at a time, because react-query's online and focus state is global. */
 let runningApp = null;
@@ -31,7 +32,11 @@ async function launchApp(device, network) {
   const setAppState = installAppStateStandIn();
   const proxy = await network.startProxy();
   const { services, revokeWrites } = createRevocableServices(device.services);
-  const settings = { apiUrl: proxy.url, supportUrl: SUPPORT_URL };
+  const settings = {
+    apiUrl: proxy.url,
+    supportUrl: SUPPORT_URL,
+    storeUrl: STORE_URL,
+  };
   const view = await renderAsync(
     <App services={services} settings={settings} />
   );

@@ -1,5 +1,6 @@
 import { PAID_ADVANCE } from '../../../test/fakeServer/fixtures';
 import { startEndpointServer } from '../../../test/support/endpointServer';
+import { version } from '../../package.json';
 import { createApiClient } from './apiClient';
 import { isRefusal } from './requestError';
 
@@ -60,6 +61,18 @@ test('a public endpoint gets no bearer token', async () => {
   await api.callEndpoint('getHealth');
   expect(getLastRequest().headers.authorization).toBeUndefined();
 });
+
+test.each(['getHome', 'refreshTokens'])(
+  '%s carries X-App-Version',
+  async (name) => {
+    respondWith(503);
+    await api.callEndpoint(name).catch(() => {});
+    expect(getLastRequest()).toMatchObject({
+      name,
+      headers: { 'x-app-version': version },
+    });
+  }
+);
 
 test("a 4xx with the API's error body is a refusal with that code", async () => {
   respondWith(422, { code: 'LIMIT_REACHED', message: 'Limit reached' });

@@ -1,4 +1,5 @@
 import {
+  APP_VERSION_HEADER,
   employeeEndpoints,
   errorResponseSchema,
   type EmployeeEndpoints,
@@ -7,6 +8,7 @@ import {
   type EndpointOutput,
 } from '@folego/core';
 import axios, { type AxiosResponse } from 'axios';
+import { APP_VERSION, reportUpdateRequired } from './appVersion';
 import { RequestError } from './requestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -59,6 +61,7 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse) {
   const failure = errorResponseSchema.safeParse(data);
   if (status >= 400 && failure.success) {
     const { code, message, ...details } = failure.data;
+    if (code === 'APP_UPDATE_REQUIRED') reportUpdateRequired();
     throw new RequestError(code, status, details);
   }
   if (status >= 500) throw new RequestError('SERVICE_UNAVAILABLE', status);
@@ -73,6 +76,7 @@ export function createApiClient(
 ): ApiClient {
   const httpClient = axios.create({
     baseURL: apiUrl,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });

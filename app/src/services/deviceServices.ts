@@ -126,4 +126,6 @@ export interface DeviceServices {
 export interface AppSettings {
   apiUrl: string;
   supportUrl: string;
+  /** The app's page in this platform's store. */
+  storeUrl: string;
 }

@@ -3,7 +3,11 @@ import { App } from '../../../app/src/App';
 import { readDeviceSettings } from '../deviceSettings';
 import { createBrowserDevice } from './browserDevice';
 
-const SETTINGS = { apiUrl: '/api', supportUrl: 'mailto:suporte@example.com' };
+const SETTINGS = {
+  apiUrl: '/api',
+  supportUrl: 'mailto:suporte@example.com',
+  storeUrl: 'https://store.example.com/folego',
+};
 
 window.device = createBrowserDevice(readDeviceSettings());
 

@@ -19,7 +19,7 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
     services.keyValueStore
       .removeItem(QUERY_CACHE_KEY)
       .then(onRestart, onRestart);
-  // The only way past a token store entry that can no longer be decrypted.
+  // A token store entry that cannot be decrypted fails every restart until it is cleared.
   const handleSignOut = () => clearStoredSession(services).then(onRestart);
 
   return (

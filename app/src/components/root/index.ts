@@ -1,2 +1,3 @@
 export { ErrorBoundary } from './ErrorBoundary';
 export { SessionRouter } from './SessionRouter';
+export { UpdateGate } from './UpdateGate';

@@ -7,6 +7,14 @@ export const ui = {
   refreshFailed: 'Não deu para atualizar',
   offlineTitle: 'Sem internet',
   offlineMessage: 'Esta tela carrega sozinha quando a conexão voltar.',
+  update: {
+    title: 'Atualize o Fôlego',
+    message:
+      'A versão {{version}} não funciona mais. Seus dados continuam guardados. Se você fez um pedido, o resultado aparece depois de atualizar.',
+    openStore: 'Atualizar na loja',
+    storeFailure:
+      'Não deu para abrir a loja. Procure Fôlego na loja de apps do celular.',
+  },
   dates: {
     full: '{{day}}/{{month}}/{{year}}',
     dayAndMonth: '{{day}}/{{month}}',
