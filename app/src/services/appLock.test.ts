@@ -26,7 +26,7 @@ function shiftClock(offsetMs) {
   jest.setSystemTime(Date.now() + offsetMs);
 }
 
-function leaveAndReturn(appLock, status, elapsedMs) {
+function simulateAppState(appLock, status, elapsedMs) {
   appLock.handleAppStateChange(status);
   shiftClock(elapsedMs);
   appLock.handleAppStateChange('active');
@@ -42,55 +42,48 @@ test.each([
   ['inactive', 600_000, false],
 ])('%s for %i ms gives isLocked %s', (status, elapsedMs, expected) => {
   const { appLock } = createUnlockedLock();
-  leaveAndReturn(appLock, status, elapsedMs);
+  simulateAppState(appLock, status, elapsedMs);
   expect(appLock.isLocked()).toBe(expected);
 });
 
 test('two background intervals of 4 minutes do not add up to a lock', () => {
   const { appLock } = createUnlockedLock();
-  leaveAndReturn(appLock, 'background', 240_000);
-  leaveAndReturn(appLock, 'background', 240_000);
+  simulateAppState(appLock, 'background', 240_000);
+  simulateAppState(appLock, 'background', 240_000);
   expect(appLock.isLocked()).toBe(false);
 });
 
 test('a short background interval does not unlock a locked app', () => {
   const { appLock } = createUnlockedLock();
-  leaveAndReturn(appLock, 'background', 300_000);
-  leaveAndReturn(appLock, 'background', 1000);
+  simulateAppState(appLock, 'background', 300_000);
+  simulateAppState(appLock, 'background', 1000);
   expect(appLock.isLocked()).toBe(true);
 });
 
-test('6 background minutes during a prompt that succeeds never lock the app', async () => {
-  const { appLock, openPrompt } = createUnlockedLock();
-  const listener = jest.fn();
-  appLock.onLockChange(listener);
-
-  const closePrompt = openPrompt();
-  leaveAndReturn(appLock, 'background', 360_000);
-  await closePrompt('success');
-
-  expect(listener).not.toHaveBeenCalled();
-});
-
-test('6 background minutes during a prompt that is cancelled lock the app', async () => {
-  const { appLock, openPrompt } = createUnlockedLock();
-
-  const closePrompt = openPrompt();
-  leaveAndReturn(appLock, 'background', 360_000);
-  await closePrompt('cancelled');
-
-  expect(appLock.isLocked()).toBe(true);
-});
-
-test('a prompt that never settles does not disable the lock', () => {
+test('5 background minutes during an unanswered prompt lock the app', () => {
   const { appLock, openPrompt } = createUnlockedLock();
   openPrompt();
-  leaveAndReturn(appLock, 'background', 1000);
 
-  leaveAndReturn(appLock, 'background', 300_000);
+  simulateAppState(appLock, 'background', 300_000);
 
   expect(appLock.isLocked()).toBe(true);
 });
+
+test.each([
+  ['success', false],
+  ['cancelled', true],
+])(
+  'the prompt result %s after 6 background minutes gives isLocked %s',
+  async (result, expected) => {
+    const { appLock, openPrompt } = createUnlockedLock();
+
+    const closePrompt = openPrompt();
+    simulateAppState(appLock, 'background', 360_000);
+    await closePrompt(result);
+
+    expect(appLock.isLocked()).toBe(expected);
+  }
+);
 
 test('a success that precedes the active event restarts the interval', async () => {
   const { appLock, openPrompt } = createUnlockedLock();

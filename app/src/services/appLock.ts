@@ -6,6 +6,8 @@ const LOCK_TIMEOUT_MS = 5 * 60_000;
 /** Its `authenticateUser` shows the device's prompt, and a success also unlocks the app. */
 export interface AppLock extends DeviceAuthenticator {
   isLocked(): boolean;
+  /** Whether a prompt has yet to settle. */
+  isPromptPending(): boolean;
   onLockChange(listener: () => void): Unsubscribe;
   handleAppStateChange(status: AppStateStatus): void;
 }
@@ -16,18 +18,17 @@ export function createAppLock(
 ): AppLock {
   const listeners = new Set<() => void>();
   let isLocked = isInitiallyLocked;
-  let isAuthenticationDue = isInitiallyLocked;
   let backgroundTimestamp: number | null = null;
-  let isAwaitingPrompt = false;
+  let isPromptPending = false;
 
-  function publishLockState() {
-    if (isLocked === isAuthenticationDue) return;
-    isLocked = isAuthenticationDue;
+  function setLocked(value: boolean) {
+    isLocked = value;
     listeners.forEach((listener) => listener());
   }
 
   return {
     isLocked: () => isLocked,
+    isPromptPending: () => isPromptPending,
 
     onLockChange(listener) {
       listeners.add(listener);
@@ -40,26 +41,21 @@ export function createAppLock(
       const elapsedMs = Date.now() - backgroundTimestamp;
       backgroundTimestamp = null;
       // A negative interval means that the clock was set back.
-      if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS)
-        isAuthenticationDue = true;
-      // On Android the prompt itself sends the app to the background, so its result decides.
-      // That holds for one return only: a prompt started as the app leaves may never settle.
-      if (isAwaitingPrompt) isAwaitingPrompt = false;
-      else publishLockState();
+      if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS) setLocked(true);
     },
 
     async authenticateUser(prompt) {
-      isAwaitingPrompt = true;
+      isPromptPending = true;
       try {
         const result = await authenticator.authenticateUser(prompt);
         if (result === 'success') {
-          isAuthenticationDue = false;
+          // On Android the prompt itself sends the app to the background.
           if (backgroundTimestamp !== null) backgroundTimestamp = Date.now();
+          setLocked(false);
         }
         return result;
       } finally {
-        isAwaitingPrompt = false;
-        publishLockState();
+        isPromptPending = false;
       }
     },
   };

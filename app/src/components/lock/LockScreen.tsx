@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useAppLock } from '../../hooks/useAppLock';
 import { useDeviceAuthentication } from '../../hooks/useDeviceAuthentication';
 import { useSession } from '../../hooks/useSession';
 import { Logo } from '../auth';
@@ -11,6 +12,7 @@ import { Banner, Button, EmptyState, Screen, TextLink } from '../ui';
 export function LockScreen() {
   const { t } = useTranslation(['lock', 'auth', 'ui']);
   const { signOut } = useSession();
+  const appLock = useAppLock();
   const authenticateUser = useDeviceAuthentication();
   const [failureText, setFailureText] = useState<string | null>(null);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -22,8 +24,9 @@ export function LockScreen() {
 
   useEffect(() => {
     Keyboard.dismiss();
-    void requestUnlock();
-  }, [requestUnlock]);
+    // A second prompt would replace the pending one, whose success also unlocks the app.
+    if (!appLock.isPromptPending()) void requestUnlock();
+  }, [appLock, requestUnlock]);
 
   // The confirmation replaces this screen because a Modal would open underneath it on iOS.
   if (isConfirmingSignOut) {
