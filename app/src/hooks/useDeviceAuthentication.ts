@@ -16,13 +16,11 @@ export function useDeviceAuthentication(): (
   const { t } = useTranslation(['lock', 'ui']);
   return useCallback(
     async (title) => {
-      const result = await appLock
-        .authenticateUser({
-          title,
-          cancelLabel: t('ui:cancel'),
-          passcodeLabel: t('usePasscode'),
-        })
-        .catch(() => 'unavailable' as const);
+      const result = await appLock.authenticateUser({
+        title,
+        cancelLabel: t('ui:cancel'),
+        passcodeLabel: t('usePasscode'),
+      });
       const hasFailed = result !== 'success' && result !== 'cancelled';
       return {
         isAuthenticated: result === 'success',

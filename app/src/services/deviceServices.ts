@@ -24,9 +24,9 @@ export interface KeyValueStore {
 }
 
 export type DeviceAuthenticationResult =
-  'success' | 'cancelled' | 'lockedOut' | 'noScreenLock';
+  'success' | 'cancelled' | 'lockedOut' | 'noScreenLock' | 'unavailable';
 
-/** The system prompt for biometrics or the device PIN. */
+/** The system prompt for biometrics or the device PIN. A failure is a result, not a rejection. */
 export interface DeviceAuthenticator {
   authenticateUser(prompt: {
     title: string;

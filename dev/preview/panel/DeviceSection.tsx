@@ -7,6 +7,7 @@ const AUTHENTICATION_LABELS = {
   cancelled: 'Is cancelled',
   lockedOut: 'Is locked out',
   noScreenLock: 'Is not set up',
+  unavailable: 'Fails',
 };
 const PERMISSION_LABELS = { granted: 'Allowed', blocked: 'Denied' };
 const LOCALE_LABELS = { 'pt-BR': 'Português', 'en': 'English' };

@@ -1,4 +1,4 @@
-import { AppState, NativeModules } from 'react-native';
+import { NativeModules } from 'react-native';
 
 const nativeModule = { isSensorAvailable: jest.fn(), simplePrompt: jest.fn() };
 // The library reads its native module at import time.
@@ -14,7 +14,6 @@ function authenticateUser() {
 }
 
 beforeEach(() => {
-  AppState.currentState = 'active';
   nativeModule.isSensorAvailable.mockResolvedValue({ available: true });
   nativeModule.simplePrompt.mockResolvedValue({ success: true });
 });
@@ -43,19 +42,43 @@ test.each([
 );
 
 test.each([
-  ['Muitas tentativas.', 'active', 'lockedOut'],
-  ['Operação cancelada.', 'background', 'cancelled'],
-  ['Domain=com.apple.LocalAuthentication Code=-8', 'inactive', 'lockedOut'],
-  ['Domain=com.apple.LocalAuthentication Code=-4', 'inactive', 'cancelled'],
+  ['1', 'unavailable'],
+  ['2', 'unavailable'],
+  ['3', 'cancelled'],
+  ['5', 'cancelled'],
+  ['7', 'lockedOut'],
+  ['8', 'unavailable'],
+  ['9', 'lockedOut'],
+  ['Error displaying local biometric prompt: null', 'unavailable'],
+])('an Android rejection with code %s returns %s', async (code, expected) => {
+  nativeModule.simplePrompt.mockRejectedValue({ code, message: 'Erro.' });
+
+  expect(await authenticateUser()).toBe(expected);
+});
+
+test.each([
+  [-1, 'unavailable'],
+  [-4, 'cancelled'],
+  [-8, 'lockedOut'],
+  [-9, 'cancelled'],
+  [-1004, 'cancelled'],
 ])(
-  'a prompt rejected with "%s" while %s returns %s',
-  async (message, appState, expected) => {
-    AppState.currentState = appState;
-    nativeModule.simplePrompt.mockRejectedValue(new Error(message));
+  'an iOS rejection with LAError %i returns %s',
+  async (errorCode, expected) => {
+    nativeModule.simplePrompt.mockRejectedValue({
+      code: 'biometric_error',
+      message: `Error Domain=com.apple.LocalAuthentication Code=${errorCode} "Erro."`,
+    });
 
     expect(await authenticateUser()).toBe(expected);
   }
 );
+
+test('a rejected availability check returns unavailable', async () => {
+  nativeModule.isSensorAvailable.mockRejectedValue(new Error('No context'));
+
+  expect(await authenticateUser()).toBe('unavailable');
+});
 
 test('a device with no credential returns noScreenLock', async () => {
   nativeModule.isSensorAvailable.mockResolvedValue({ available: false });

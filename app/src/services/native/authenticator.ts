@@ -1,29 +1,36 @@
-import { AppState } from 'react-native';
 import ReactNativeBiometrics from 'react-native-biometrics';
-import type { DeviceAuthenticator } from '../deviceServices';
+import type {
+  DeviceAuthenticationResult,
+  DeviceAuthenticator,
+} from '../deviceServices';
 
-/** LAError's systemCancel (-4), appCancel (-9) and notInteractive (-1004). */
-const IOS_INTERRUPTION_PATTERN = /\bCode=-(4|9|1004)\b/;
+/** Android's BiometricPrompt codes are positive, and iOS's LAError codes are negative. */
+const RESULT_BY_ERROR_CODE: Record<string, DeviceAuthenticationResult> = {
+  '3': 'cancelled', // ERROR_TIMEOUT
+  '5': 'cancelled', // ERROR_CANCELED
+  '7': 'lockedOut', // ERROR_LOCKOUT
+  '9': 'lockedOut', // ERROR_LOCKOUT_PERMANENT
+  '-4': 'cancelled', // systemCancel
+  '-8': 'lockedOut', // biometryLockout
+  '-9': 'cancelled', // appCancel
+  '-1004': 'cancelled', // notInteractive
+};
 
 const biometrics = new ReactNativeBiometrics({ allowDeviceCredentials: true });
 
-/**
- * The library rejects both on a lockout and when the system closes the prompt.
- * Android's rejection holds only localized text, so the app state decides there.
- */
-function isSystemInterruption(error: unknown) {
-  return (
-    AppState.currentState === 'background' ||
-    IOS_INTERRUPTION_PATTERN.test(String(error))
-  );
+/** On iOS the code is only in the message. On Android the library's patch puts it in `code`. */
+function classifyPromptError(error: unknown): DeviceAuthenticationResult {
+  const { code, message } = error as Error & { code: string };
+  const iosCode = /\bCode=(-\d+)/.exec(message)?.[1];
+  return RESULT_BY_ERROR_CODE[iosCode ?? code] ?? 'unavailable';
 }
 
 export const authenticator: DeviceAuthenticator = {
   async authenticateUser({ title, cancelLabel, passcodeLabel }) {
-    const { available } = await biometrics.isSensorAvailable();
-    if (!available) return 'noScreenLock';
-
     try {
+      const { available } = await biometrics.isSensorAvailable();
+      if (!available) return 'noScreenLock';
+
       const { success } = await biometrics.simplePrompt({
         promptMessage: title,
         cancelButtonText: cancelLabel,
@@ -31,7 +38,7 @@ export const authenticator: DeviceAuthenticator = {
       });
       return success ? 'success' : 'cancelled';
     } catch (error) {
-      return isSystemInterruption(error) ? 'cancelled' : 'lockedOut';
+      return classifyPromptError(error);
     }
   },
 };
