@@ -12,6 +12,7 @@ const props = {
   cancelLabel: 'Cancelar',
   onConfirm: jest.fn(),
   onCancel: jest.fn(),
+  onError: jest.fn(),
 };
 let dialog;
 
@@ -35,6 +36,12 @@ test('dismissing the dialog calls onCancel', () => {
   dialog.onDismiss();
 
   expect(props.onCancel).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog that fails to open calls onError', () => {
+  dialog.onError(new Error('E_NO_ACTIVITY'));
+
+  expect(props.onError).toHaveBeenCalledTimes(1);
 });
 
 test('a render with a new callback uses it without reopening the dialog', () => {

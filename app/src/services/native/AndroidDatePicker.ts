@@ -13,9 +13,11 @@ export function AndroidDatePicker({
   cancelLabel,
   onConfirm,
   onCancel,
+  onError,
 }: DatePickerProps) {
   const handleConfirm = useEffectEvent(onConfirm);
   const handleCancel = useEffectEvent(onCancel);
+  const handleError = useEffectEvent(() => onError?.());
 
   useEffect(() => {
     DateTimePickerAndroid.open({
@@ -25,6 +27,7 @@ export function AndroidDatePicker({
       negativeButton: { label: cancelLabel },
       onValueChange: (_event, date) => handleConfirm(formatLocalDate(date)),
       onDismiss: () => handleCancel(),
+      onError: () => handleError(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');
   }, [initialDate, confirmLabel, cancelLabel]);

@@ -26,3 +26,12 @@ test('a read passes its digits to onRead', () => {
 
   expect(onRead.mock.calls).toEqual([['001937']]);
 });
+
+test('a native error event calls onError', () => {
+  const onError = jest.fn();
+  render(<BarcodeCamera onRead={jest.fn()} onError={onError} />);
+
+  screen.root.props.onError({ nativeEvent: { errorMessage: 'No camera' } });
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});

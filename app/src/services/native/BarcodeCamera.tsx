@@ -8,7 +8,7 @@ const BOLETO_FORMATS: CodeFormat[] = ['itf', 'interleaved-2of5'];
 /** With the default of 2000, each partial read delays the next by 2 seconds. */
 const SCAN_THROTTLE_MS = 250;
 
-export function BarcodeCamera({ onRead }: BarcodeCameraProps) {
+export function BarcodeCamera({ onRead, onError }: BarcodeCameraProps) {
   return (
     <Camera
       style={styles.camera}
@@ -20,6 +20,8 @@ export function BarcodeCamera({ onRead }: BarcodeCameraProps) {
       allowedBarcodeTypes={BOLETO_FORMATS}
       scanThrottleDelay={SCAN_THROTTLE_MS}
       onReadCode={(event) => onRead(event.nativeEvent.codeStringValue)}
+      // The library reports errors on Android only.
+      onError={onError}
     />
   );
 }
