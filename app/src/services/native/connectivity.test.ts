@@ -1,37 +1,125 @@
-import NetInfo from '@react-native-community/netinfo';
-import { createConnectivityService } from './connectivity';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { installAppStateStandIn } from '../../../../test/support/appState';
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  addEventListener: jest.fn(),
-}));
+// NetInfo's own code runs, on a stand-in for the native module that it reads at import time.
+let nativeState;
+NativeModules.RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => nativeState,
+};
+const { createConnectivityService } = require('./connectivity');
 
-test('creating the service points the reachability check at /health', () => {
-  createConnectivityService('https://api.example.com');
+const CONNECTED_STATE = Platform.select({
+  ios: { isConnected: true },
+  android: { isConnected: true, isInternetReachable: true },
+});
+const PROBE_ERROR = new TypeError('Network request failed');
 
-  expect(NetInfo.configure).toHaveBeenLastCalledWith({
-    reachabilityUrl: 'https://api.example.com/health',
-    useNativeReachability: false,
-  });
+const sendProbe = jest.spyOn(globalThis, 'fetch');
+let listener;
+let setAppState;
+let unsubscribe;
+
+function emitNativeState(state) {
+  nativeState = state;
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+}
+
+/** NetInfo probes every 60 s while the last probe succeeded. */
+async function failProbes(durationMs) {
+  sendProbe.mockRejectedValue(PROBE_ERROR);
+  await jest.advanceTimersByTimeAsync(60_000 + durationMs);
+  sendProbe.mockResolvedValue({ status: 204 });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  sendProbe.mockReset().mockResolvedValue({ status: 204 });
+  nativeState = CONNECTED_STATE;
+  setAppState = installAppStateStandIn();
+  listener = jest.fn();
+  unsubscribe = createConnectivityService(
+    'https://api.example.com'
+  ).onConnectivityChange(listener);
+  await jest.advanceTimersByTimeAsync(0);
+});
+
+afterEach(() => {
+  unsubscribe();
+  jest.useRealTimers();
+});
+
+test('the probe is a HEAD request to /health/live', () => {
+  expect(sendProbe).toHaveBeenLastCalledWith(
+    'https://api.example.com/health/live',
+    expect.objectContaining({ method: 'HEAD' })
+  );
+});
+
+test('a disconnected network reports offline at once', () => {
+  emitNativeState({ isConnected: false });
+
+  expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+test('a reconnected network reports online at once', () => {
+  emitNativeState({ isConnected: false });
+  emitNativeState(CONNECTED_STATE);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
 
 test.each([
-  [true, true, true],
-  [true, null, true],
-  [null, null, true],
-  [true, false, false],
-  [false, null, false],
+  ['fails', () => Promise.reject(PROBE_ERROR)],
+  ['times out', () => new Promise(() => {})],
+])('one probe that %s never reports offline', async (_name, respond) => {
+  sendProbe.mockImplementationOnce(respond);
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(listener).not.toHaveBeenCalledWith(false);
+});
+
+test('probes answered with 503 never report offline', async () => {
+  sendProbe.mockResolvedValue({ status: 503 });
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(listener).not.toHaveBeenCalledWith(false);
+});
+
+test('a network that Android has not validated never reports offline while probes succeed', async () => {
+  emitNativeState({ isConnected: true, isInternetReachable: false });
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(listener).not.toHaveBeenCalledWith(false);
+});
+
+test.each([
+  [19_999, true],
+  [20_000, false],
 ])(
-  'isConnected=%s and isInternetReachable=%s report isOnline=%s',
-  (isConnected, isInternetReachable, expected) => {
-    const listener = jest.fn();
-    createConnectivityService('https://api.example.com').onConnectivityChange(
-      listener
-    );
-    const [emitState] = NetInfo.addEventListener.mock.lastCall;
+  'probes that fail for %i ms report isOnline %s',
+  async (durationMs, expected) => {
+    await failProbes(durationMs);
 
-    emitState({ isConnected, isInternetReachable });
-
-    expect(listener.mock.calls).toEqual([[expected]]);
+    expect(listener).toHaveBeenLastCalledWith(expected);
   }
 );
+
+test('the first successful probe after failed ones reports online', async () => {
+  await failProbes(20_000);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('a return to the foreground after failed probes reports online at once', async () => {
+  setAppState('background');
+  await failProbes(20_000);
+
+  setAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
