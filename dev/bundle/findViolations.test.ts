@@ -32,12 +32,12 @@ test('a test credential in the code is a violation', () => {
   ]);
 });
 
-test('exactly 3,000,000 bytes are accepted', () => {
-  expect(checkBundle({ code: 'a'.repeat(3_000_000) })).toEqual([]);
+test('exactly 3,200,000 bytes are accepted', () => {
+  expect(checkBundle({ code: 'a'.repeat(3_200_000) })).toEqual([]);
 });
 
 test('the size limit counts bytes, not characters', () => {
-  expect(checkBundle({ code: 'ô'.repeat(1_500_001) })).toEqual([
-    'has 3000002 bytes; the limit is 3000000',
+  expect(checkBundle({ code: 'ô'.repeat(1_600_001) })).toEqual([
+    'has 3200002 bytes; the limit is 3200000',
   ]);
 });

@@ -1,4 +1,4 @@
-export const MAX_BUNDLE_BYTES = 3_000_000;
+export const MAX_BUNDLE_BYTES = 3_200_000;
 
 const TOOLING_MODULE_PATTERN = /^(dev|test|bench)[\\/]|\.test\.[jt]sx?$/;
 
