@@ -60,13 +60,18 @@ test('4 minutes in the background do not lock the app', async () => {
   expect(screen.getByText('Olá, Ana')).toBeVisible();
 });
 
-test('5 minutes in the background lock the app and open the prompt once', async () => {
+test('5 minutes in the background lock the app', async () => {
+  const app = await launchUnlocked();
+  await leaveInBackground(app, 300_000);
+  await expectText('App bloqueado');
+});
+
+test('locking opens the prompt once', async () => {
   const app = await launchUnlocked();
   app.device.authenticationPromptTitles = [];
 
   await leaveInBackground(app, 300_000);
 
-  await expectText('App bloqueado');
   expect(app.device.authenticationPromptTitles).toEqual([
     'Desbloquear o Fôlego',
   ]);

@@ -98,7 +98,7 @@ test.each([
   [500, { code: 'INTERNAL_ERROR', message: '' }, 'INTERNAL_ERROR'],
   [502, '<html>Bad gateway</html>', 'SERVICE_UNAVAILABLE'],
 ])(
-  'status %i with body %j is %s and not a refusal',
+  'status %i with body %j is the non-refusal %s',
   async (status, body, expectedCode) => {
     respondWith(status, body);
     const error = await getAdvance().catch((reason) => reason);

@@ -14,7 +14,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  /** Draws the icon on a disc of `color`. */
+  /** Renders the icon on a disc of `color`. */
   filled?: boolean;
 }
 

@@ -23,7 +23,7 @@ test.each([
   );
 });
 
-test('a multiline field submits and blurs instead of inserting a newline', () => {
+test('a multiline field has submitBehavior blurAndSubmit', () => {
   expect(renderInput({ multiline: true })).toHaveProp(
     'submitBehavior',
     'blurAndSubmit'

@@ -25,11 +25,12 @@ beforeEach(() => {
   calendar = screen.root.findByType('DateTimePicker');
 });
 
-test('the calendar is dark and opens on initialDate in the local time zone', () => {
-  expect(calendar.props).toMatchObject({
-    themeVariant: 'dark',
-    value: new Date(2027, 8, 10, 12),
-  });
+test('the calendar uses the dark theme', () => {
+  expect(calendar.props.themeVariant).toBe('dark');
+});
+
+test('the calendar opens on initialDate in the local time zone', () => {
+  expect(calendar.props.value).toEqual(new Date(2027, 8, 10, 12));
 });
 
 test('the confirm button reports the last selected local date', () => {

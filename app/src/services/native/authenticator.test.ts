@@ -18,7 +18,7 @@ beforeEach(() => {
   nativeModule.simplePrompt.mockResolvedValue({ success: true });
 });
 
-test('the prompt allows the device PIN and has no untranslated label', async () => {
+test('the native prompt receives allowDeviceCredentials with the given labels', async () => {
   await authenticateUser();
 
   expect(nativeModule.simplePrompt).toHaveBeenLastCalledWith({

@@ -1,5 +1,5 @@
 <resources>
-    <!-- From Android 12, the system draws the launcher icon on this background. -->
+    <!-- From Android 12, the system renders the launcher icon on this background. -->
     <style name="LaunchTheme" parent="AppTheme">
         <item name="android:windowSplashScreenBackground">@color/page</item>
     </style>
