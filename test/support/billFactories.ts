@@ -61,6 +61,28 @@ export async function listBills(employee) {
   return bills;
 }
 
+export async function listRecentlyPaidBills(employee) {
+  const lists = await requireSuccess(employee.http.get('/bills'));
+  return lists.recentlyPaidBills;
+}
+
+/** Marks `bill` as paid and returns the first unpaid bill. */
+export async function markPaid(employee, bill, body) {
+  await requireSuccess(employee.http.post(`/bills/${bill.id}/mark-paid`, body));
+  return (await listBills(employee))[0];
+}
+
+/** Stores open bills directly, so `billCount` can exceed the limit. */
+export async function insertBills({ pool }, { cpf }, billCount) {
+  await pool.query(
+    `INSERT INTO bills (id, account_id, payee, category, amount_cents, due_date, due_day,
+                        recurrence, remind_days_before)
+     SELECT gen_random_uuid(), accounts.id, 'Curso', 'other', 100, '2027-12-01', 1, 'none', 3
+     FROM accounts, generate_series(1, $2) WHERE cpf = $1`,
+    [cpf, billCount]
+  );
+}
+
 /** Returns the HTTP response. */
 export function requestBillPayment(
   { http, employmentId },

@@ -13,6 +13,7 @@ import { withdrawalSchema } from './withdrawals';
 export const MAX_PAYEE_LENGTH = 100;
 export const MAX_REMIND_DAYS_BEFORE = 10;
 export const DEFAULT_REMIND_DAYS_BEFORE = 3;
+export const MAX_UNPAID_BILL_COUNT = 200;
 
 export const billStatusSchema = z.enum(['open', 'paying', 'paid', 'overdue']);
 export type BillStatus = z.infer<typeof billStatusSchema>;
@@ -69,6 +70,21 @@ const billSchema = billFieldsSchema.extend({
 });
 export type Bill = z.infer<typeof billSchema>;
 
+const paidBillSchema = billSchema.extend({
+  isMarkedPaid: z
+    .boolean()
+    .describe('True after mark-paid, false after a payment through Fôlego'),
+});
+export type PaidBill = z.infer<typeof paidBillSchema>;
+
+const billListsSchema = z.object({
+  currency: currencySchema,
+  today: dateSchema,
+  bills: z.array(billSchema).describe('The unpaid bills, earliest first'),
+  recentlyPaidBills: z.array(paidBillSchema).describe('Latest first'),
+});
+export type BillLists = z.infer<typeof billListsSchema>;
+
 const billPaymentRequestSchema = z.object({
   employmentId: uuidSchema,
   expectedAmountCents: centsSchema.describe(
@@ -82,18 +98,14 @@ export const billEndpoints = {
   getBills: {
     method: 'get',
     path: '/bills',
-    summary: 'List the unpaid bills, earliest first.',
+    summary: 'List the unpaid and the recently paid bills.',
     status: 200,
-    response: z.object({
-      currency: currencySchema,
-      today: dateSchema,
-      bills: z.array(billSchema),
-    }),
+    response: billListsSchema,
   },
   createBill: {
     method: 'post',
     path: '/bills',
-    summary: 'Save a bill. A repeated id returns the stored bill unchanged.',
+    summary: `Save a bill, up to ${MAX_UNPAID_BILL_COUNT} unpaid ones. A repeated id returns the stored bill unchanged.`,
     body: billFieldsSchema.extend({ id: uuidSchema }),
     status: 201,
     response: billSchema,
@@ -119,7 +131,16 @@ export const billEndpoints = {
     path: '/bills/:id/mark-paid',
     summary: 'Record that a bill was paid elsewhere. No money moves.',
     params: idParamsSchema,
+    body: z.object({ boletoLine: boletoInputSchema.nullish() }).optional(),
     status: 204,
+  },
+  markBillUnpaid: {
+    method: 'post',
+    path: '/bills/:id/mark-unpaid',
+    summary: 'Undo mark-paid. A repeat returns the open bill unchanged.',
+    params: idParamsSchema,
+    status: 200,
+    response: billSchema,
   },
   payBill: {
     method: 'post',

@@ -1,6 +1,6 @@
 import { extractDigits } from '../identifiers';
 import { convertBankLineToBarcode, parseBankBarcode } from './bankBoleto';
-import type { BoletoKind, BoletoResult } from './types';
+import type { Boleto, BoletoKind, BoletoResult } from './types';
 import {
   convertUtilityLineToBarcode,
   parseUtilityBarcode,
@@ -17,6 +17,11 @@ const CARD_LINE_PATTERN = /^\d{33}000$/;
 
 export function getBoletoKind(digits: string): BoletoKind {
   return digits.startsWith(UTILITY_PREFIX) ? 'utility' : 'bank';
+}
+
+/** A line with neither an amount nor a due date, such as a card bill's, is the same every month. */
+export function isReusableBoleto({ amountCents, dueDate }: Boleto): boolean {
+  return amountCents === null && dueDate === null;
 }
 
 /**

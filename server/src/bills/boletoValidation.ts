@@ -24,8 +24,8 @@ export function requireValidBoleto(boletoLine: string, today: string): Boleto {
 export function reconcileWithBoleto(
   fields: BillFields,
   today: string
-): BillFields {
-  if (fields.boletoLine === null) return fields;
+): { fields: BillFields; hasEncodedDate: boolean } {
+  if (fields.boletoLine === null) return { fields, hasEncodedDate: false };
 
   const { line, amountCents, dueDate } = requireValidBoleto(
     fields.boletoLine,
@@ -39,5 +39,8 @@ export function reconcileWithBoleto(
       },
     ]);
   }
-  return { ...fields, boletoLine: line, dueDate: dueDate ?? fields.dueDate };
+  return {
+    fields: { ...fields, boletoLine: line, dueDate: dueDate ?? fields.dueDate },
+    hasEncodedDate: dueDate !== null,
+  };
 }

@@ -3,10 +3,10 @@ import {
   BARCODE_143,
   buildBill,
   createBill,
+  generateUniqueLine,
   LINE_143,
+  LINE_WITH_DATE_ONLY,
   LINE_WITHOUT_AMOUNT,
-  listBills,
-  payBill,
   requestBillPayment,
 } from '../../../test/support/billFactories';
 import { createEmployee } from '../../../test/support/factories';
@@ -16,11 +16,11 @@ import { runInTransaction } from '../database/pool';
 
 const server = setUpTestServer();
 
-async function countBlockedInserts() {
+async function countBlockedRequests() {
   const { rowCount } = await server.pool.query(
     `SELECT FROM pg_stat_activity
      WHERE datname = current_database() AND wait_event_type = 'Lock'
-       AND query LIKE '%INSERT INTO%'`
+       AND query ~ 'INSERT INTO (withdrawals|bills)|pg_advisory_xact_lock'`
   );
   return rowCount;
 }
@@ -30,7 +30,7 @@ test('of 10 advances and 10 bill payments of R$ 300 racing for R$ 500, one is ac
   const bills = await Promise.all(
     Array.from({ length: 10 }, () =>
       createBill(employee, {
-        boletoLine: LINE_WITHOUT_AMOUNT,
+        boletoLine: generateUniqueLine(LINE_WITHOUT_AMOUNT),
         amountCents: 30000,
       })
     )
@@ -65,43 +65,46 @@ test('a boleto saved as a line and as a barcode is paid once', async () => {
   expect(outcomes).toEqual({ 201: 1, BOLETO_ALREADY_PAID: 1 });
 });
 
-test('one CPF paying a boleto through two employers at once pays it once', async () => {
-  const first = await createEmployee(server);
-  const second = await createEmployee(server, {
-    employment: { cpf: first.cpf, phone: '+5521987654321' },
-  });
-  const employees = [first, second];
+/** Sends one payment of `boletoLine` for each payer. Neither can commit until both have started. */
+async function racePayments(payers, boletoLine) {
   const bills = await Promise.all(
-    employees.map((employee) => createBill(employee, { boletoLine: LINE_143 }))
+    payers.map((payer) => createBill(payer, { boletoLine }))
   );
-  server.paymentGateway.mode = 'slow';
-
   let outcomes;
-  // The table lock holds both requests after their checks, so only the unique index can refuse one.
   await runInTransaction(server.pool, async (client) => {
     await client.query('LOCK withdrawals IN SHARE MODE');
     outcomes = countConcurrentOutcomes(2, (index) =>
-      requestBillPayment(employees[index], bills[index])
+      requestBillPayment(payers[index], bills[index])
     );
-    await waitUntil(async () => (await countBlockedInserts()) === 2);
+    await waitUntil(async () => (await countBlockedRequests()) === 2);
   });
+  return outcomes;
+}
 
-  expect(await outcomes).toEqual({ 201: 1, BOLETO_ALREADY_PAID: 1 });
-  const storedBills = (await Promise.all(employees.map(listBills))).flat();
-  expect(storedBills.map(({ status }) => status).sort()).toEqual([
-    'open',
-    'paying',
-  ]);
-});
+test.each([
+  ['an amount', generateUniqueLine(LINE_143)],
+  ['only a date', LINE_WITH_DATE_ONLY],
+  ['no amount or date', LINE_WITHOUT_AMOUNT],
+])(
+  'one CPF paying a line with %s through two employers at once pays it once',
+  async (_encodedValues, boletoLine) => {
+    const first = await createEmployee(server);
+    const second = await createEmployee(server, {
+      employment: { cpf: first.cpf, phone: '+5521987654321' },
+    });
+    expect(await racePayments([first, second], boletoLine)).toEqual({
+      201: 1,
+      BOLETO_ALREADY_PAID: 1,
+    });
+  }
+);
 
-test('a line that one CPF has paid is accepted from another CPF', async () => {
-  const [first, second] = [
-    await createEmployee(server),
-    await createEmployee(server),
-  ];
-  await payBill(first, await createBill(first, { boletoLine: LINE_143 }));
-  const bill = await createBill(second, { boletoLine: LINE_143 });
-  expect((await requestBillPayment(second, bill)).status).toBe(201);
+test('two employees paying a line with an amount at once pay it once', async () => {
+  const payers = [await createEmployee(server), await createEmployee(server)];
+  expect(await racePayments(payers, generateUniqueLine(LINE_143))).toEqual({
+    201: 1,
+    BOLETO_ALREADY_PAID: 1,
+  });
 });
 
 test('a bill saved during the deletion of its account gives 401', async () => {
@@ -114,7 +117,7 @@ test('a bill saved during the deletion of its account gives 401', async () => {
       const pendingResponse = Promise.resolve(
         employee.http.post('/bills', buildBill())
       );
-      await waitUntil(countBlockedInserts);
+      await waitUntil(countBlockedRequests);
       return { pendingResponse };
     }
   );

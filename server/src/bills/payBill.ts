@@ -5,65 +5,55 @@ import type {
 } from '@folego/core';
 import type { PoolClient } from 'pg';
 import type { ServerContext } from '../context';
-import { isUniqueViolation } from '../database/errors';
 import { ApiError } from '../errors/apiError';
 import { requireSmsSignIn, type Session } from '../sessions/session';
 import { assertEligible } from '../withdrawals/eligibility';
 import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
+import { assertBoletoUnpaid, getSingleUseKey } from './boletoReuse';
 import { requireValidBoleto } from './boletoValidation';
-import { isBoletoPaid, updateBill } from './repository';
-import { lockOpenBill } from './service';
+import { assertBillOpen, lockOwnBill } from './guards';
+import { updateBill } from './repository';
 
 type PayBillRequest = BillPaymentRequest & { billId: string };
 
-export async function payBill(
+export function payBill(
   context: ServerContext,
   session: Session,
   idempotencyKey: string,
   request: PayBillRequest
 ): Promise<Withdrawal> {
-  try {
-    return await createWithdrawal(context, session, {
-      idempotencyKey,
-      request,
-      authorizeWithdrawal: ({ summary }, client) =>
-        authorizeBillPayment(client, session, summary, request),
-    });
-  } catch (error) {
-    // Payments through two employments hold different locks, so only the index orders them.
-    if (isUniqueViolation(error) && error.constraint === 'boleto_is_paid_once')
-      throw createAlreadyPaidError();
-    throw error;
-  }
+  return createWithdrawal(context, session, {
+    idempotencyKey,
+    request,
+    authorizeWithdrawal: ({ summary }, client) =>
+      authorizeBillPayment(
+        client,
+        session,
+        summary,
+        request,
+        context.clock.getTime()
+      ),
+  });
 }
 
 async function authorizeBillPayment(
   client: PoolClient,
   session: Session,
   summary: EmploymentSummary,
-  request: PayBillRequest
+  request: PayBillRequest,
+  now: Date
 ): Promise<WithdrawalTerms> {
   const { billId, employmentId, expectedAmountCents } = request;
   // A boleto can pay anyone, so a password alone must not authorize one.
   requireSmsSignIn(session);
 
-  const bill = await lockOpenBill(client, session, billId, 'BILL_NOT_PAYABLE');
+  const bill = await lockOwnBill(client, session, billId);
+  assertBillOpen(bill, 'BILL_NOT_PAYABLE');
   const line = request.boletoLine ?? bill.boletoLine;
   const boleto = line === null ? null : requireValidBoleto(line, summary.today);
   const amountCents = boleto?.amountCents ?? bill.amountCents;
-  // A line with no amount, such as a card bill's, is the same every month.
-  const singleUseBoletoKey = boleto?.amountCents
-    ? `${session.cpf}:${boleto.line}`
-    : undefined;
 
-  if (boleto && singleUseBoletoKey) {
-    const keys = {
-      accountId: session.accountId,
-      line: boleto.line,
-      singleUseBoletoKey,
-    };
-    if (await isBoletoPaid(client, keys)) throw createAlreadyPaidError();
-  }
+  if (boleto) await assertBoletoUnpaid(client, session, boleto, now);
   assertEligible(summary, { type: 'billPayment', employmentId, amountCents });
   if (!boleto) {
     throw new ApiError(
@@ -82,6 +72,10 @@ async function authorizeBillPayment(
     ...bill,
     amountCents,
     boletoLine: boleto.line,
+    replacedFields: {
+      amountCents: bill.amountCents,
+      boletoLine: bill.boletoLine,
+    },
     status: 'paying',
   });
   return {
@@ -90,13 +84,6 @@ async function authorizeBillPayment(
     feeCents: 0,
     destination: { kind: 'boleto', line: boleto.line, payee: bill.payee },
     billId,
-    singleUseBoletoKey,
+    singleUseBoletoKey: getSingleUseKey(boleto, session.cpf),
   };
-}
-
-function createAlreadyPaidError(): ApiError {
-  return new ApiError(
-    'BOLETO_ALREADY_PAID',
-    "boletoLine is marked as paid, or has a paid or processing payment from the account's CPF"
-  );
 }

@@ -2,21 +2,37 @@ import type { BillFields, StoredBillStatus } from '@folego/core';
 import type { PoolClient } from 'pg';
 import type { Queryable } from '../database/pool';
 
+/** Above `MAX_UNPAID_BILL_COUNT`, which a merged account or a returned payment can exceed. */
+const MAX_LISTED_UNPAID_COUNT = 500;
+const MAX_LISTED_PAID_COUNT = 30;
+const RECENTLY_PAID_DAYS = 60;
+
 export interface BillRow extends BillFields {
   id: string;
   /** Null once the account is deleted. */
   accountId: string | null;
   /** The day that a monthly bill returns to after a shorter month. */
   dueDay: number;
+  /** The monthly due date that a boleto's date replaced, if any. */
+  scheduledDate: string | null;
   status: StoredBillStatus;
+  /** The values that a payment or a mark replaced, which reopening the bill restores. */
+  replacedFields: Partial<BillFields> | null;
+  hasSuccessor: boolean;
+  isMarkedPaid: boolean;
+  paidAt: Date | null;
 }
 
 const BILL_COLUMNS = `
   id, account_id AS "accountId", payee, category, amount_cents AS "amountCents",
-  due_date AS "dueDate", due_day AS "dueDay", boleto_line AS "boletoLine", recurrence,
-  remind_days_before AS "remindDaysBefore", status`;
+  due_date AS "dueDate", due_day AS "dueDay", scheduled_date AS "scheduledDate",
+  boleto_line AS "boletoLine", recurrence, remind_days_before AS "remindDaysBefore", status,
+  replaced_fields AS "replacedFields", has_successor AS "hasSuccessor",
+  is_marked_paid AS "isMarkedPaid", paid_at AS "paidAt"`;
 
-function listColumnValues(row: BillRow): unknown[] {
+type NewBillRow = BillFields & Pick<BillRow, 'id' | 'accountId' | 'dueDay'>;
+
+function listInsertedValues(row: NewBillRow): unknown[] {
   return [
     row.id,
     row.accountId,
@@ -28,23 +44,23 @@ function listColumnValues(row: BillRow): unknown[] {
     row.boletoLine,
     row.recurrence,
     row.remindDaysBefore,
-    row.status,
   ];
 }
 
-/** Does nothing if a bill with `row.id` exists. */
+/** Inserts an open bill. Returns false, and does nothing, if a bill with `row.id` exists. */
 export async function insertBill(
   database: Queryable,
-  row: BillRow
-): Promise<void> {
-  await database.query(
+  row: NewBillRow
+): Promise<boolean> {
+  const { rowCount } = await database.query(
     `INSERT INTO bills (
        id, account_id, payee, category, amount_cents, due_date, due_day, boleto_line, recurrence,
-       remind_days_before, status
-     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+       remind_days_before
+     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (id) DO NOTHING`,
-    listColumnValues(row)
+    listInsertedValues(row)
   );
+  return rowCount === 1;
 }
 
 /** The transaction must hold the lock of `selectBillForUpdate`. */
@@ -55,9 +71,19 @@ export async function updateBill(
   await client.query(
     `UPDATE bills
      SET account_id = $2, payee = $3, category = $4, amount_cents = $5, due_date = $6, due_day = $7,
-         boleto_line = $8, recurrence = $9, remind_days_before = $10, status = $11
+         boleto_line = $8, recurrence = $9, remind_days_before = $10, scheduled_date = $11,
+         status = $12, replaced_fields = $13, has_successor = $14, is_marked_paid = $15,
+         paid_at = $16
      WHERE id = $1`,
-    listColumnValues(row)
+    [
+      ...listInsertedValues(row),
+      row.scheduledDate,
+      row.status,
+      row.replacedFields,
+      row.hasSuccessor,
+      row.isMarkedPaid,
+      row.paidAt,
+    ]
   );
 }
 
@@ -88,22 +114,54 @@ export async function selectUnpaidBills(
     text: `
       SELECT ${BILL_COLUMNS} FROM bills
       WHERE account_id = $1 AND status <> 'paid'
-      ORDER BY due_date, id`,
+      ORDER BY due_date, id LIMIT ${MAX_LISTED_UNPAID_COUNT}`,
     values: [accountId],
   });
   return rows;
 }
 
-/** Returns true if the boleto has a payment that has not failed, or the account marked it as paid. */
-export async function isBoletoPaid(
+export async function selectRecentlyPaidBills(
   database: Queryable,
-  keys: { accountId: string; line: string; singleUseBoletoKey: string }
-): Promise<boolean> {
+  accountId: string,
+  now: Date
+): Promise<BillRow[]> {
+  const { rows } = await database.query<BillRow>({
+    name: 'select-recently-paid-bills',
+    text: `
+      SELECT ${BILL_COLUMNS} FROM bills
+      WHERE account_id = $1 AND paid_at > $2::timestamptz - interval '${RECENTLY_PAID_DAYS} days'
+      ORDER BY paid_at DESC LIMIT ${MAX_LISTED_PAID_COUNT}`,
+    values: [accountId, now],
+  });
+  return rows;
+}
+
+export async function countUnpaidBills(
+  database: Queryable,
+  accountId: string
+): Promise<number> {
   const { rows } = await database.query(
-    `SELECT FROM withdrawals WHERE single_use_boleto_key = $1 AND status <> 'failed'
-     UNION ALL
-     SELECT FROM bills WHERE account_id = $2 AND boleto_line = $3 AND status = 'paid'`,
-    [keys.singleUseBoletoKey, keys.accountId, keys.line]
+    "SELECT count(*) FROM bills WHERE account_id = $1 AND status <> 'paid'",
+    [accountId]
   );
-  return rows.length > 0;
+  return rows[0].count;
+}
+
+/** Returns when the bill's latest payment settled. The bill must have one. */
+export async function selectPaymentTime(
+  database: Queryable,
+  billId: string
+): Promise<Date> {
+  const { rows } = await database.query(
+    'SELECT max(settled_at) AS "settledAt" FROM withdrawals WHERE bill_id = $1',
+    [billId]
+  );
+  return rows[0].settledAt;
+}
+
+/** Holds an advisory lock on `key` until commit. To avoid deadlocks, take it after every row lock. */
+export async function lockKey(client: PoolClient, key: string): Promise<void> {
+  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    key,
+  ]);
 }

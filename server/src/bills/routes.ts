@@ -1,14 +1,9 @@
 import { employeeEndpoints } from '@folego/core';
 import type { ServerContext } from '../context';
 import type { RouteRegistry } from '../http/routeRegistry';
+import { markBillPaid, markBillUnpaid } from './markPaid';
 import { payBill } from './payBill';
-import {
-  createBill,
-  editBill,
-  listBills,
-  markBillPaid,
-  removeBill,
-} from './service';
+import { createBill, editBill, listBills, removeBill } from './service';
 
 export function registerBillRoutes(
   routes: RouteRegistry,
@@ -17,7 +12,7 @@ export function registerBillRoutes(
   const { pool } = context;
 
   routes.addEmployeeRoute(employeeEndpoints.getBills, ({ session }) =>
-    listBills(pool, session)
+    listBills(context, session)
   );
   routes.addEmployeeRoute(
     employeeEndpoints.createBill,
@@ -33,7 +28,12 @@ export function registerBillRoutes(
   );
   routes.addEmployeeRoute(
     employeeEndpoints.markBillPaid,
-    ({ session, params }) => markBillPaid(pool, session, params.id)
+    ({ session, params, body }) =>
+      markBillPaid(context, session, params.id, body?.boletoLine ?? null)
+  );
+  routes.addEmployeeRoute(
+    employeeEndpoints.markBillUnpaid,
+    ({ session, params }) => markBillUnpaid(pool, session, params.id)
   );
   routes.addEmployeeRoute(
     employeeEndpoints.payBill,

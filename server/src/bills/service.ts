@@ -1,29 +1,50 @@
 import {
-  getBillStatus,
   getDayOfMonth,
   type Bill,
   type BillFields,
+  type BillLists,
 } from '@folego/core';
-import type { Pool, PoolClient } from 'pg';
+import type { Pool } from 'pg';
+import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
-import { ApiError } from '../errors/apiError';
-import { requireLinkedEmployment, type Session } from '../sessions/session';
+import {
+  requireLinkedEmployment,
+  requireSmsSignIn,
+  type Session,
+} from '../sessions/session';
 import { reconcileWithBoleto } from './boletoValidation';
-import { recordBillPaid } from './paymentOutcome';
+import { assertBillLimit, assertBillOpen, lockOwnBill } from './guards';
 import {
   deleteBill,
   insertBill,
-  selectBillForUpdate,
+  selectRecentlyPaidBills,
   selectUnpaidBills,
   updateBill,
   type BillRow,
 } from './repository';
+import { serializeBill } from './serialization';
 
-export async function listBills(pool: Pool, session: Session) {
+export async function listBills(
+  { pool, clock }: ServerContext,
+  session: Session
+): Promise<BillLists> {
   const { today } = requireLinkedEmployment(session);
-  const rows = await selectUnpaidBills(pool, session.accountId);
-  const bills = rows.map((row) => serializeBill(row, today));
-  return { currency: 'BRL' as const, today, bills };
+  const { accountId } = session;
+  const unpaidRows = await selectUnpaidBills(pool, accountId);
+  const paidRows = await selectRecentlyPaidBills(
+    pool,
+    accountId,
+    clock.getTime()
+  );
+  return {
+    currency: 'BRL',
+    today,
+    bills: unpaidRows.map((row) => serializeBill(row, today)),
+    recentlyPaidBills: paidRows.map((row) => ({
+      ...serializeBill(row, today),
+      isMarkedPaid: row.isMarkedPaid,
+    })),
+  };
 }
 
 export async function createBill(
@@ -33,15 +54,18 @@ export async function createBill(
   requestedFields: BillFields
 ): Promise<Bill> {
   const { today } = requireLinkedEmployment(session);
-  const fields = reconcileWithBoleto(requestedFields, today);
+  const { fields } = reconcileWithBoleto(requestedFields, today);
   return runInTransaction(pool, async (client) => {
-    await insertBill(client, {
+    const isNew = await insertBill(client, {
       ...fields,
       id,
       accountId: session.accountId,
       dueDay: getDayOfMonth(fields.dueDate),
-      status: 'open',
     });
+    if (isNew) {
+      authorizeLineChange(session, null, fields.boletoLine);
+      await assertBillLimit(client, session);
+    }
     return serializeBill(await lockOwnBill(client, session, id), today);
   });
 }
@@ -53,14 +77,16 @@ export async function editBill(
   requestedFields: BillFields
 ): Promise<Bill> {
   const { today } = requireLinkedEmployment(session);
-  const fields = reconcileWithBoleto(requestedFields, today);
+  const { fields, hasEncodedDate } = reconcileWithBoleto(
+    requestedFields,
+    today
+  );
   return runInTransaction(pool, async (client) => {
-    const bill = await lockOpenBill(client, session, id, 'BILL_NOT_EDITABLE');
-    const dueDay =
-      fields.dueDate === bill.dueDate
-        ? bill.dueDay
-        : getDayOfMonth(fields.dueDate);
-    const editedBill = { ...bill, ...fields, dueDay };
+    const bill = await lockOwnBill(client, session, id);
+    assertBillOpen(bill, 'BILL_NOT_EDITABLE');
+    authorizeLineChange(session, bill.boletoLine, fields.boletoLine);
+    const schedule = getEditedSchedule(bill, fields.dueDate, hasEncodedDate);
+    const editedBill = { ...bill, ...fields, ...schedule };
     await updateBill(client, editedBill);
     return serializeBill(editedBill, today);
   });
@@ -73,58 +99,29 @@ export async function removeBill(
 ): Promise<void> {
   requireLinkedEmployment(session);
   await runInTransaction(pool, async (client) => {
-    await lockOpenBill(client, session, id, 'BILL_NOT_EDITABLE');
+    assertBillOpen(await lockOwnBill(client, session, id), 'BILL_NOT_EDITABLE');
     await deleteBill(client, id);
   });
 }
 
-export async function markBillPaid(
-  pool: Pool,
+/** The owner would later pay a line that was saved with a stolen password. */
+function authorizeLineChange(
   session: Session,
-  id: string
-): Promise<void> {
-  requireLinkedEmployment(session);
-  await runInTransaction(pool, async (client) => {
-    const bill = await lockOpenBill(client, session, id, 'BILL_NOT_PAYABLE');
-    await recordBillPaid(client, bill);
-  });
+  storedLine: string | null,
+  newLine: string | null
+): void {
+  if (newLine !== null && newLine !== storedLine) requireSmsSignIn(session);
 }
 
-/** Locks the account's bill until commit. Throws `refusalCode` if it is paying or paid. */
-export async function lockOpenBill(
-  client: PoolClient,
-  session: Session,
-  id: string,
-  refusalCode: 'BILL_NOT_EDITABLE' | 'BILL_NOT_PAYABLE'
-): Promise<BillRow> {
-  const bill = await lockOwnBill(client, session, id);
-  if (bill.status !== 'open')
-    throw new ApiError(refusalCode, `Bill ${id} has status ${bill.status}`);
-  return bill;
-}
-
-async function lockOwnBill(
-  client: PoolClient,
-  session: Session,
-  id: string
-): Promise<BillRow> {
-  const bill = await selectBillForUpdate(client, id);
-  if (bill?.accountId !== session.accountId)
-    throw new ApiError('NOT_FOUND', `The account has no bill with id ${id}`);
-  return bill;
-}
-
-function serializeBill(row: BillRow, today: string): Bill {
-  return {
-    id: row.id,
-    payee: row.payee,
-    category: row.category,
-    currency: 'BRL',
-    amountCents: row.amountCents,
-    dueDate: row.dueDate,
-    boletoLine: row.boletoLine,
-    recurrence: row.recurrence,
-    remindDaysBefore: row.remindDaysBefore,
-    status: getBillStatus(row, today),
-  };
+/** A typed date moves the later months too. A boleto's date applies to this bill only. */
+function getEditedSchedule(
+  bill: BillRow,
+  newDueDate: string,
+  isEncodedDate: boolean
+): Pick<BillRow, 'dueDay' | 'scheduledDate'> {
+  const { dueDate, dueDay, scheduledDate, recurrence } = bill;
+  if (newDueDate === dueDate) return { dueDay, scheduledDate };
+  if (isEncodedDate && recurrence === 'monthly')
+    return { dueDay, scheduledDate: scheduledDate ?? dueDate };
+  return { dueDay: getDayOfMonth(newDueDate), scheduledDate: null };
 }

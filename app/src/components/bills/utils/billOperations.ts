@@ -63,7 +63,7 @@ export async function markBillPaid(
   session: Session,
   id: string
 ): Promise<void> {
-  await session.api.callEndpoint('markBillPaid', { params: { id } });
+  await session.api.callEndpoint('markBillPaid', { params: { id }, body: {} });
   replaceCachedBill(session.queryClient, id, null);
   removeCachedReminders(session.queryClient, id);
 }
