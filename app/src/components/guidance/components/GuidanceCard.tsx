@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { AppNavigation } from '../../../navigation/routes';
 import { colors, sizes, spacing } from '../../../theme';
 import { Card, RowLabel } from '../../ui';
+import { useUnsentReadSync } from '../hooks/useArticleFeed';
 
 interface GuidanceCardProps {
   card: GuidanceCardData;
@@ -14,6 +15,7 @@ interface GuidanceCardProps {
 export function GuidanceCard({ card }: GuidanceCardProps) {
   const { t } = useTranslation('guidance');
   const navigation = useNavigation<AppNavigation>();
+  useUnsentReadSync();
   return (
     <Card
       style={styles.card}

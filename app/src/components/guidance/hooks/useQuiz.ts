@@ -9,6 +9,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../../../hooks/useApi';
 import { queryKeys } from '../../../services/queryKeys';
+import { addCachedReads } from '../utils/feedQuery';
 
 export function useQuiz() {
   const api = useApi();
@@ -25,7 +26,11 @@ export function useQuiz() {
       }),
     onSuccess: async (feed) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.articles });
-      queryClient.setQueryData(queryKeys.articles, feed);
+      queryClient.setQueryData(
+        queryKeys.articles,
+        addCachedReads(queryClient, feed)
+      );
+      void queryClient.invalidateQueries({ queryKey: queryKeys.articles });
       void queryClient.invalidateQueries({ queryKey: queryKeys.home });
       void queryClient.invalidateQueries({ queryKey: queryKeys.account });
     },
