@@ -1,4 +1,11 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -13,7 +20,7 @@ import { AppText } from './AppText';
 interface SheetModalProps {
   visible: boolean;
   title: string;
-  /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+  /** Called for the backdrop, Android's back button, VoiceOver's escape and the screen's blur. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -25,9 +32,27 @@ export function SheetModal({
   children,
 }: SheetModalProps) {
   const insets = useSafeAreaInsets();
+  // Undefined outside a navigator, as on the lock screen.
+  const navigation = useContext(NavigationContext);
+  const [isScreenCovered, setIsScreenCovered] = useState(false);
+
+  // A Modal stays above a screen that an alert opens. It is also hidden, as a busy one ignores onClose.
+  const handleBlur = useEffectEvent(() => {
+    setIsScreenCovered(true);
+    if (visible) onClose();
+  });
+  useEffect(
+    () => navigation?.addListener('blur', () => handleBlur()),
+    [navigation]
+  );
+  useEffect(
+    () => navigation?.addListener('focus', () => setIsScreenCovered(false)),
+    [navigation]
+  );
+
   return (
     <Modal
-      visible={visible}
+      visible={visible && !isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

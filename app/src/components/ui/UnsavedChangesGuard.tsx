@@ -29,7 +29,7 @@ export function UnsavedChangesGuard({
     setBlockedAction(data.action);
     setAttemptCount(attemptCount + 1);
   });
-  // Android would draw a modal that opens while the app is locked above the lock screen.
+  // Android would render a modal that opens while the app is locked above the lock screen.
   const isLocked = useIsLocked();
   if (!blockedAction || isLocked) return null;
 
