@@ -1,101 +1,144 @@
 import { screen } from '@testing-library/react-native';
-import { listBills } from '../support/billFactories';
+import { listBills, markPaid } from '../support/billFactories';
+import { advanceTime, enableFakeTimers } from '../support/fakeTimers';
 import { setUpTestServer } from '../support/testServer';
-import { waitUntil } from '../support/waitUntil';
 import { fillField } from './accountSteps';
 import { expectText, openTab, pressButton } from './advanceSteps';
 import {
   expectScheduledTitles,
-  fillRentBill,
   launchWithBills,
-  openBillEditor,
-  openNewBill,
+  loseSaveResponse,
+  PENDING_DRAFT_TEXT,
+  renameBill,
   saveBill,
+  saveRentDraft,
+  waitForSync,
 } from './billSteps';
 
 const server = setUpTestServer();
-const PENDING_TEXT = 'Aguardando conexão para salvar';
+let app;
+let employee;
+let bill;
 
-async function saveRentDraft(app) {
-  await openNewBill();
-  await fillRentBill(app);
-  await saveBill();
-  await expectText(PENDING_TEXT);
-}
+describe('a bill saved offline', () => {
+  beforeEach(async () => {
+    ({ app, employee } = await launchWithBills(server, []));
+    await app.setOnline(false);
+    await saveRentDraft(app);
+  });
 
-test('a bill saved offline survives a restart, syncs once and gets its reminders', async () => {
-  const { app, employee } = await launchWithBills(server, []);
-  await app.waitForPersistedQuery('bills');
-  await app.setOnline(false);
-  await saveRentDraft(app);
-  await app.restartApp();
-  await openTab('Contas');
-  await expectText(PENDING_TEXT);
+  test('is still listed after a restart', async () => {
+    await app.waitForPersistedQuery('bills');
+    await app.restartApp();
+    await openTab('Contas');
+    await expectText(PENDING_DRAFT_TEXT);
+  });
 
-  await app.setOnline(true);
+  test('is sent once on reconnection', async () => {
+    await app.setOnline(true);
+    await expectText('vence em 05/10');
+    expect(screen.queryByText(PENDING_DRAFT_TEXT)).toBeNull();
+    expect(app.network.getRequests('createBill')).toHaveLength(1);
+  });
 
-  await expectText('vence em 05/10');
-  await expectScheduledTitles(app, [
-    'Aluguel vence em 3 dias',
-    'Aluguel vence hoje',
-  ]);
-  expect(screen.queryByText(PENDING_TEXT)).toBeNull();
-  expect(app.network.getRequests('createBill')).toHaveLength(1);
-  expect(await listBills(employee)).toMatchObject([{ payee: 'Aluguel' }]);
+  test('gets its reminders on reconnection', async () => {
+    await app.setOnline(true);
+    await expectScheduledTitles(app, [
+      'Aluguel vence em 3 dias',
+      'Aluguel vence hoje',
+    ]);
+  });
 });
 
-test('a draft edited after a lost response ends as one bill with the edit', async () => {
-  const { app, employee } = await launchWithBills(server, []);
-  app.network.dropNextResponse('createBill');
-  app.network.dropNextRequest('createBill');
-  await saveRentDraft(app);
-  await waitUntil(() => app.network.getRequests('createBill').length === 2);
+describe('a new bill whose response was lost', () => {
+  beforeEach(async () => {
+    enableFakeTimers();
+    ({ app, employee } = await launchWithBills(server, []));
+    await loseSaveResponse(app, 'createBill', () => saveRentDraft(app));
+  });
 
-  await pressButton(/Aluguel/);
-  await fillField('Valor', '980');
-  await saveBill();
+  test('is saved once by the attempt 30 s later', async () => {
+    await advanceTime(30_000);
+    await waitForSync(app);
+    expect(await listBills(employee)).toMatchObject([{ payee: 'Aluguel' }]);
+  });
 
-  expect(await listBills(employee)).toMatchObject([{ amountCents: 98000 }]);
+  test('ends as one bill with a later edit', async () => {
+    await pressButton(/Aluguel/);
+    await fillField('Valor', '980');
+    await saveBill();
+    expect(await listBills(employee)).toMatchObject([{ amountCents: 98000 }]);
+  });
 });
 
-test('a draft that the server refuses stays visible with the reason', async () => {
-  const { app, employee, bill } = await launchWithBills(server, [{}]);
-  await app.setOnline(false);
-  await openBillEditor(/Energia/);
-  await fillField('Nome da conta', 'Luz de casa');
-  await saveBill();
-  await employee.http.post(`/bills/${bill.id}/mark-paid`);
+describe('an offline edit', () => {
+  beforeEach(async () => {
+    ({ app, employee, bill } = await launchWithBills(server, [{}]));
+    await app.setOnline(false);
+    await renameBill(/Energia/, 'Luz de casa');
+  });
 
-  await app.setOnline(true);
+  test('of a bill paid on another device stays listed with the reason', async () => {
+    await markPaid(employee, bill);
+    await app.setOnline(true);
+    await expectText(/^Não foi salva\. Essa conta já foi paga/);
+    await expectText('Luz de casa');
+  });
 
-  await expectText(/^Não foi salva\. Essa conta já foi paga/);
-  await expectText('Luz de casa');
+  test('of a bill deleted on another device can be saved as new', async () => {
+    await employee.http.delete(`/bills/${bill.id}`);
+    await app.setOnline(true);
+
+    await pressButton(/Essa conta foi excluída/);
+    await pressButton('Salvar como nova');
+
+    await waitForSync(app);
+    expect(await listBills(employee)).toMatchObject([{ payee: 'Luz de casa' }]);
+  });
 });
 
-test('a draft discarded offline leaves the list and the storage', async () => {
-  const { app } = await launchWithBills(server, []);
-  await app.setOnline(false);
-  await saveRentDraft(app);
+describe('drafts stored by app version 1.0', () => {
+  const fields = {
+    payee: 'Aluguel',
+    category: 'housing',
+    amountCents: 95000,
+    dueDate: '2027-10-05',
+    boletoLine: null,
+    recurrence: 'monthly',
+    remindDaysBefore: 5,
+  };
+  const newDraft = {
+    id: '00000000-0000-4000-8000-000000000001',
+    isNew: true,
+    fields,
+    refusalCode: null,
+  };
 
-  await pressButton(/Aluguel/);
-  await pressButton('Descartar rascunho');
-  await pressButton('Sim, descartar');
+  async function restartWithDrafts(drafts) {
+    await app.terminateApp();
+    app.storage.set('billDrafts', JSON.stringify(drafts));
+    await app.restartApp();
+    await openTab('Contas');
+  }
 
-  await expectText('Nenhuma conta a pagar');
-  expect(app.storage.get('billDrafts')).toBe('[]');
-});
+  beforeEach(async () => {
+    ({ app, employee, bill } = await launchWithBills(server, [{}]));
+  });
 
-test('a draft that syncs while its editor is open is deleted from the server', async () => {
-  const { app, employee } = await launchWithBills(server, []);
-  await app.setOnline(false);
-  await saveRentDraft(app);
-  await pressButton(/Aluguel/);
-  await expectText('Descartar rascunho');
-  await app.setOnline(true);
+  test('a new bill and an edit sync with every field', async () => {
+    await restartWithDrafts([
+      newDraft,
+      { ...newDraft, id: bill.id, isNew: false },
+    ]);
+    await waitForSync(app);
+    expect(await listBills(employee)).toMatchObject([fields, fields]);
+  });
 
-  await pressButton('Excluir esta conta');
-  await pressButton('Sim, excluir');
-
-  await expectText('Nenhuma conta a pagar');
-  expect(await listBills(employee)).toEqual([]);
+  test('a refused draft is listed although another fails its schema', async () => {
+    await restartWithDrafts([
+      { id: bill.id, fields: { payee: '' } },
+      { ...newDraft, refusalCode: 'BILL_NOT_EDITABLE' },
+    ]);
+    await expectText(/^Não foi salva\. Essa conta já foi paga/);
+  });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { listBills } from '../support/billFactories';
+import { advanceTime, enableFakeTimers } from '../support/fakeTimers';
 import { setUpTestServer } from '../support/testServer';
 import { pressLink } from './accountSteps';
 import { expectText, openTab, pressButton } from './advanceSteps';
@@ -63,6 +64,27 @@ test('offline, the cached list is shown with the time of its last update', async
   await expectText('Energia');
 });
 
+describe('offline for 2 days after 2027-09-10', () => {
+  beforeEach(async () => {
+    enableFakeTimers();
+    const { app } = await launchWithBills(server, [{ dueDate: '2027-09-11' }]);
+    await app.waitForPersistedQuery('bills');
+    await app.setOnline(false);
+    jest.setSystemTime(Date.now() + 2 * 24 * 60 * 60_000);
+    await advanceTime(60_000);
+  });
+
+  test('Bills lists a bill due 2027-09-11 as overdue', async () => {
+    await expectText('Vencidas');
+    await expectText('venceu ontem');
+  });
+
+  test('Home shows a bill due 2027-09-11 as overdue', async () => {
+    await openTab('Início');
+    await expectText('Energia · venceu ontem');
+  });
+});
+
 test('a failed refresh is reported above the cached list', async () => {
   const { app } = await launchWithBills(server, [{}]);
   await app.waitForPersistedQuery('bills');
@@ -122,37 +144,46 @@ test('the editor deletes a bill without the gesture', async () => {
   expect(await listBills(employee)).toEqual([]);
 });
 
-test('a deletion whose response is lost shows an error, and succeeds when repeated', async () => {
+test('a deletion whose response is lost succeeds when repeated', async () => {
   const { app } = await launchWithBills(server, [{}]);
   app.network.dropNextResponse('deleteBill');
   await openBillEditor(/Energia/);
   await pressButton('Excluir esta conta');
   await pressButton('Sim, excluir');
-  await expectText(/Não foi possível conectar/);
+  await screen.findByText(/Não foi possível conectar/);
 
   await pressButton('Sim, excluir');
 
   await expectText('Nenhuma conta a pagar');
 });
 
-test('denied notifications show a banner until they are allowed in the settings', async () => {
-  const { app } = await launchWithBills(
-    server,
-    [],
-    {},
-    { notificationPermission: 'blocked' }
-  );
-  await expectText('Notificações desativadas');
-  await pressLink('Ativar notificações');
-  await waitFor(() => expect(app.device.settingsOpenCount).toBe(1));
+describe('with notifications denied', () => {
+  let app;
 
-  await app.setAppState('background');
-  app.device.notificationPermission = 'granted';
-  await app.setAppState('active');
+  beforeEach(async () => {
+    ({ app } = await launchWithBills(
+      server,
+      [],
+      {},
+      { notificationPermission: 'blocked' }
+    ));
+    await screen.findByText('Notificações desativadas');
+  });
 
-  await waitFor(() =>
-    expect(screen.queryAllByText('Notificações desativadas').length).toBe(0)
-  );
+  test('the banner opens the system settings', async () => {
+    await pressLink('Ativar notificações');
+    await waitFor(() => expect(app.device.settingsOpenCount).toBe(1));
+  });
+
+  test('the banner is removed once the settings allow them', async () => {
+    await app.setAppState('background');
+    app.device.notificationPermission = 'granted';
+    await app.setAppState('active');
+
+    await waitFor(() =>
+      expect(screen.queryAllByText('Notificações desativadas').length).toBe(0)
+    );
+  });
 });
 
 test('a permission request that ends blocked opens the settings on Android only', async () => {

@@ -1,11 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BillEditorScreen } from '../../app/src/components/bills';
 import { createBill } from '../support/billFactories';
 import { createEmployee } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { fillField } from './accountSteps';
-import { openTab, pressButton } from './advanceSteps';
+import { expectText, openTab, pressButton } from './advanceSteps';
 
 export const LINE_LABEL = 'Código do boleto';
+export const PENDING_DRAFT_TEXT = 'Aguardando conexão para salvar';
 
 /** Opens the Bills tab. `bills` holds the overrides of each bill to create first. */
 export async function launchWithBills(
@@ -49,6 +51,39 @@ export async function fillRentBill(app) {
 export async function saveBill() {
   await pressButton('Salvar');
   await waitFor(() => expect(screen.queryAllByText('Salvar').length).toBe(0));
+}
+
+/** Saves the bill of `fillRentBill` while the server gives no answer. */
+export async function saveRentDraft(app) {
+  await openNewBill();
+  await fillRentBill(app);
+  await saveBill();
+  await expectText(PENDING_DRAFT_TEXT);
+}
+
+export async function renameBill(payeePattern, newPayee) {
+  await openBillEditor(payeePattern);
+  await fillField('Nome da conta', newPayee);
+  await saveBill();
+}
+
+/** The next save reaches the server, and neither it nor its immediate retry gets an answer. */
+export async function loseSaveResponse({ network }, endpointName, save) {
+  network.dropNextResponse(endpointName);
+  network.dropNextRequest(endpointName);
+  await save();
+  await waitFor(() =>
+    expect(network.getRequests(endpointName)).toHaveLength(2)
+  );
+}
+
+export function leaveEditor() {
+  const { navigation } = screen.UNSAFE_getByType(BillEditorScreen).props;
+  return act(async () => navigation.goBack());
+}
+
+export function waitForSync(app) {
+  return waitFor(() => expect(app.storage.get('billDrafts')).toBe('[]'));
 }
 
 export function expectScheduledTitles(app, expectedTitles) {

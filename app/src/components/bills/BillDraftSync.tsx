@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useBillDrafts } from './hooks/useBillDrafts';
-import { useBillMutation } from './hooks/useBillMutation';
+import { useSession } from '../../hooks/useSession';
+import { useStoredDrafts } from './hooks/useBillDrafts';
 import { useBills } from './hooks/useBills';
-import { syncDrafts } from './utils/billOperations';
-import { isPendingDraft } from './utils/draftStorage';
+import { needsSync } from './utils/draftStorage';
+import { createSyncQuery } from './utils/draftSync';
 
 const RETRY_INTERVAL_MS = 30_000;
 
@@ -13,18 +13,11 @@ export function BillDraftSync() {
   // Caches the list for offline use, even if the Bills tab is never opened online.
   useBills();
   const isOnline = useIsOnline();
-  const hasPendingDrafts = useBillDrafts().some(isPendingDraft);
-  const synchronization = useBillMutation(syncDrafts);
-  const startSync = useEffectEvent(() => {
-    if (!synchronization.isPending) synchronization.mutate();
+  const hasUnsentDrafts = useStoredDrafts().some(needsSync);
+  useQuery({
+    ...createSyncQuery(useSession()),
+    enabled: isOnline && hasUnsentDrafts,
+    refetchInterval: RETRY_INTERVAL_MS,
   });
-
-  useEffect(() => {
-    if (!isOnline || !hasPendingDrafts) return undefined;
-    startSync();
-    const timer = setInterval(startSync, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isOnline, hasPendingDrafts]);
-
   return null;
 }

@@ -4,9 +4,10 @@ import { useHome } from '../../hooks/useHome';
 import { useServices } from '../../hooks/useServices';
 import type { AppScreenProps } from '../../navigation/routes';
 import { QueryPlaceholder, Screen, useHeaderTitle } from '../ui';
-import { BillForm, type EditorSource } from './components/BillForm';
+import { BillForm } from './components/BillForm';
 import { MissingBillScreen } from './components/MissingBillScreen';
 import { useBillDrafts } from './hooks/useBillDrafts';
+import type { EditorSource } from './hooks/useBillEditor';
 import { useBills } from './hooks/useBills';
 
 export function BillEditorScreen({ route }: AppScreenProps<'BillEditor'>) {
@@ -19,11 +20,11 @@ export function BillEditorScreen({ route }: AppScreenProps<'BillEditor'>) {
   const drafts = useBillDrafts();
 
   function findSource(): EditorSource | undefined {
-    if (!billId) return { id: generateUuid(), isNew: true };
+    if (!billId) return { id: generateUuid() };
     const draft = drafts.find(({ id }) => id === billId);
     if (draft) return draft;
     const bill = billList?.bills.find(({ id }) => id === billId);
-    return bill && { id: billId, isNew: false, fields: bill };
+    return bill && { id: billId, fields: bill };
   }
   // Read once, so that no refetch or sync replaces the form while the employee types.
   const [source] = useState(findSource);

@@ -21,9 +21,10 @@ import {
   type DeletionTarget,
 } from './components/DeleteBillModal';
 import { DraftList } from './components/DraftList';
-import { useBillDrafts } from './hooks/useBillDrafts';
+import { PaidBillList } from './components/PaidBillList';
+import { useBillDrafts, useStoredDrafts } from './hooks/useBillDrafts';
 import { useBills } from './hooks/useBills';
-import { isPendingDraft } from './utils/draftStorage';
+import { hidesSavedBill } from './utils/draftStorage';
 
 export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
   const { t } = useTranslation('bills');
@@ -31,6 +32,10 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
   const query = useBills();
   useRefetchOnScreenFocus(query.refetch);
   const drafts = useBillDrafts();
+  const hiddenBillIds = useStoredDrafts()
+    .filter(hidesSavedBill)
+    .map(({ id }) => id);
+  const paidBills = query.data?.recentlyPaidBills ?? [];
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(
     null
   );
@@ -40,7 +45,9 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
 
   function renderBills() {
     if (!query.data) return <QueryPlaceholder query={query} />;
-    const { bills, today } = query.data;
+    const bills = query.data.bills.filter(
+      ({ id }) => !hiddenBillIds.includes(id)
+    );
     if (bills.length === 0 && drafts.length === 0) {
       return (
         <EmptyState
@@ -51,11 +58,10 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
         />
       );
     }
-    const pendingIds = drafts.filter(isPendingDraft).map(({ id }) => id);
     return (
       <BillList
-        bills={bills.filter(({ id }) => !pendingIds.includes(id))}
-        today={today}
+        bills={bills}
+        fetchedDate={query.data.today}
         onDelete={setDeletionTarget}
       />
     );
@@ -77,8 +83,11 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
       {query.data && <OfflineBanner message={t('offline', { dateTime })} />}
       <RefreshFailedBanner query={query} />
       <NotificationPermissionBanner />
-      <DraftList drafts={drafts} onDelete={setDeletionTarget} />
+      {drafts.length > 0 && (
+        <DraftList drafts={drafts} onDelete={setDeletionTarget} />
+      )}
       {renderBills()}
+      {paidBills.length > 0 && <PaidBillList bills={paidBills} />}
       {deletionTarget && (
         <DeleteBillModal
           target={deletionTarget}

@@ -32,6 +32,10 @@ export const bills: typeof portuguese = {
     title: 'Drafts',
     pending: 'Waiting for a connection to save',
     refused: 'Not saved. {{reason}}',
+    billDeleted: 'This bill was deleted, but you can save it as new.',
+    smsRequired:
+      'You signed in with a password. To save a new boleto, we ask for an SMS code.',
+    requestSms: 'Confirm by SMS',
   },
   editor: {
     newTitle: 'New bill',
@@ -43,6 +47,7 @@ export const bills: typeof portuguese = {
     amount: 'Amount',
     dueDate: 'Due date',
     dueDatePlaceholder: 'Choose a date',
+    calendarFailed: "The calendar didn't open. Try again.",
     encoded: 'Set by the boleto',
     category: 'Category',
     reminder: 'Reminder',
@@ -55,6 +60,7 @@ export const bills: typeof portuguese = {
     recurrenceHint: "Once it is paid, we add next month's.",
     done: 'OK',
     save: 'Save',
+    saveAsNew: 'Save as new',
     invalidBoleto: 'To save, check the boleto line.',
   },
   fieldErrors: {
@@ -99,6 +105,8 @@ export const bills: typeof portuguese = {
     progress: '{{digitCount}} of {{expectedCount}} digits',
     valid: 'Boleto for {{amount}}. Check the amount.',
     validWithoutAmount: 'Valid line, but it states no amount.',
+    alreadySaved: 'This boleto is already saved in “{{payee}}”.',
+    alreadyPaid: 'This boleto belongs to “{{payee}}”, which is already paid.',
     errors: {
       LENGTH:
         'The line needs {{expectedCount}} digits, and this one has {{digitCount}}',
@@ -114,6 +122,7 @@ export const bills: typeof portuguese = {
       "There is no line to paste. Copy the boleto's digits and try again.",
     cameraDenied:
       'No camera access. Type or paste the line, or allow the camera in Settings.',
+    cameraFailed: "The camera didn't start. Type or paste the line.",
     openSettings: 'Open Settings',
   },
   scanner: {
@@ -147,12 +156,22 @@ export const bills: typeof portuguese = {
     action: 'Mark as paid',
     description: 'If you paid it another way',
     title: 'Have you paid “{{payee}}”?',
-    messages: {
-      none: 'The bill leaves the list and its reminders stop. Nothing is deducted from your salary.',
-      monthly:
-        "The bill leaves the list and we add next month's. Nothing is deducted from your salary.",
-    },
+    message:
+      'It moves to “Recently paid” and its reminders stop. Nothing is deducted from your salary.',
     confirm: 'Yes, I paid it',
+  },
+  markUnpaid: {
+    action: 'Undo',
+    title: 'Reopen “{{payee}}”?',
+    message:
+      'It is no longer marked as paid, and returns to your bills to pay.',
+    confirm: 'Yes, reopen',
+  },
+  paid: {
+    title: 'Recently paid',
+    byMark: 'due date {{date}} · marked as paid',
+    byPayment: 'due date {{date}} · paid through Fôlego',
+    openActivity: 'See in Activity',
   },
   missing: {
     title: 'This bill is no longer open',

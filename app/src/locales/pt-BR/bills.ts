@@ -34,6 +34,10 @@ export const bills = {
     title: 'Rascunhos',
     pending: 'Aguardando conexão para salvar',
     refused: 'Não foi salva. {{reason}}',
+    billDeleted: 'Essa conta foi excluída, mas você pode salvar como nova.',
+    smsRequired:
+      'Você entrou com senha. Para salvar um boleto novo, pedimos um código por SMS.',
+    requestSms: 'Confirmar por SMS',
   },
   editor: {
     newTitle: 'Nova conta',
@@ -44,6 +48,7 @@ export const bills = {
     amount: 'Valor',
     dueDate: 'Vencimento',
     dueDatePlaceholder: 'Escolher data',
+    calendarFailed: 'Não deu para abrir o calendário. Tente de novo.',
     encoded: 'Definido pelo boleto',
     category: 'Categoria',
     reminder: 'Lembrete',
@@ -56,6 +61,7 @@ export const bills = {
     recurrenceHint: 'Ao pagar, criamos a do mês seguinte.',
     done: 'OK',
     save: 'Salvar',
+    saveAsNew: 'Salvar como nova',
     invalidBoleto: 'Para salvar, confira o código do boleto.',
   },
   fieldErrors: {
@@ -100,6 +106,8 @@ export const bills = {
     progress: '{{digitCount}} de {{expectedCount}} números',
     valid: 'Boleto de {{amount}}. Confira o valor.',
     validWithoutAmount: 'Código válido, mas ele não informa o valor.',
+    alreadySaved: 'Esse boleto já está cadastrado na conta “{{payee}}”.',
+    alreadyPaid: 'Esse boleto é da conta “{{payee}}”, que já está paga.',
     errors: {
       LENGTH:
         'O código precisa ter {{expectedCount}} números, e este tem {{digitCount}}',
@@ -115,6 +123,7 @@ export const bills = {
       'Não há código para colar. Copie os números do boleto e tente de novo.',
     cameraDenied:
       'Sem acesso à câmera. Digite ou cole o código, ou libere a câmera nas configurações.',
+    cameraFailed: 'Não deu para abrir a câmera. Digite ou cole o código.',
     openSettings: 'Abrir configurações',
   },
   scanner: {
@@ -148,12 +157,22 @@ export const bills = {
     action: 'Marcar como paga',
     description: 'Se você pagou de outro jeito',
     title: 'Você já pagou a conta “{{payee}}”?',
-    messages: {
-      none: 'A conta sai da lista e os lembretes param. Nada é descontado do seu salário.',
-      monthly:
-        'A conta sai da lista e criamos a do mês seguinte. Nada é descontado do seu salário.',
-    },
+    message:
+      'Ela vai para “Pagas recentemente” e os lembretes dela param. Nada é descontado do seu salário.',
     confirm: 'Sim, já paguei',
+  },
+  markUnpaid: {
+    action: 'Desfazer',
+    title: 'Reabrir a conta “{{payee}}”?',
+    message:
+      'Ela deixa de estar marcada como paga e volta para as contas a pagar.',
+    confirm: 'Sim, reabrir',
+  },
+  paid: {
+    title: 'Pagas recentemente',
+    byMark: 'vencimento {{date}} · marcada como paga',
+    byPayment: 'vencimento {{date}} · paga pelo Fôlego',
+    openActivity: 'Ver no Extrato',
   },
   missing: {
     title: 'Essa conta não está mais em aberto',

@@ -6,19 +6,23 @@ import {
   parseMoney,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../hooks/useAccount';
+import { spacing } from '../../../theme';
 import { SwitchRow, TextField } from '../../ui';
 import type { BillFormState } from '../hooks/useBillForm';
 import { BoletoField } from './BoletoField';
 import { DueDateField } from './DueDateField';
+import { DuplicateBoletoBanner } from './DuplicateBoletoBanner';
 import { PickerField } from './PickerField';
 
 interface BillFormFieldsProps {
+  billId: string;
   form: BillFormState;
   today: string;
 }
 
-export function BillFormFields({ form, today }: BillFormFieldsProps) {
+export function BillFormFields({ billId, form, today }: BillFormFieldsProps) {
   const { t } = useTranslation('bills');
   const { values, boleto, setValue, getErrorText } = form;
   const hasReminders = useAccount().data?.notifications.billReminders;
@@ -41,13 +45,14 @@ export function BillFormFields({ form, today }: BillFormFieldsProps) {
   }
 
   return (
-    <>
+    <View style={[styles.fields, form.isReadOnly && styles.readOnlyFields]}>
       <BoletoField
         digits={values.boletoDigits}
         today={today}
         emptyHint={t('boleto.optionalHint')}
         onChange={(digits) => setValue('boletoDigits', digits)}
       />
+      {boleto && <DuplicateBoletoBanner billId={billId} boleto={boleto} />}
       <TextField
         label={t('editor.payee')}
         placeholder={t('editor.payeePlaceholder')}
@@ -97,6 +102,11 @@ export function BillFormFields({ form, today }: BillFormFieldsProps) {
           setValue('recurrence', isMonthly ? 'monthly' : 'none')
         }
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  readOnlyFields: { opacity: 0.6, pointerEvents: 'none' },
+});

@@ -22,9 +22,8 @@ const CATEGORY_ICONS: Record<BillCategory, LucideIcon> = {
 interface BillItemProps {
   fields: BillFields;
   onPress: () => void;
-  deleteLabel: string;
   /** Undefined for a bill that cannot be deleted. */
-  onDelete?: () => void;
+  deletion?: { label: string; onDelete: () => void };
   /** The status below the payee. */
   children: ReactNode;
 }
@@ -32,8 +31,7 @@ interface BillItemProps {
 export function BillItem({
   fields,
   onPress,
-  deleteLabel,
-  onDelete,
+  deletion,
   children,
 }: BillItemProps) {
   // Releasing a swipe must not count as a press.
@@ -43,9 +41,9 @@ export function BillItem({
     <Pressable
       role="button"
       accessibilityActions={
-        onDelete && [{ name: 'delete', label: deleteLabel }]
+        deletion && [{ name: 'delete', label: deletion.label }]
       }
-      onAccessibilityAction={() => onDelete?.()}
+      onAccessibilityAction={() => deletion?.onDelete()}
       disabled={isSwiping}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.item, pressed && styles.pressedItem]}
@@ -62,14 +60,10 @@ export function BillItem({
       </View>
     </Pressable>
   );
-  if (!onDelete) return row;
+  if (!deletion) return row;
 
   return (
-    <SwipeToDelete
-      label={deleteLabel}
-      onDelete={onDelete}
-      onSwipingChange={setIsSwiping}
-    >
+    <SwipeToDelete {...deletion} onSwipingChange={setIsSwiping}>
       {row}
     </SwipeToDelete>
   );
@@ -84,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  // Opaque, because the delete action is drawn behind the row.
+  // Opaque, because the delete action is rendered behind the row.
   pressedItem: { backgroundColor: colors.divider },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },

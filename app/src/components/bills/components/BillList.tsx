@@ -2,7 +2,9 @@ import { groupBills, sumAmounts, type Bill } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
+import { queryKeys } from '../../../services/queryKeys';
 import { AppText } from '../../ui';
+import { useToday } from '../hooks/useToday';
 import { BillItem } from './BillItem';
 import { BillSection } from './BillSection';
 import type { DeletionTarget } from './DeleteBillModal';
@@ -10,24 +12,28 @@ import { DueDateText } from './DueDateText';
 
 interface BillListProps {
   bills: Bill[];
-  today: string;
+  /** The list's `today`. */
+  fetchedDate: string;
   onDelete: (target: DeletionTarget) => void;
 }
 
-export function BillList({ bills, today, onDelete }: BillListProps) {
+export function BillList({ bills, fetchedDate, onDelete }: BillListProps) {
   const { t } = useTranslation('bills');
   const navigation = useNavigation<AppNavigation>();
+  const today = useToday(fetchedDate, queryKeys.bills);
 
   function renderBill(bill: Bill) {
     const { id, payee, status, recurrence } = bill;
-    const requestDeletion = () => onDelete({ id, payee, isDraft: false });
+    const deletion = {
+      label: t('billDeletion.shortAction'),
+      onDelete: () => onDelete({ id, payee }),
+    };
     return (
       <BillItem
         key={id}
         fields={bill}
         onPress={() => navigation.navigate('PayBill', { billId: id })}
-        deleteLabel={t('billDeletion.shortAction')}
-        onDelete={status === 'paying' ? undefined : requestDeletion}
+        deletion={status === 'paying' ? undefined : deletion}
       >
         <AppText variant="detail">
           <DueDateText bill={bill} today={today} format="medium" />

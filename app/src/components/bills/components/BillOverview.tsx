@@ -4,13 +4,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
-import { SmsVerificationModal } from '../../auth';
+import { queryKeys } from '../../../services/queryKeys';
 import { BenefitsPausedBanner, StaleBalancesBanner } from '../../balance';
 import { Banner, Screen, UnsavedChangesGuard, useHeaderTitle } from '../../ui';
 import { UnresolvedRequestBanner } from '../../withdrawal';
 import { useBillPayment } from '../hooks/useBillPayment';
+import { useToday } from '../hooks/useToday';
 import { BillActionsCard } from './BillActionsCard';
 import { BillHeadline } from './BillHeadline';
+import { BillVerificationModal } from './BillVerificationModal';
 import { BoletoCard } from './BoletoCard';
 import { MarkPaidModal } from './MarkPaidModal';
 import { PaymentFields } from './PaymentFields';
@@ -28,6 +30,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   const navigation = useNavigation<AppNavigation>();
   // A covered screen cannot present the guard's modal on iOS.
   const isFocused = useIsFocused();
+  const today = useToday(home.today, queryKeys.home);
   const payment = useBillPayment(bill, home);
   const [isMarkingPaid, setIsMarkingPaid] = useState(false);
 
@@ -47,7 +50,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
           amountCents: payment.amountCents,
           dueDate: payment.boleto?.dueDate ?? bill.dueDate,
         }}
-        today={home.today}
+        today={today}
       />
       {!hasBillPay && payment.errorMessage && (
         <Banner tone="error" message={payment.errorMessage} />
@@ -77,12 +80,12 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
       )}
       {isMarkingPaid && (
         <MarkPaidModal
-          bill={bill}
+          bill={{ ...bill, boletoLine: payment.boleto?.line ?? null }}
           onMarked={navigation.goBack}
           onCancel={() => setIsMarkingPaid(false)}
         />
       )}
-      <SmsVerificationModal
+      <BillVerificationModal
         visible={payment.needsSmsCode}
         onVerified={payment.confirmPayment}
         onCancel={payment.cancelSmsVerification}

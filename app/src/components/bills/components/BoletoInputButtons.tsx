@@ -10,7 +10,8 @@ import { spacing } from '../../../theme';
 import { Banner, Button } from '../../ui';
 import { BoletoScannerModal } from './BoletoScannerModal';
 
-type InputState = 'idle' | 'scanning' | 'cameraDenied' | 'clipboardEmpty';
+type InputState =
+  'idle' | 'scanning' | 'cameraDenied' | 'cameraFailed' | 'clipboardEmpty';
 
 interface BoletoInputButtonsProps {
   today: string;
@@ -80,9 +81,18 @@ export function BoletoInputButtons({
           }}
         />
       )}
+      {state === 'cameraFailed' && (
+        <Banner
+          tone="warning"
+          icon={CameraOff}
+          message={t('boleto.cameraFailed')}
+          announced
+        />
+      )}
       {state === 'scanning' && (
         <BoletoScannerModal
           onRead={handleRead}
+          onError={() => setState('cameraFailed')}
           onClose={() => setState('idle')}
         />
       )}

@@ -6,11 +6,13 @@ import { Button, Screen, ScreenTitle } from '../../ui';
 
 interface BoletoScannerModalProps {
   onRead: (barcode: string) => void;
+  onError: () => void;
   onClose: () => void;
 }
 
 export function BoletoScannerModal({
   onRead,
+  onError,
   onClose,
 }: BoletoScannerModalProps) {
   const { t } = useTranslation('bills');
@@ -38,7 +40,7 @@ export function BoletoScannerModal({
           subtitle={t('scanner.instruction')}
         />
         <View style={styles.viewfinder}>
-          <BarcodeCamera onRead={onRead} />
+          <BarcodeCamera onRead={onRead} onError={onError} />
           <View style={styles.guide} />
         </View>
       </Screen>

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmationModal } from '../../ui';
 import { useBillMutation } from '../hooks/useBillMutation';
-import { deleteBill, discardDraft } from '../utils/billOperations';
+import { deleteBill } from '../utils/billOperations';
+import { discardDraft } from '../utils/draftOperations';
+import type { BillDraft } from '../utils/draftStorage';
 
 export interface DeletionTarget {
   id: string;
   payee: string;
-  isDraft: boolean;
+  /** If set, this draft is discarded instead. */
+  draft?: BillDraft;
 }
 
 interface DeleteBillModalProps {
@@ -16,16 +19,17 @@ interface DeleteBillModalProps {
 }
 
 export function DeleteBillModal({
-  target: { id, payee, isDraft },
+  target: { id, payee, draft },
   onDeleted,
   onCancel,
 }: DeleteBillModalProps) {
   const { t } = useTranslation('bills');
   const mutation = useBillMutation(
-    isDraft ? discardDraft : deleteBill,
+    (session) =>
+      draft ? discardDraft(session, draft) : deleteBill(session, id),
     onDeleted
   );
-  const textKey = isDraft ? 'draftDeletion' : 'billDeletion';
+  const textKey = draft ? 'draftDeletion' : 'billDeletion';
 
   return (
     <ConfirmationModal
@@ -36,7 +40,7 @@ export function DeleteBillModal({
       confirmLabel={t(`${textKey}.confirm`)}
       busy={mutation.isPending}
       error={mutation.errorMessage}
-      onConfirm={() => mutation.mutate(id)}
+      onConfirm={() => mutation.mutate()}
       onCancel={onCancel}
     />
   );

@@ -5,6 +5,8 @@ import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { SelectionField } from './SelectionField';
 
+type PickerState = 'closed' | 'open' | 'failed';
+
 interface DueDateFieldProps {
   /** Empty until a date is chosen. */
   date: string;
@@ -25,7 +27,7 @@ export function DueDateField({
   const { t } = useTranslation(['bills', 'ui']);
   const { DatePicker } = useServices();
   const { formatDate } = useDateFormatter();
-  const [isOpen, setIsOpen] = useState(false);
+  const [pickerState, setPickerState] = useState<PickerState>('closed');
 
   return (
     <>
@@ -36,19 +38,20 @@ export function DueDateField({
         placeholder={t('editor.dueDatePlaceholder')}
         isReadOnly={isEncoded}
         hint={isEncoded ? t('editor.encoded') : undefined}
-        error={error}
-        onPress={() => setIsOpen(true)}
+        error={pickerState === 'failed' ? t('editor.calendarFailed') : error}
+        onPress={() => setPickerState('open')}
       />
-      {isOpen && (
+      {pickerState === 'open' && (
         <DatePicker
           initialDate={date || today}
           confirmLabel={t('editor.done')}
           cancelLabel={t('ui:cancel')}
           onConfirm={(selectedDate) => {
-            setIsOpen(false);
+            setPickerState('closed');
             onChange(selectedDate);
           }}
-          onCancel={() => setIsOpen(false)}
+          onCancel={() => setPickerState('closed')}
+          onError={() => setPickerState('failed')}
         />
       )}
     </>

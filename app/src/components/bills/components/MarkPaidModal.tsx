@@ -22,11 +22,11 @@ export function MarkPaidModal({
     <ConfirmationModal
       visible
       title={t('markPaid.title', { payee: bill.payee })}
-      message={t(`markPaid.messages.${bill.recurrence}`)}
+      message={t('markPaid.message')}
       confirmLabel={t('markPaid.confirm')}
       busy={mutation.isPending}
       error={mutation.errorMessage}
-      onConfirm={() => mutation.mutate(bill.id)}
+      onConfirm={() => mutation.mutate(bill)}
       onCancel={onCancel}
     />
   );

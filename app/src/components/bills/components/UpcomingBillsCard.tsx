@@ -3,8 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { TabScreenProps } from '../../../navigation/routes';
+import { queryKeys } from '../../../services/queryKeys';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { AppText, Card, TextLink } from '../../ui';
+import { useToday } from '../hooks/useToday';
 import { DueDateText } from './DueDateText';
 
 interface UpcomingBillsCardProps {
@@ -12,9 +14,13 @@ interface UpcomingBillsCardProps {
   today: string;
 }
 
-export function UpcomingBillsCard({ bills, today }: UpcomingBillsCardProps) {
+export function UpcomingBillsCard({
+  bills,
+  today: fetchedDate,
+}: UpcomingBillsCardProps) {
   const { t } = useTranslation('bills');
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const today = useToday(fetchedDate, queryKeys.home);
 
   if (bills.length === 0) {
     return (

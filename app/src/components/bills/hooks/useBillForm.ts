@@ -1,6 +1,7 @@
 import { formatMoney, MAX_AMOUNT_CENTS, type BillFields } from '@folego/core';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   buildFormValues,
   parseBillForm,
@@ -11,6 +12,7 @@ import {
 interface BillFormOptions {
   initialFields?: BillFields;
   today: string;
+  isReadOnly: boolean;
   onSubmit: (fields: BillFields) => void;
 }
 
@@ -19,14 +21,19 @@ export type BillFormState = ReturnType<typeof useBillForm>;
 export function useBillForm({
   initialFields,
   today,
+  isReadOnly,
   onSubmit,
 }: BillFormOptions) {
   const { t } = useTranslation('bills');
   const formik = useFormik({
     initialValues: buildFormValues(initialFields),
-    onSubmit: async (values) => {
+    onSubmit: async (values, { resetForm }) => {
       const { fields } = parseBillForm(values, today);
-      if (fields) onSubmit(fields);
+      if (!fields) return;
+      Keyboard.dismiss();
+      // Submitted values are stored, so they no longer count as unsaved changes.
+      resetForm({ values });
+      onSubmit(fields);
     },
   });
   const { boleto, hasInvalidBoleto, errors } = parseBillForm(
@@ -38,6 +45,7 @@ export function useBillForm({
   return {
     values: formik.values,
     isDirty: formik.dirty,
+    isReadOnly,
     boleto,
     hasInvalidBoleto,
     hasVisibleErrors: Object.keys(visibleErrors).length > 0,
@@ -46,7 +54,7 @@ export function useBillForm({
       name: Name,
       value: BillFormValues[Name]
     ) {
-      void formik.setFieldValue(name, value);
+      if (!isReadOnly) void formik.setFieldValue(name, value);
     },
     getErrorText(name: keyof BillFormErrors): string | undefined {
       const errorKey = visibleErrors[name];

@@ -7,8 +7,7 @@ import {
 import { useState } from 'react';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useWithdrawalSubmission } from '../../withdrawal';
-import { isPendingDraft } from '../utils/draftStorage';
-import { useBillDrafts } from './useBillDrafts';
+import { usePendingDrafts } from './useBillDrafts';
 
 export type BillPaymentState = ReturnType<typeof useBillPayment>;
 
@@ -18,17 +17,16 @@ export function useBillPayment(bill: Bill, home: Home) {
     useWithdrawalSubmission();
   const [boletoDigits, setBoletoDigits] = useState('');
   const [needsSmsCode, setNeedsSmsCode] = useState(false);
-  // Until the edit is sent, the server would pay the line and the amount that it replaces.
-  const hasPendingEdit = useBillDrafts().some(
-    (draft) => draft.id === bill.id && isPendingDraft(draft)
-  );
+  const [submittedLine, setSubmittedLine] = useState<string>();
+  // Until the edit is sent, this screen has the line and the amount that it replaces.
+  const hasPendingEdit = usePendingDrafts().some(({ id }) => id === bill.id);
 
   const boletoResult = parseBoletoLine(
     bill.boletoLine ?? boletoDigits,
     home.today
   );
   const boleto = boletoResult.valid ? boletoResult : null;
-  // This one value is drawn and sent, so the confirmed amount is always the one on screen.
+  // This one value is shown and sent, so the confirmed amount is always the one on screen.
   const amountCents = boleto?.amountCents ?? bill.amountCents;
   const employmentId = home.employment.id;
   // During a submission, a refetched balance can already include this payment.
@@ -42,13 +40,14 @@ export function useBillPayment(bill: Bill, home: Home) {
 
   async function confirmPayment() {
     setNeedsSmsCode(false);
+    setSubmittedLine(boleto?.line);
     const serverRefusalCode = await submitWithdrawal({
       kind: 'billPayment',
       billId: bill.id,
       body: {
         employmentId,
         expectedAmountCents: amountCents,
-        boletoLine: bill.boletoLine === null ? boleto?.line : undefined,
+        boletoLine: boleto?.line,
       },
     });
     if (serverRefusalCode === 'SMS_VERIFICATION_REQUIRED')
@@ -70,7 +69,7 @@ export function useBillPayment(bill: Bill, home: Home) {
       isOnline && !hasPendingEdit && boleto !== null && refusalCode === null,
     confirmPayment,
     isSubmitting,
-    errorMessage,
+    errorMessage: boleto?.line === submittedLine ? errorMessage : null,
     needsSmsCode,
     cancelSmsVerification: () => setNeedsSmsCode(false),
   };

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { LINE_143 } from '../support/billFactories';
+import { setUpTestServer } from '../support/testServer';
+import { fillField } from './accountSteps';
+import { expectText, pressButton } from './advanceSteps';
+import {
+  expectScheduledTitles,
+  launchWithBills,
+  LINE_LABEL,
+} from './billSteps';
+
+const server = setUpTestServer();
+
+async function launchPayBill(recurrence) {
+  const context = await launchWithBills(server, [{ recurrence }]);
+  await pressButton(/Energia/);
+  return context;
+}
+
+async function markAsPaid() {
+  await pressButton(/Marcar como paga/);
+  await pressButton('Sim, já paguei');
+  await screen.findByText('Pagas recentemente');
+}
+
+async function undoMark() {
+  await pressButton(/Desfazer/);
+  await pressButton('Sim, reabrir');
+}
+
+test('a monthly bill marked as paid is listed as paid, below its successor', async () => {
+  await launchPayBill('monthly');
+  await markAsPaid();
+  await expectText('vence em 20/10 · mensal');
+  await expectText('vencimento 20/09 · marcada como paga');
+});
+
+test('a line entered before the mark is refused for the successor', async () => {
+  await launchPayBill('monthly');
+  await fillField(LINE_LABEL, LINE_143);
+  await markAsPaid();
+
+  await pressButton(/vence em 20\/10/);
+  await fillField(LINE_LABEL, LINE_143);
+  await pressButton('Confirmar pagamento');
+
+  await expectText(/Esse boleto já foi pago/);
+});
+
+test('undoing a mark lists the bill as open', async () => {
+  await launchPayBill('none');
+  await markAsPaid();
+  await undoMark();
+  await expectText('vence em 20/09');
+  expect(screen.queryByText('Pagas recentemente')).toBeNull();
+});
+
+test('undoing a mark restores the reminders', async () => {
+  const { app } = await launchPayBill('none');
+  await markAsPaid();
+  await undoMark();
+  await expectScheduledTitles(app, [
+    'Energia vence em 3 dias',
+    'Energia vence hoje',
+  ]);
+});
+
+test('undoing a mark offline shows the network error', async () => {
+  const { app } = await launchPayBill('none');
+  await markAsPaid();
+  await app.setOnline(false);
+  await undoMark();
+  await expectText(/Não foi possível conectar/);
+});
