@@ -8,7 +8,7 @@ export function createCameraStandIn() {
 
   function BarcodeCamera({ onRead, onError }: BarcodeCameraProps) {
     useEffect(() => reads.addListener(onRead), [onRead]);
-    useEffect(() => errors.addListener(() => onError?.()), [onError]);
+    useEffect(() => errors.addListener(onError), [onError]);
     return null;
   }
 

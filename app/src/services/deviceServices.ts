@@ -91,7 +91,7 @@ export interface BarcodeCameraProps {
   /** Receives every Interleaved 2 of 5 read, valid or not. */
   onRead: (barcode: string) => void;
   /** The camera could not start. */
-  onError?: () => void;
+  onError: () => void;
 }
 
 export interface DatePickerProps {
@@ -102,7 +102,7 @@ export interface DatePickerProps {
   onConfirm: (date: string) => void;
   onCancel: () => void;
   /** The picker could not open. */
-  onError?: () => void;
+  onError: () => void;
 }
 
 /** The device capabilities that an entry point hands to the app. */

@@ -17,7 +17,7 @@ export function AndroidDatePicker({
 }: DatePickerProps) {
   const handleConfirm = useEffectEvent(onConfirm);
   const handleCancel = useEffectEvent(onCancel);
-  const handleError = useEffectEvent(() => onError?.());
+  const handleError = useEffectEvent(onError);
 
   useEffect(() => {
     DateTimePickerAndroid.open({
