@@ -1,6 +1,11 @@
 import { startEndpointServer } from './endpointServer';
 
-const FORWARDED_HEADERS = ['authorization', 'content-type', 'idempotency-key'];
+const FORWARDED_HEADERS = [
+  'authorization',
+  'content-type',
+  'idempotency-key',
+  'x-app-version',
+];
 
 /** The network between the app and `serverUrl`. Faults apply to the next call of a named endpoint. */
 export function createNetwork(serverUrl, isOnline) {
@@ -46,7 +51,7 @@ export function createNetwork(serverUrl, isOnline) {
       pendingFaults.push({ name, dropsRequest: true });
     },
 
-    /** The server handles the request, and the connection breaks before the app hears of it. */
+    /** The server handles the request, and the connection breaks before the response. */
     dropNextResponse(name) {
       pendingFaults.push({ name, dropsResponse: true });
     },

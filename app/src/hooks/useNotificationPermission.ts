@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import type { PermissionStatus } from '../services/deviceServices';
 import { queryKeys } from '../services/queryKeys';
 import { useServices } from './useServices';
@@ -23,5 +24,15 @@ export function useNotificationPermission() {
     return status;
   }
 
-  return { permissionStatus, requestPermission };
+  /** Opens the system settings if the request showed no prompt. */
+  async function enableNotifications() {
+    // Android reports `requestable` also when it will show no prompt, so only iOS can tell.
+    const showsPrompt =
+      Platform.OS === 'ios' && permissionStatus === 'requestable';
+    const status = await requestPermission();
+    if (status === 'blocked' && !showsPrompt)
+      await permissions.openSystemSettings();
+  }
+
+  return { permissionStatus, requestPermission, enableNotifications };
 }

@@ -1,24 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AppScreenProps } from '../../navigation/routes';
+import type { AppNavigation, AppScreenProps } from '../../navigation/routes';
 import { SupportLink } from '../auth';
 import { Button, IconButton, QueryPlaceholder, Screen } from '../ui';
 import { ReceiptDetails } from './components/ReceiptDetails';
+import { RequestStatus } from './components/RequestStatus';
 import { ShareReceiptButton } from './components/ShareReceiptButton';
-import { StoredRequestStatus } from './components/StoredRequestStatus';
-import { useRequestStore, useStoredRequest } from './hooks/useRequestStore';
-import { useWithdrawalPolling } from './hooks/useWithdrawalPolling';
+import { useReceipt } from './hooks/useReceipt';
+import type { WithdrawalReference } from './utils/trackedRequest';
 
 export function ReceiptScreen({
   navigation,
   route,
 }: AppScreenProps<'Receipt'>) {
   const { t } = useTranslation('withdrawal');
-  const { id } = route.params;
-  const { query, hasPollingEnded } = useWithdrawalPolling(route.params);
-  const store = useRequestStore();
-  const storedRequest = useStoredRequest();
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -33,37 +30,27 @@ export function ReceiptScreen({
     });
   }, [navigation, t]);
 
-  // A request that was not sent is kept until the employee has seen that and closed the receipt.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        if (store.getRequest()?.state === 'notSent') store.removeRequest(id);
-      }),
-    [navigation, store, id]
-  );
+  // A pressed alert can replace the route's id.
+  return <Receipt key={route.params.id} {...route.params} />;
+}
+
+function Receipt(reference: WithdrawalReference) {
+  const { t } = useTranslation('withdrawal');
+  const navigation = useNavigation<AppNavigation>();
+  const { query, request, isDelayed } = useReceipt(reference);
 
   function renderContent() {
     if (query.data)
-      return (
-        <ReceiptDetails
-          withdrawal={query.data}
-          hasPollingEnded={hasPollingEnded}
-        />
-      );
-    if (storedRequest?.id === id && storedRequest.state !== 'accepted') {
-      return (
-        <StoredRequestStatus
-          storedRequest={storedRequest}
-          hasPollingEnded={hasPollingEnded}
-        />
-      );
-    }
+      return <ReceiptDetails withdrawal={query.data} isDelayed={isDelayed} />;
+    if (request?.state === 'unacknowledged' || request?.state === 'notSent')
+      return <RequestStatus trackedRequest={request} isDelayed={isDelayed} />;
     return <QueryPlaceholder query={query} />;
   }
 
   return (
     <Screen
-      onRefresh={query.refetch}
+      // A second GET in flight could deliver the statuses out of order.
+      onRefresh={() => query.refetch({ cancelRefetch: false })}
       footer={
         <>
           {query.data && <ShareReceiptButton withdrawal={query.data} />}

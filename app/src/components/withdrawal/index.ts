@@ -1,9 +1,17 @@
 export { UnresolvedRequestBanner } from './components/UnresolvedRequestBanner';
+export { useTrackedRequests } from './hooks/useRequestTracker';
 export { useWithdrawalSubmission } from './hooks/useWithdrawalSubmission';
 export { useWithdrawalTexts } from './hooks/useWithdrawalTexts';
+export {
+  InterruptedRequestRedirect,
+  InterruptedRequestRedirect as StoredRequestRecovery,
+} from './InterruptedRequestRedirect';
 export { ReceiptScreen } from './ReceiptScreen';
-export { StoredRequestProvider } from './StoredRequestProvider';
-export { StoredRequestRecovery } from './StoredRequestRecovery';
+export {
+  RequestTrackerProvider,
+  RequestTrackerProvider as StoredRequestProvider,
+} from './RequestTrackerProvider';
 export { invalidateDependentQueries } from './utils/invalidateDependentQueries';
 export { STATUS_APPEARANCE } from './utils/statusAppearance';
+export type { TrackedRequest } from './utils/trackedRequest';
 export { getDisplayStatus } from './utils/withdrawalStatus';

@@ -44,11 +44,11 @@ export const withdrawal: typeof portuguese = {
     net: 'Amount',
     date: 'Date',
     amount: 'Amount advanced',
-    failedAmount: 'Amount requested',
     fee: 'Fee',
     feeNotCharged: 'Not charged',
     payee: 'Payee',
     boletoLine: 'Boleto line',
+    employee: 'Name',
     employer: 'Employer',
     authCode: 'Authentication code',
   },
@@ -89,11 +89,17 @@ export const withdrawal: typeof portuguese = {
     expired:
       'The request did not reach us in time. Make a new one if you still need it.',
   },
-  unresolved: {
-    processing: 'Your request for {{amount}} is processing.',
-    failed: 'Your request for {{amount}} was not sent.',
-    open: 'View request',
+  requestStates: {
+    unacknowledged:
+      'We are checking whether your request for {{amount}} arrived.',
+    accepted: 'Your request for {{amount}} is processing.',
+    notSent: 'Your request for {{amount}} was not sent.',
+    paid: 'All done: your request for {{amount}} was paid.',
+    failed: 'Your request for {{amount}} was rejected by the bank.',
   },
+  openRequest: 'View request',
+  blocked:
+    'We are still checking your request for {{amount}}. Wait for its result before confirming another.',
   sharing: {
     button: 'Share',
     title: 'Fôlego receipt',

@@ -43,11 +43,11 @@ export const withdrawal = {
     net: 'Valor',
     date: 'Data',
     amount: 'Valor antecipado',
-    failedAmount: 'Valor pedido',
     fee: 'Tarifa',
     feeNotCharged: 'Não cobrada',
     payee: 'Conta',
     boletoLine: 'Código do boleto',
+    employee: 'Nome',
     employer: 'Empresa',
     authCode: 'Autenticação',
   },
@@ -88,11 +88,16 @@ export const withdrawal = {
     expired:
       'O pedido não chegou até nós a tempo. Se ainda precisar, faça um novo.',
   },
-  unresolved: {
-    processing: 'Seu pedido de {{amount}} está em processamento.',
-    failed: 'Seu pedido de {{amount}} não foi enviado.',
-    open: 'Ver pedido',
+  requestStates: {
+    unacknowledged: 'Estamos conferindo se seu pedido de {{amount}} chegou.',
+    accepted: 'Seu pedido de {{amount}} está em processamento.',
+    notSent: 'Seu pedido de {{amount}} não foi enviado.',
+    paid: 'Tudo certo: seu pedido de {{amount}} foi pago.',
+    failed: 'Seu pedido de {{amount}} foi recusado pelo banco.',
   },
+  openRequest: 'Ver pedido',
+  blocked:
+    'Ainda estamos conferindo seu pedido de {{amount}}. Espere o resultado dele antes de confirmar outro.',
   sharing: {
     button: 'Compartilhar',
     title: 'Comprovante Fôlego',

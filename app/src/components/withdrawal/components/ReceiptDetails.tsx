@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { Banner, Card, OfflineBanner, ValueRow } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
-import { getPaymentStatus } from '../utils/withdrawalStatus';
+import { getHeadlineAmount, getPaymentStatus } from '../utils/withdrawalStatus';
 import { DeductionsCard } from './DeductionsCard';
+import { DelayBanner } from './DelayBanner';
 import { ReceiptHeadline } from './ReceiptHeadline';
 import { ReceiptTimeline } from './ReceiptTimeline';
 
 interface ReceiptDetailsProps {
   withdrawal: Withdrawal;
-  hasPollingEnded: boolean;
+  isDelayed: boolean;
 }
 
-export function ReceiptDetails({
-  withdrawal,
-  hasPollingEnded,
-}: ReceiptDetailsProps) {
+export function ReceiptDetails({ withdrawal, isDelayed }: ReceiptDetailsProps) {
   const { t } = useTranslation('withdrawal');
   const translateError = useErrorTranslator();
   const rows = useReceiptRows(withdrawal);
@@ -32,7 +30,7 @@ export function ReceiptDetails({
       <ReceiptHeadline
         status={status}
         title={title}
-        cents={withdrawal.netCents}
+        cents={getHeadlineAmount(withdrawal)}
         caption={
           withdrawal.status === 'repaid'
             ? t('repaidCaption', { typeName })
@@ -40,9 +38,7 @@ export function ReceiptDetails({
         }
       />
       {status === 'processing' && <OfflineBanner message={t('offline')} />}
-      {status === 'processing' && hasPollingEnded && (
-        <Banner title={t('delayed.title')} message={t('delayed.accepted')} />
-      )}
+      {status === 'processing' && isDelayed && <DelayBanner state="accepted" />}
       {status === 'failed' && (
         <Banner
           tone="error"

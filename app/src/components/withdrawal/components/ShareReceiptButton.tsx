@@ -2,10 +2,11 @@ import { formatMoney, type Withdrawal } from '@folego/core';
 import { useMutation } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { Button, InlineError } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
-import { getPaymentStatus } from '../utils/withdrawalStatus';
+import { getHeadlineAmount, getPaymentStatus } from '../utils/withdrawalStatus';
 
 interface ShareReceiptButtonProps {
   withdrawal: Withdrawal;
@@ -14,6 +15,7 @@ interface ShareReceiptButtonProps {
 export function ShareReceiptButton({ withdrawal }: ShareReceiptButtonProps) {
   const { t } = useTranslation('withdrawal');
   const { share } = useServices();
+  const employeeName = useAccount().data?.employment?.employeeName ?? '';
   const sharing = useMutation({
     mutationFn: (text: string) => share.shareText(text),
   });
@@ -24,7 +26,9 @@ export function ShareReceiptButton({ withdrawal }: ShareReceiptButtonProps) {
       label: t('rows.status'),
       value: t(`statuses.${getPaymentStatus(withdrawal)}`),
     },
-    { label: t('rows.net'), value: formatMoney(withdrawal.netCents) },
+    { label: t('rows.net'), value: formatMoney(getHeadlineAmount(withdrawal)) },
+    { label: t('rows.employee'), value: employeeName },
+    { label: t('rows.employer'), value: withdrawal.employerName },
     ...useReceiptRows(withdrawal),
   ];
   const lines = [

@@ -24,12 +24,13 @@ export function useReceiptRows(withdrawal: Withdrawal): ReceiptRow[] {
       value: formatDateTime(withdrawal.settledAt ?? withdrawal.createdAt),
     },
   ];
+  if (destination && !hasFailed)
+    rows.push({
+      label: t('rows.amount'),
+      value: formatMoney(withdrawal.amountCents),
+    });
   if (destination) {
     rows.push(
-      {
-        label: t(hasFailed ? 'rows.failedAmount' : 'rows.amount'),
-        value: formatMoney(withdrawal.amountCents),
-      },
       {
         label: t('rows.fee'),
         value: hasFailed

@@ -7,22 +7,19 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../../hooks/useApi';
 import { useDeviceAuthentication } from '../../../hooks/useDeviceAuthentication';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { useServices } from '../../../hooks/useServices';
 import type { AppNavigation } from '../../../navigation/routes';
 import type { RequestErrorCode } from '../../../services/requestError';
-import { queryKeys } from '../../../services/queryKeys';
 import { invalidateDependentQueries } from '../utils/invalidateDependentQueries';
-import { submitRequest } from '../utils/requestDelivery';
 import {
   getRequestAmount,
-  getWithdrawalReference,
+  isUnacknowledgedRequest,
   type WithdrawalReference,
   type WithdrawalRequest,
-} from '../utils/storedRequest';
-import { useRequestStore } from './useRequestStore';
+} from '../utils/trackedRequest';
+import { useRequestTracker, useTrackedRequests } from './useRequestTracker';
 
 const mutationKey = ['submitWithdrawal'];
 
@@ -31,12 +28,17 @@ export function useWithdrawalSubmission() {
   const { t } = useTranslation('withdrawal');
   const navigation = useNavigation<AppNavigation>();
   const queryClient = useQueryClient();
-  const api = useApi();
-  const store = useRequestStore();
+  const tracker = useRequestTracker();
+  const requests = useTrackedRequests();
   const { generateUuid, haptics } = useServices();
   const authenticateUser = useDeviceAuthentication();
   const translateError = useErrorTranslator();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isSubmitting = useIsMutating({ mutationKey }) > 0;
+  // While an earlier request may or may not have arrived, a new one could duplicate it.
+  const blockingRequest = isSubmitting
+    ? undefined
+    : requests.find(isUnacknowledgedRequest);
 
   // The form leaves the stack, so going back cannot lead to a second confirmation.
   function openReceipt(params: WithdrawalReference) {
@@ -50,8 +52,8 @@ export function useWithdrawalSubmission() {
   }
 
   function reportRefusal(id: string, code: RequestErrorCode) {
-    // If the employee has left the screen, the stored request reports the refusal on Home.
-    if (navigation.isFocused()) store.removeRequest(id);
+    // If the employee has left the screen, Home's banner reports the refusal.
+    if (navigation.isFocused()) tracker.markOutcomeSeen(id);
     if (code === 'SMS_VERIFICATION_REQUIRED') return;
     haptics.triggerFeedback('error');
     setErrorMessage(translateError(code));
@@ -60,13 +62,6 @@ export function useWithdrawalSubmission() {
   async function confirmAndSend(
     request: WithdrawalRequest
   ): Promise<RequestErrorCode | null> {
-    await store.restoration;
-    const earlierRequest = store.getRequest();
-    if (earlierRequest?.state === 'unacknowledged') {
-      openReceipt(getWithdrawalReference(earlierRequest));
-      return null;
-    }
-
     const amount = formatMoney(getRequestAmount(request));
     const { isAuthenticated, failureText } = await authenticateUser(
       t(`prompt.${request.kind}`, { amount })
@@ -75,18 +70,17 @@ export function useWithdrawalSubmission() {
     if (!isAuthenticated) return null;
 
     const id = generateUuid();
-    const outcome = await submitRequest({ api, store }, id, request);
-    const refetch = invalidateDependentQueries(queryClient);
-    if (outcome.state === 'notSent') {
-      reportRefusal(id, outcome.refusalCode);
+    const { withdrawal, refusalCode } = await tracker.submitRequest(
+      id,
+      request
+    );
+    if (refusalCode) {
+      reportRefusal(id, refusalCode);
       // The next confirmation must be of the current figures.
-      await refetch;
-      return outcome.refusalCode;
+      await invalidateDependentQueries(queryClient);
+      return refusalCode;
     }
-    if (outcome.state === 'accepted') {
-      queryClient.setQueryData(queryKeys.withdrawal(id), outcome.withdrawal);
-      haptics.triggerFeedback('success');
-    }
+    if (withdrawal) haptics.triggerFeedback('success');
     openReceipt({ kind: request.kind, id });
     return null;
   }
@@ -104,11 +98,22 @@ export function useWithdrawalSubmission() {
   async function submitWithdrawal(
     request: WithdrawalRequest
   ): Promise<RequestErrorCode | null> {
-    // Read from the cache because a second tap can arrive before the button is redrawn as busy.
+    if (blockingRequest) return null;
+    // Read from the cache because a second tap can arrive before the button renders as busy.
     if (queryClient.isMutating({ mutationKey }) > 0) return null;
     return mutateAsync(request).catch(() => null);
   }
 
-  const isSubmitting = useIsMutating({ mutationKey }) > 0;
-  return { submitWithdrawal, isSubmitting, errorMessage, serverRefusalCode };
+  return {
+    submitWithdrawal,
+    isSubmitting,
+    /** `submitWithdrawal` does nothing while this is true, and `errorMessage` says why. */
+    isBlocked: blockingRequest !== undefined,
+    errorMessage: blockingRequest
+      ? t('blocked', {
+          amount: formatMoney(getRequestAmount(blockingRequest.request)),
+        })
+      : errorMessage,
+    serverRefusalCode,
+  };
 }

@@ -15,3 +15,10 @@ export function getPaymentStatus(withdrawal: Withdrawal) {
 export function isSettled(withdrawal: Withdrawal): boolean {
   return getDisplayStatus(withdrawal) !== 'processing';
 }
+
+/** A rejected payment has no fee and no payout, so only the amount requested describes it. */
+export function getHeadlineAmount(withdrawal: Withdrawal): number {
+  return withdrawal.status === 'failed'
+    ? withdrawal.amountCents
+    : withdrawal.netCents;
+}

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { Banner, OfflineBanner } from '../../ui';
-import { getRequestAmount, type StoredRequest } from '../utils/storedRequest';
+import { getRequestAmount, type TrackedRequest } from '../utils/trackedRequest';
+import { DelayBanner } from './DelayBanner';
 import { ReceiptHeadline } from './ReceiptHeadline';
 
-interface StoredRequestStatusProps {
-  storedRequest: StoredRequest;
-  hasPollingEnded: boolean;
+interface RequestStatusProps {
+  trackedRequest: TrackedRequest;
+  isDelayed: boolean;
 }
 
 /** The receipt of a request for which the server has returned no withdrawal. */
-export function StoredRequestStatus({
-  storedRequest: { request, state, refusalCode },
-  hasPollingEnded,
-}: StoredRequestStatusProps) {
+export function RequestStatus({
+  trackedRequest: { request, state, refusalCode },
+  isDelayed,
+}: RequestStatusProps) {
   const { t } = useTranslation('withdrawal');
   const translateError = useErrorTranslator();
   const amountProps = {
@@ -47,12 +48,8 @@ export function StoredRequestStatus({
         {...amountProps}
       />
       <OfflineBanner message={t('offline')} />
-      {hasPollingEnded ? (
-        <Banner
-          tone="warning"
-          title={t('delayed.title')}
-          message={t('delayed.unacknowledged')}
-        />
+      {isDelayed ? (
+        <DelayBanner state="unacknowledged" />
       ) : (
         <Banner
           title={t('unacknowledged.title')}
