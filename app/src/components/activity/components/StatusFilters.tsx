@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Chip } from '../../ui';
 import { ACTIVITY_FILTERS, type ActivityFilter } from '../hooks/useActivity';
@@ -15,12 +15,7 @@ export function StatusFilters({
 }: StatusFiltersProps) {
   const { t } = useTranslation('activity');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.chips}>
       {ACTIVITY_FILTERS.map((filter) => (
         <Chip
           key={filter}
@@ -29,11 +24,10 @@ export function StatusFilters({
           onPress={() => onSelect(filter)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.page },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
