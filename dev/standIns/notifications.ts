@@ -44,12 +44,15 @@ export function createNotificationStandIn(): NotificationStandIn {
         standIn.displayed.push(notification);
       },
       async replaceSchedule(notifications) {
-        // A phone accepts no new trigger in the past, and keeps one that is only late.
+        const now = Date.now();
         const pendingIds = new Set(standIn.scheduled.map(({ id }) => id));
-        standIn.scheduled = notifications
-          .filter(
-            ({ id, timestamp }) => timestamp > Date.now() || pendingIds.has(id)
+        standIn.displayed.push(
+          ...notifications.filter(
+            ({ id, timestamp }) => timestamp <= now && pendingIds.has(id)
           )
+        );
+        standIn.scheduled = notifications
+          .filter(({ timestamp }) => timestamp > now)
           .sort((first, second) => first.timestamp - second.timestamp);
       },
       async cancelAllNotifications() {

@@ -1,4 +1,4 @@
-import { uuidSchema, type Alert } from '@folego/core';
+import { uuidSchema, type Alert, type AlertSchedule } from '@folego/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Unsubscribe } from './deviceServices';
@@ -57,7 +57,10 @@ export function createPushGateway({
 
   async function fetchSchedule() {
     await registerToken();
-    return api.callEndpoint('getAlerts');
+    const since = queryClient.getQueryData<AlertSchedule>(
+      queryKeys.alerts
+    )?.serverTime;
+    return api.callEndpoint('getAlerts', { query: { since } });
   }
 
   return {
@@ -68,7 +71,13 @@ export function createPushGateway({
         queryKey: queryKeys.alerts,
         queryFn: fetchSchedule,
         refetchInterval: POLLING_INTERVAL_MS,
-        notifyOnChangeProps: ['data', 'dataUpdatedAt'],
+        // The last two deliver the cached schedule when no new one can be fetched.
+        notifyOnChangeProps: [
+          'data',
+          'dataUpdatedAt',
+          'isPaused',
+          'errorUpdatedAt',
+        ],
       });
       return observer.subscribe(({ data, dataUpdatedAt }) => {
         if (!data) return;

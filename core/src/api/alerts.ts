@@ -22,6 +22,7 @@ const alertSchema = z.discriminatedUnion('kind', [
     amountCents: z.int(),
     dueDate: upcomingBillSchema.shape.dueDate,
     daysUntilDue: z.int().describe('Counted from the day of triggerAt'),
+    isBeingPaid: z.boolean().describe('A payment of the bill is processing'),
   }),
   baseAlertSchema.extend({
     kind: z.literal('withdrawalOutcome'),
@@ -60,6 +61,13 @@ export const alertEndpoints = {
     path: '/alerts',
     summary:
       'List the alerts that trigger from 24 hours ago onward, earliest first.',
+    query: z.object({
+      since: timestampSchema
+        .optional()
+        .describe(
+          'serverTime of the previous response. Lists from then onward if that is earlier'
+        ),
+    }),
     status: 200,
     response: alertScheduleSchema,
   },

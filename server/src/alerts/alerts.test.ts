@@ -1,7 +1,8 @@
 import {
   createBill,
-  LINE_143,
+  generateUniqueLine,
   payBill,
+  requestBillPayment,
 } from '../../../test/support/billFactories';
 import { createEmployee } from '../../../test/support/factories';
 import { requireSuccess } from '../../../test/support/httpClient';
@@ -14,12 +15,13 @@ beforeEach(async () => {
   employee = await createEmployee(server);
 });
 
-async function listAlerts() {
-  return (await requireSuccess(employee.http.get('/alerts'))).alerts;
+async function listAlerts(query = {}) {
+  return (await requireSuccess(employee.http.get('/alerts').query(query)))
+    .alerts;
 }
 
-async function listTriggerTimes() {
-  return (await listAlerts()).map(({ triggerAt }) => triggerAt);
+async function listTriggerTimes(query) {
+  return (await listAlerts(query)).map(({ triggerAt }) => triggerAt);
 }
 
 function putTimeZone(timeZone) {
@@ -71,6 +73,23 @@ describe('bill reminders', () => {
     expect(await listTriggerTimes()).toEqual(['2027-09-10T12:00:00.000Z']);
   });
 
+  test('since lists the reminders after it that are more than 24 hours old', async () => {
+    await createBill(employee, { dueDate: '2027-09-07' });
+    expect(await listTriggerTimes({ since: '2027-09-05T12:00:00Z' })).toEqual([
+      '2027-09-07T12:00:00.000Z',
+    ]);
+  });
+
+  test('a bill whose payment is processing has isBeingPaid', async () => {
+    server.paymentGateway.mode = 'slow';
+    const bill = await createBill(employee, {
+      boletoLine: generateUniqueLine(),
+      remindDaysBefore: 0,
+    });
+    await requireSuccess(requestBillPayment(employee, bill));
+    expect(await listAlerts()).toMatchObject([{ isBeingPaid: true }]);
+  });
+
   test("a paid monthly bill's reminders are replaced by its successor's", async () => {
     const { id } = await createBill(employee, { recurrence: 'monthly' });
     await employee.http.post(`/bills/${id}/mark-paid`);
@@ -98,7 +117,7 @@ describe('withdrawal outcomes', () => {
     server.paymentGateway.mode = 'refusing';
     await payBill(
       employee,
-      await createBill(employee, { boletoLine: LINE_143 })
+      await createBill(employee, { boletoLine: generateUniqueLine() })
     );
     expect(await listAlerts()).toMatchObject([
       { kind: 'billReminder' },

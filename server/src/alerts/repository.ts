@@ -1,4 +1,4 @@
-import type { Alert } from '@folego/core';
+import { getNetPayout, type Alert } from '@folego/core';
 import type { Queryable } from '../database/pool';
 
 const REMINDER_LOCAL_TIME = '09:00';
@@ -13,7 +13,8 @@ const BILL_REMINDERS = `
                   bill.due_date - days_until_due + time '${REMINDER_LOCAL_TIME}') AS trigger_at,
          json_build_object(
            'kind', 'billReminder', 'billId', bill.id, 'payee', bill.payee,
-           'amountCents', bill.amount_cents, 'dueDate', bill.due_date, 'daysUntilDue', days_until_due
+           'amountCents', bill.amount_cents, 'dueDate', bill.due_date, 'daysUntilDue', days_until_due,
+           'isBeingPaid', bill.status = 'paying'
          ) AS details
   FROM bills bill,
        LATERAL (SELECT DISTINCT unnest(ARRAY[bill.remind_days_before, 0]) AS days_until_due) reminder
@@ -24,39 +25,51 @@ const WITHDRAWAL_OUTCOMES = `
          json_build_object(
            'kind', 'withdrawalOutcome', 'withdrawalId', withdrawal.id, 'type', withdrawal.type,
            'outcome', CASE withdrawal.status WHEN 'failed' THEN 'failed' ELSE 'paid' END,
-           'netCents', withdrawal.amount_cents - withdrawal.fee_cents
+           'amountCents', withdrawal.amount_cents, 'feeCents', withdrawal.fee_cents
          )
-  FROM employments employment,
-       LATERAL (SELECT * FROM withdrawals WHERE employment_id = employment.id
+  FROM account_employments employment,
+       LATERAL (SELECT * FROM withdrawals WHERE employment_id = employment.employment_id
                 ORDER BY sequence_number DESC LIMIT ${RECENT_WITHDRAWAL_COUNT}) withdrawal
-  WHERE account.payment_updates_enabled
-    AND employment.cpf = account.cpf AND employment.phone = account.phone`;
+  WHERE account.payment_updates_enabled AND employment.account_id = account.id`;
+
+interface AlertRow {
+  id: string;
+  triggerAt: Date;
+  details: { kind: Alert['kind']; amountCents: number; feeCents: number };
+}
+
+function serializeAlert({ id, triggerAt, details }: AlertRow): Alert {
+  const { amountCents, feeCents, ...fields } = details;
+  const amount =
+    details.kind === 'withdrawalOutcome'
+      ? { netCents: getNetPayout(amountCents, feeCents) }
+      : { amountCents };
+  return {
+    id,
+    triggerAt: triggerAt.toISOString(),
+    ...fields,
+    ...amount,
+  } as Alert;
+}
 
 /** Derives the alerts from bills and withdrawals, so no stored schedule can go stale. */
 export async function selectAlerts(
   database: Queryable,
   recipient: { accountId: string; employerId: number },
-  now: Date
+  startTime: Date
 ): Promise<Alert[]> {
-  const { rows } = await database.query<{
-    id: string;
-    triggerAt: Date;
-    details: object;
-  }>({
+  const { rows } = await database.query<AlertRow>({
     name: 'select-alerts',
     text: `
       SELECT alert.id, alert.trigger_at AS "triggerAt", alert.details
       FROM accounts account, employers employer,
            LATERAL (${BILL_REMINDERS} UNION ALL ${WITHDRAWAL_OUTCOMES}) alert
       WHERE account.id = $1 AND employer.id = $2
-        AND alert.trigger_at > $3::timestamptz - interval '24 hours'
+        AND alert.trigger_at > $3::timestamptz
       ORDER BY alert.trigger_at, alert.id LIMIT ${MAX_ALERT_COUNT}`,
-    values: [recipient.accountId, recipient.employerId, now],
+    values: [recipient.accountId, recipient.employerId, startTime],
   });
-  return rows.map(
-    ({ id, triggerAt, details }) =>
-      ({ id, triggerAt: triggerAt.toISOString(), ...details }) as Alert
-  );
+  return rows.map(serializeAlert);
 }
 
 export async function updatePushToken(

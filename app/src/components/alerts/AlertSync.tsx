@@ -9,20 +9,37 @@ import type { AppNavigation } from '../../navigation/routes';
 import {
   createPushGateway,
   type AlertTarget,
+  type TimedAlert,
 } from '../../services/pushGateway';
+import { useTrackedRequests } from '../withdrawal';
 import { useAlertDelivery } from './hooks/useAlertDelivery';
+import {
+  applyLocalChanges,
+  type PendingBillDraft,
+} from './utils/applyLocalChanges';
 
 /** The routes that have an `UnsavedChangesGuard`. */
 const GUARDED_ROUTES = ['BillEditor', 'PayBill', 'Quiz'] as const;
 
+const NO_DRAFTS: PendingBillDraft[] = [];
+
+interface AlertSyncProps {
+  billDrafts?: PendingBillDraft[];
+}
+
 /** Keeps the device's notifications equal to the server's schedule, and opens a pressed one. */
-export function AlertSync() {
+export function AlertSync({ billDrafts = NO_DRAFTS }: AlertSyncProps) {
   const navigation = useNavigation<AppNavigation>();
   const session = useSession();
   const [gateway] = useState(() => createPushGateway(session));
+  const [alerts, setAlerts] = useState<TimedAlert[] | null>(null);
+  const requests = useTrackedRequests();
   const deliverAlerts = useAlertDelivery();
 
-  useEffect(() => gateway.onMessage(deliverAlerts), [gateway, deliverAlerts]);
+  useEffect(() => gateway.onMessage(setAlerts), [gateway]);
+  useEffect(() => {
+    if (alerts) deliverAlerts(applyLocalChanges(alerts, billDrafts, requests));
+  }, [alerts, billDrafts, requests, deliverAlerts]);
   useEffect(
     () => gateway.onOpen((target) => openTarget(navigation, target)),
     [gateway, navigation]

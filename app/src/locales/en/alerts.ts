@@ -2,10 +2,18 @@ import type { alerts as portuguese } from '../pt-BR/alerts';
 
 export const alerts: typeof portuguese = {
   reminder: {
-    title_zero: '{{payee}} is due today',
-    title_one: '{{payee}} is due tomorrow',
-    title_other: '{{payee}} is due in {{count}} days',
-    body: '{{amount}}, due {{date}}. Tap to see the bill.',
+    titles: {
+      due_zero: '{{payee}} is due today',
+      due_one: '{{payee}} is due tomorrow',
+      due_other: '{{payee}} is due in {{count}} days',
+      overdue: '{{payee}} is overdue',
+      paying: '{{payee}}: check the payment',
+    },
+    bodies: {
+      unpaid: '{{amount}}, due {{date}}. Tap to see the bill.',
+      paying:
+        'Your payment of {{amount}}, due {{date}}, was processing. Check the app before paying again.',
+    },
   },
   advance: {
     paid: {

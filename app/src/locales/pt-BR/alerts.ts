@@ -1,9 +1,17 @@
 export const alerts = {
   reminder: {
-    title_zero: '{{payee}} vence hoje',
-    title_one: '{{payee}} vence amanhã',
-    title_other: '{{payee}} vence em {{count}} dias',
-    body: '{{amount}}, com vencimento em {{date}}. Toque para ver a conta.',
+    titles: {
+      due_zero: '{{payee}} vence hoje',
+      due_one: '{{payee}} vence amanhã',
+      due_other: '{{payee}} vence em {{count}} dias',
+      overdue: '{{payee}} venceu',
+      paying: '{{payee}}: confira o pagamento',
+    },
+    bodies: {
+      unpaid: '{{amount}}, com vencimento em {{date}}. Toque para ver a conta.',
+      paying:
+        'Seu pagamento de {{amount}}, com vencimento em {{date}}, estava em processamento. Confira no app antes de pagar de novo.',
+    },
   },
   advance: {
     paid: {

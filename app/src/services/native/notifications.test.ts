@@ -93,13 +93,35 @@ test('replaceSchedule delays a trigger that is 1 ms away to 2 seconds', async ()
   expect(pendingTriggers.get('due').timestamp).toBe(1_820_000_002_000);
 });
 
-test('replaceSchedule keeps a listed trigger that is overdue', async () => {
-  await service.replaceSchedule([buildAlert('due')]);
-  jest.setSystemTime(NOW + HOUR_MS + 1);
+describe("after a trigger's timestamp", () => {
+  beforeEach(async () => {
+    await service.replaceSchedule([buildAlert('due')]);
+    jest.setSystemTime(NOW + HOUR_MS + 1);
+    notifee.displayNotification.mockClear();
+  });
 
-  await service.replaceSchedule([buildAlert('due')]);
+  test('two replaceSchedule calls display it once if it has not fired', async () => {
+    await service.replaceSchedule([buildAlert('due')]);
+    await service.replaceSchedule([buildAlert('due')]);
 
-  expect(getPendingIds()).toEqual(['due']);
+    expect(notifee.displayNotification.mock.calls).toMatchObject([
+      [{ id: 'due' }],
+    ]);
+  });
+
+  test('replaceSchedule displays nothing if it has fired', async () => {
+    pendingTriggers.delete('due');
+
+    await service.replaceSchedule([buildAlert('due')]);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  test('replaceSchedule displays nothing if it is no longer listed', async () => {
+    await service.replaceSchedule([]);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
 });
 
 test('replaceSchedule keeps the earliest 40 of 50 notifications', async () => {

@@ -90,12 +90,14 @@ export function createNotificationService(): NotificationService {
       .filter(({ timestamp }) => timestamp > now)
       .sort((left, right) => left.timestamp - right.timestamp)
       .slice(0, MAX_TRIGGER_COUNT);
-    // An inexact alarm fires late, so an overdue trigger may still be pending.
     const overdue = schedule.filter(({ timestamp }) => timestamp <= now);
-    const retainedIds = new Set([...overdue, ...upcoming].map(({ id }) => id));
 
-    for (const id of await notifee.getTriggerNotificationIds()) {
-      if (!retainedIds.has(id)) await notifee.cancelTriggerNotification(id);
+    // Notifee lists a trigger until it is displayed, so an overdue one is late or was dropped.
+    for (const pendingId of await notifee.getTriggerNotificationIds()) {
+      if (upcoming.some(({ id }) => id === pendingId)) continue;
+      await notifee.cancelTriggerNotification(pendingId);
+      const notification = overdue.find(({ id }) => id === pendingId);
+      if (notification) await displayNotification(notification);
     }
     await notifee.createChannel(CHANNEL);
     for (const notification of upcoming) await createTrigger(notification);

@@ -1,39 +1,55 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import {
+  focusManager,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '../../../hooks/useServices';
+import type { AppNavigation, AppStackRoutes } from '../../../navigation/routes';
 import type { TimedAlert } from '../../../services/pushGateway';
 import { queryKeys } from '../../../services/queryKeys';
-import { invalidateDependentQueries } from '../../withdrawal';
+import {
+  invalidateDependentQueries,
+  useTrackedRequests,
+} from '../../withdrawal';
 import { readDeliveryLog, writeDeliveryLog } from '../utils/deliveryLogStorage';
-import { planDelivery } from '../utils/planDelivery';
+import { planDelivery, type WithdrawalAlert } from '../utils/planDelivery';
 import { useNotificationBuilder } from './useNotificationBuilder';
-import { useSeenOutcomes } from './useSeenOutcomes';
 
 /** Returns a stable function that turns a schedule into triggers and immediate notifications. */
 export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
   const { keyValueStore, notifications } = useServices();
+  const navigation = useNavigation<AppNavigation>();
   const queryClient = useQueryClient();
-  const buildNotification = useNotificationBuilder();
-  const isOutcomeSeen = useSeenOutcomes();
+  const requests = useTrackedRequests();
+  const { buildReminder, buildWithdrawalNotification } =
+    useNotificationBuilder();
 
-  async function displayAlert(alert: TimedAlert) {
-    if (alert.kind === 'withdrawalOutcome') {
-      // Once polling has ended, the screens learn of the outcome only from here.
-      const queryKey = queryKeys.withdrawal(alert.withdrawalId);
-      void queryClient.invalidateQueries({ queryKey });
-      if (isOutcomeSeen(alert.withdrawalId)) return;
-      void invalidateDependentQueries(queryClient);
-    }
-    await notifications.displayNotification(buildNotification(alert));
+  function isOutcomeSeen({ withdrawalId }: WithdrawalAlert) {
+    return (
+      getVisibleReceiptId(navigation) === withdrawalId ||
+      requests.some(({ id, isSeen }) => id === withdrawalId && isSeen)
+    );
+  }
+
+  async function displayAlert(alert: WithdrawalAlert) {
+    void queryClient.invalidateQueries(
+      { queryKey: queryKeys.withdrawal(alert.withdrawalId) },
+      { cancelRefetch: false }
+    );
+    if (isOutcomeSeen(alert)) return;
+    void invalidateDependentQueries(queryClient);
+    await notifications.displayNotification(buildWithdrawalNotification(alert));
   }
 
   async function deliverAlerts(alerts: TimedAlert[]) {
     const previousLog = await readDeliveryLog(keyValueStore);
-    const { scheduledAlerts, dueAlerts, log } = planDelivery(
+    const { reminders, dueAlerts, log } = planDelivery(
       alerts,
       previousLog,
       Date.now()
     );
-    await notifications.replaceSchedule(scheduledAlerts.map(buildNotification));
+    await notifications.replaceSchedule(reminders.map(buildReminder));
     await writeDeliveryLog(keyValueStore, log);
     for (const alert of dueAlerts) await displayAlert(alert);
   }
@@ -44,4 +60,10 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
     mutationFn: deliverAlerts,
   });
   return mutate;
+}
+
+function getVisibleReceiptId(navigation: AppNavigation): string | null {
+  const route = navigation.getState()?.routes.at(-1);
+  if (route?.name !== 'Receipt' || !focusManager.isFocused()) return null;
+  return (route.params as AppStackRoutes['Receipt']).id;
 }

@@ -1,39 +1,58 @@
-import { formatMoney } from '@folego/core';
+import { countDaysBetween, formatLocalDate, formatMoney } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import type { ScheduledNotification } from '../../../services/deviceServices';
-import type { AlertTarget, TimedAlert } from '../../../services/pushGateway';
+import type {
+  LocalNotification,
+  ScheduledNotification,
+} from '../../../services/deviceServices';
+import type { AlertTarget } from '../../../services/pushGateway';
+import type { Reminder, WithdrawalAlert } from '../utils/planDelivery';
 
 export function useNotificationBuilder() {
   const { t } = useTranslation('alerts');
   const { formatDayAndMonth } = useDateFormatter();
 
-  return function buildNotification(alert: TimedAlert): ScheduledNotification {
-    const { id, timestamp } = alert;
-    if (alert.kind === 'billReminder') {
-      return {
-        id,
-        timestamp,
-        title: t('reminder.title', {
-          payee: alert.payee,
-          count: alert.daysUntilDue,
-        }),
-        body: t('reminder.body', {
-          amount: formatMoney(alert.amountCents),
-          date: formatDayAndMonth(alert.dueDate),
-        }),
-        data: { kind: 'bill', id: alert.billId } satisfies AlertTarget,
-      };
-    }
-    const kind = alert.type === 'billPayment' ? 'billPayment' : 'advance';
+  function buildReminder(reminder: Reminder): ScheduledNotification {
+    const { id, timestamp, payee, isBeingPaid } = reminder;
+    const count = reminder.daysUntilDue - countDaysLate(timestamp);
+    const unpaidKey = count < 0 ? 'overdue' : 'due';
     return {
       id,
       timestamp,
+      title: t(`reminder.titles.${isBeingPaid ? 'paying' : unpaidKey}`, {
+        payee,
+        count,
+      }),
+      body: t(`reminder.bodies.${isBeingPaid ? 'paying' : 'unpaid'}`, {
+        amount: formatMoney(reminder.amountCents),
+        date: formatDayAndMonth(reminder.dueDate),
+      }),
+      data: { kind: 'bill', id: reminder.billId } satisfies AlertTarget,
+    };
+  }
+
+  function buildWithdrawalNotification(
+    alert: WithdrawalAlert
+  ): LocalNotification {
+    const kind = alert.type === 'billPayment' ? 'billPayment' : 'advance';
+    return {
+      id: alert.id,
       title: t(`${kind}.${alert.outcome}.title`),
       body: t(`${kind}.${alert.outcome}.body`, {
         amount: formatMoney(alert.netCents),
       }),
       data: { kind, id: alert.withdrawalId } satisfies AlertTarget,
     };
-  };
+  }
+
+  return { buildReminder, buildWithdrawalNotification };
+}
+
+/** A trigger that the device dropped can be shown days after `timestamp`. */
+function countDaysLate(timestamp: number): number {
+  const triggerDate = formatLocalDate(new Date(timestamp));
+  return Math.max(
+    0,
+    countDaysBetween(triggerDate, formatLocalDate(new Date()))
+  );
 }
