@@ -58,7 +58,10 @@ export interface ScheduledNotification extends LocalNotification {
 
 export interface NotificationService {
   displayNotification(notification: LocalNotification): Promise<void>;
-  /** Makes `notifications` the complete set of pending triggers. */
+  /**
+   * Makes `notifications` the complete set of triggers. One whose time has passed is displayed now
+   * if its trigger is still pending.
+   */
   replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
   /** Removes pending triggers and displayed notifications. */
   cancelAllNotifications(): Promise<void>;

@@ -7,7 +7,7 @@ import { AppNavigator } from '../../navigation/AppNavigator';
 import { createPersistOptions } from '../../services/queryPersistence';
 import type { Session } from '../../services/session/session';
 import { AppLockProvider } from '../lock';
-import { StoredRequestProvider } from '../withdrawal';
+import { RequestTrackerProvider } from '../withdrawal';
 
 interface SignedInAppProps {
   session: Session;
@@ -29,9 +29,9 @@ export function SignedInApp({ session, isInitiallyLocked }: SignedInAppProps) {
             persistOptions={persistOptions}
           >
             <AppLockProvider isInitiallyLocked={isInitiallyLocked}>
-              <StoredRequestProvider>
+              <RequestTrackerProvider>
                 <AppNavigator />
-              </StoredRequestProvider>
+              </RequestTrackerProvider>
             </AppLockProvider>
           </PersistQueryClientProvider>
         </ApiContext>
