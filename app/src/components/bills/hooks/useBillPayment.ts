@@ -13,7 +13,7 @@ export type BillPaymentState = ReturnType<typeof useBillPayment>;
 
 export function useBillPayment(bill: Bill, home: Home) {
   const isOnline = useIsOnline();
-  const { submitWithdrawal, isSubmitting, errorMessage } =
+  const { submitWithdrawal, isSubmitting, isBlocked, errorMessage } =
     useWithdrawalSubmission();
   const [boletoDigits, setBoletoDigits] = useState('');
   const [needsSmsCode, setNeedsSmsCode] = useState(false);
@@ -66,10 +66,16 @@ export function useBillPayment(bill: Bill, home: Home) {
     refusalCode,
     hasPendingEdit,
     canConfirm:
-      isOnline && !hasPendingEdit && boleto !== null && refusalCode === null,
+      isOnline &&
+      !isBlocked &&
+      !hasPendingEdit &&
+      boleto !== null &&
+      refusalCode === null,
     confirmPayment,
     isSubmitting,
-    errorMessage: boleto?.line === submittedLine ? errorMessage : null,
+    // A refusal applies only to the line that was submitted.
+    errorMessage:
+      isBlocked || boleto?.line === submittedLine ? errorMessage : null,
     needsSmsCode,
     cancelSmsVerification: () => setNeedsSmsCode(false),
   };
