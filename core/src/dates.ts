@@ -1,6 +1,5 @@
 // A date is a `YYYY-MM-DD` string and a month is a `YYYY-MM` string. Both sort as text.
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
@@ -49,8 +48,27 @@ export function shiftDate(date: string, dayCount: number): string {
 }
 
 export function shiftMonth(month: string, monthCount: number): string {
-  const firstDay = parseLocalDate(buildDate(month, 1));
-  return getMonth(formatLocalDate(addMonths(firstDay, monthCount)));
+  const monthIndex =
+    getYear(month) * 12 + getMonthNumber(month) - 1 + monthCount;
+  return buildMonth(Math.floor(monthIndex / 12), (monthIndex % 12) + 1);
+}
+
+/** Lists the months from `firstMonth` to `lastMonth`, both included. */
+export function listMonths(firstMonth: string, lastMonth: string): string[] {
+  const months = [];
+  for (
+    let month = firstMonth;
+    month <= lastMonth;
+    month = shiftMonth(month, 1)
+  ) {
+    months.push(month);
+  }
+  return months;
+}
+
+/** Returns the later of two dates, or of two months. */
+export function getLater(first: string, second: string): string {
+  return first > second ? first : second;
 }
 
 export function countDaysInMonth(month: string): number {
@@ -75,9 +93,11 @@ export function countMonthDaysInRange(
   startDate: string,
   endDate: string
 ): number {
-  const firstDate = buildDate(month, 1);
-  const lastDate = getLastDate(month);
-  const rangeStart = startDate > firstDate ? startDate : firstDate;
-  const rangeEnd = endDate < lastDate ? endDate : lastDate;
-  return Math.max(0, countDaysBetween(rangeStart, rangeEnd) + 1);
+  if (getMonth(startDate) > month || getMonth(endDate) < month) return 0;
+  const firstDay = getMonth(startDate) < month ? 1 : getDayOfMonth(startDate);
+  const lastDay =
+    getMonth(endDate) > month
+      ? countDaysInMonth(month)
+      : getDayOfMonth(endDate);
+  return Math.max(0, lastDay - firstDay + 1);
 }

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { agreementSchema } from './agreement';
+import { agreementSchema, withdrawalTypeSchema } from './agreement';
 import { dateSchema, monthSchema, uuidSchema } from './api/fields';
+import { deductionSchema } from './payroll/payrollReference';
+import { personalLimitSchema } from './personalLimit';
+import { securityHoldSchema } from './securityHold';
 
+/** Payroll data is stale after this long without a batch: a dismissal would not have arrived either. */
+export const MAX_REPORT_AGE_DAYS = 7;
+
+/** From the least to the most restrictive. */
 export const employmentStatusSchema = z.enum([
   'active',
   'suspended',
@@ -38,6 +45,7 @@ const payrollStateSchema = z.object({
   hasThirteenthFirstRun: z
     .boolean()
     .describe("A run of this year's first instalment covers the employment"),
+  isThirteenthFirstOpen: z.boolean().describe('That run is open'),
   hasThirteenthFinalRun: z
     .boolean()
     .describe("This year's final run is open or closed"),
@@ -47,6 +55,9 @@ const payrollStateSchema = z.object({
   thirteenthPaidCents: z
     .int()
     .describe("Gross instalments in this year's closed runs"),
+  hasTerminationRun: z
+    .boolean()
+    .describe('An open or closed termination run lists the employment'),
 });
 export type PayrollState = z.infer<typeof payrollStateSchema>;
 
@@ -61,6 +72,8 @@ const workDaysSchema = z.object({
 });
 export type WorkDays = z.infer<typeof workDaysSchema>;
 
+const centsByMonthSchema = z.record(monthSchema, z.int());
+
 const commissionTotalsSchema = z.object({
   dueCents: z
     .int()
@@ -69,24 +82,53 @@ const commissionTotalsSchema = z.object({
     ),
   laterCents: z.int().describe('Confirmed, and paid by a later payroll'),
   pendingCents: z.int(),
+  confirmedCentsByMonth: centsByMonthSchema.describe(
+    'By payroll month, up to three months ahead'
+  ),
 });
 export type CommissionTotals = z.infer<typeof commissionTotalsSchema>;
 
+const itemizedDeductionSchema = deductionSchema.extend({
+  source: z.enum([...withdrawalTypeSchema.options, 'carriedOver']),
+});
+export type ItemizedDeduction = z.infer<typeof itemizedDeductionSchema>;
+
 const withdrawalTotalsSchema = z.object({
   advanceCount: z.int().describe('Advances of all types this month'),
+  advancedCents: z.int().describe('Advances of all types this month'),
   salaryAdvancedCents: z.int().describe('This month'),
   billsPaidCents: z.int().describe('This month'),
   carriedOverCents: z.int(),
   thirteenthAdvancedCents: z.int().describe('This year'),
   thirteenthOutstandingCents: z.int().describe('This year'),
   commissionOutstandingCents: z.int(),
+  commissionAdvancedCentsByMonth: centsByMonthSchema.describe(
+    'By the payroll month that each part is scheduled for'
+  ),
   paycheckDeductionCents: z
     .int()
     .describe(
       "Owed to the monthly payroll that would deduct today's withdrawal"
     ),
+  upcomingDeductions: z
+    .array(itemizedDeductionSchema)
+    .describe('What open and future runs are expected to deduct'),
+  recentDeductions: z
+    .array(itemizedDeductionSchema)
+    .describe(
+      'What the closed monthly runs of this month and the previous one deducted'
+    ),
 });
 export type WithdrawalTotals = z.infer<typeof withdrawalTotalsSchema>;
+
+export const debtSchema = z.object({
+  outstandingCents: z.int().describe('Paid out and not recovered'),
+  unscheduledCents: z
+    .int()
+    .describe('The part of outstandingCents that no payroll will deduct'),
+  creditCents: z.int().describe('Owed to the employee'),
+});
+export type Debt = z.infer<typeof debtSchema>;
 
 /** Every input of the balance, eligibility and estimate rules, as of `today`. */
 export const employmentSummarySchema = z.object({
@@ -98,11 +140,21 @@ export const employmentSummarySchema = z.object({
     admissionDate: dateSchema,
     grossMonthlySalaryCents: z.int(),
     netMonthlySalaryCents: z.int(),
+    thirteenthBaseCents: z
+      .int()
+      .describe("Gross, plus payroll's average of variable pay"),
   }),
   agreement: agreementSchema,
   destinations: z.array(maskedDestinationSchema),
+  securityHold: securityHoldSchema.nullable(),
+  personalLimit: personalLimitSchema,
+  isPayrollDataStale: z.boolean(),
+  isPayrollDataInvalid: z.boolean(),
   payroll: payrollStateSchema,
   workDays: workDaysSchema.describe('This month'),
+  otherWorkDaysByMonth: z
+    .record(monthSchema, workDaysSchema)
+    .describe('The reports of other months whose paycheck may be unpaid'),
   daysWorkedByMonth: z
     .array(z.int().nullable())
     .describe(
@@ -113,5 +165,6 @@ export const employmentSummarySchema = z.object({
     .describe("Payroll's last work-day report of this year"),
   commissions: commissionTotalsSchema,
   withdrawals: withdrawalTotalsSchema,
+  debt: debtSchema,
 });
 export type EmploymentSummary = z.infer<typeof employmentSummarySchema>;

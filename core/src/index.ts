@@ -11,10 +11,10 @@ export * from './api/guidance';
 export * from './api/home';
 export * from './api/withdrawals';
 export * from './balances/balanceAmount';
-export * from './balances/paymentEstimate';
+export * from './balances/commissionTotals';
 export * from './balances/projections';
 export * from './balances/thirteenthMonths';
-export * from './balances/totals';
+export * from './balances/withdrawalTotals';
 export * from './bills';
 export * from './boleto';
 export * from './dates';
@@ -22,9 +22,27 @@ export * from './eligibility';
 export * from './employmentSummary';
 export * from './guidance/quiz';
 export * from './identifiers';
+export * from './ledger';
 export * from './money';
+export * from './payments/upcomingPayments';
+export * from './payments/withdrawalPlan';
+export * from './payments/withholding';
 export * from './payroll/calendar';
 export * from './payroll/deductions';
+export * from './payroll/payrollReference';
+export * from './personalLimit';
 export * from './securityHold';
-export type { BalanceLine, BasisLine, ZeroReason } from './balances/breakdown';
+export { createUnreportedWorkDays } from './payments/paychecks';
+export type {
+  DeductionLine,
+  EarningLine,
+  UpcomingPayment,
+} from './payments/payment';
+export type {
+  BalanceAmount,
+  BalanceLine,
+  BasisLine,
+  BoundKind,
+  ZeroReason,
+} from './balances/breakdown';
 export { countMonthsWorked, THIRTEENTH_MIN_DAYS } from './balances/thirteenth';

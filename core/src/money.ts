@@ -59,5 +59,52 @@ export function getNetPayout(amountCents: number, feeCents: number): number {
 }
 
 export function sumAmounts(items: readonly { amountCents: number }[]): number {
-  return items.reduce((total, item) => total + item.amountCents, 0);
+  return sumCents(items, (item) => item.amountCents);
+}
+
+export function sumCents<Item>(
+  items: readonly Item[],
+  getCents: (item: Item) => number
+): number {
+  return items.reduce((total, item) => total + getCents(item), 0);
+}
+
+export function sumAmountsByMonth(
+  items: readonly { month: string; amountCents: number }[]
+): Record<string, number> {
+  const totals: Record<string, number> = {};
+  for (const { month, amountCents } of items)
+    totals[month] = (totals[month] ?? 0) + amountCents;
+  return totals;
+}
+
+/** Splits `amountCents` over `items` in order, up to the limit of each. Lists those that get a part. */
+export function allocateCents<Item>(
+  amountCents: number,
+  items: readonly Item[],
+  getLimitCents: (item: Item) => number
+): { item: Item; amountCents: number }[] {
+  let remainingCents = amountCents;
+  return items.flatMap((item) => {
+    const partCents = Math.min(getLimitCents(item), remainingCents);
+    if (partCents <= 0) return [];
+    remainingCents -= partCents;
+    return { item, amountCents: partCents };
+  });
+}
+
+export function createSubtraction<Kind extends string>(
+  kind: Kind,
+  amountCents: number
+) {
+  // `0 - x` instead of `-x`, which gives -0 for 0.
+  return { kind, amountCents: 0 - amountCents };
+}
+
+/** Returns a subtraction line, or no line when `amountCents` is 0. */
+export function createOptionalSubtraction<Kind extends string>(
+  kind: Kind,
+  amountCents: number
+) {
+  return amountCents > 0 ? [createSubtraction(kind, amountCents)] : [];
 }

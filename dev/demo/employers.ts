@@ -4,9 +4,7 @@ import { TEST_LOGINS, type TestLogin } from '../testLogins';
 
 export const FIRST_PAYROLL_MONTH = '2027-09';
 
-type DemoEmployment = Omit<EmploymentRow, 'pixKey' | 'updatedAt'> & {
-  pixKey: string | null;
-};
+type DemoEmployment = Omit<EmploymentRow, 'updatedAt'>;
 
 export interface DemoEmployer {
   id: string;
@@ -19,6 +17,7 @@ const STANDARD_TERMS = {
   feePerAdvanceCents: 500,
   monthlyAdvanceLimit: 3,
   payrollCutoffDay: 25,
+  payDayOfMonth: null,
   firstPayrollMonth: FIRST_PAYROLL_MONTH,
 };
 
@@ -36,6 +35,7 @@ function buildEmployment(
     bankAccount: { bank: '999', branch: '0001', number: '654321-0' },
     grossMonthlySalaryCents: 360000,
     netMonthlySalaryCents: 300000,
+    thirteenthBaseCents: null,
     admissionDate: '2025-03-03',
     status: 'active',
     ...overrides,

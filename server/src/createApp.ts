@@ -6,6 +6,7 @@ import { registerAdvanceRoutes } from './advances/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerBillRoutes } from './bills/routes';
+import { registerCommissionRoutes } from './commissions/routes';
 import type { ServerContext } from './context';
 import { registerEmploymentRoutes } from './employments/routes';
 import { ApiError } from './errors/apiError';
@@ -15,8 +16,13 @@ import { createAppVersionCheck } from './http/appVersion';
 import { createErrorHandler } from './http/errorHandler';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { createRouteRegistry, type ApiName } from './http/routeRegistry';
+import { registerLedgerRoutes } from './ledger/routes';
+import { registerLimitRoutes } from './limits/routes';
+import { registerPaymentRoutes } from './payments/routes';
 import { registerPayrollRoutes } from './payroll/routes';
 import { registerProviderRoutes } from './provider/routes';
+import { registerSupportRoutes } from './support/routes';
+import { registerWithdrawalRoutes } from './withdrawals/routes';
 
 export interface HttpSettings {
   /** One key, or several separated by commas. */
@@ -63,8 +69,14 @@ export function createApp(
   registerBillRoutes(routes, context);
   registerAlertRoutes(routes, context);
   registerGuidanceRoutes(routes, context);
+  registerCommissionRoutes(routes, context);
+  registerLimitRoutes(routes, context);
   registerProviderRoutes(routes, context);
   registerPayrollRoutes(routes, context);
+  registerLedgerRoutes(routes, context);
+  registerPaymentRoutes(routes, context);
+  registerWithdrawalRoutes(routes, context);
+  registerSupportRoutes(routes, context);
 
   app.use((request) => {
     throw new ApiError(

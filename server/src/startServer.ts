@@ -26,7 +26,8 @@ export async function startServer(
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   const workers = [
-    startPaymentWorker(context),
+    startPaymentWorker(context, 'advances'),
+    startPaymentWorker(context, 'boletos'),
     startSmsOutboxWorker(context),
     startExpiredRowCleanup(context),
   ];

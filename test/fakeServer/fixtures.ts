@@ -1,3 +1,4 @@
+import { buildBill } from '../support/billFactories';
 import { HOME } from './homeFixture';
 
 export const TOKENS = {
@@ -26,6 +27,8 @@ export const ACCOUNT = {
   },
 };
 
+const DEDUCTION = { kind: 'monthly', month: '2027-09', amountCents: 20000 };
+
 export const PROCESSING_ADVANCE = {
   id: '00000000-0000-4000-8000-000000000003',
   type: 'salary',
@@ -39,13 +42,20 @@ export const PROCESSING_ADVANCE = {
   createdAt: '2027-09-10T12:42:10.000Z',
   processingAt: '2027-09-10T12:42:10.000Z',
   settledAt: null,
+  employeeName: HOME.employment.employeeName,
   employerName: 'Mercado Exemplo',
+  paySchedule: { payrollCutoffDay: 25, payDayOfMonth: null },
   destination: HOME.destinations[0],
   billId: null,
   payee: null,
   boletoLine: null,
+  outstandingCents: 0,
+  unscheduledCents: 0,
+  creditCents: 0,
+  entries: [],
   deductions: [],
-  nextDeduction: { kind: 'monthly', month: '2027-09', amountCents: 20000 },
+  upcomingDeductions: [DEDUCTION],
+  nextDeduction: DEDUCTION,
 };
 
 export const PAID_ADVANCE = {
@@ -53,6 +63,15 @@ export const PAID_ADVANCE = {
   status: 'paid',
   authCode: '7K2M-9QXD-4TBW',
   settledAt: '2027-09-10T12:42:11.000Z',
+  outstandingCents: 20000,
+  entries: [
+    {
+      kind: 'payout',
+      amountCents: 20000,
+      createdAt: '2027-09-10T12:42:11.000Z',
+      payroll: null,
+    },
+  ],
 };
 
 const BILL_PAYMENT_FIELDS = {
@@ -99,6 +118,7 @@ export function createFixtures() {
       ],
     },
     getHome: HOME,
+    setAdvanceLimit: { monthlyLimitCents: 80000, pendingIncrease: null },
     getCommissions: {
       currency: 'BRL',
       commissions: [COMMISSION],
@@ -114,10 +134,18 @@ export function createFixtures() {
       items: [],
       nextCursor: null,
       upcomingDeductions: [],
+      debts: [],
     },
     getArticles: { profileType: 'unknown', articles: [ARTICLE] },
     submitQuiz: { profileType: 'balanced', articles: [ARTICLE] },
-    getBills: { currency: 'BRL', today: HOME.today, bills: [] },
+    getBills: {
+      currency: 'BRL',
+      today: HOME.today,
+      bills: [],
+      recentlyPaidBills: [],
+    },
+    markBillUnpaid: ({ params }) =>
+      buildBill({ ...params, status: 'open', currency: 'BRL' }),
     createBill: ({ body }) => ({ ...body, status: 'open', currency: 'BRL' }),
     updateBill: ({ params, body }) => ({
       ...body,

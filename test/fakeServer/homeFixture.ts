@@ -1,10 +1,11 @@
-import { buildSummary } from '../support/summaryFactory';
+import { buildSale, buildSummary } from '../support/summaryFactory';
 
 const SALARY_BALANCE = {
   type: 'salary',
   availableCents: 50000,
   blockedReason: null,
   zeroReason: null,
+  limitedBy: null,
   breakdown: {
     basis: [
       { kind: 'netSalary', amountCents: 300000 },
@@ -22,6 +23,7 @@ const THIRTEENTH_BALANCE = {
   availableCents: 120000,
   blockedReason: null,
   zeroReason: null,
+  limitedBy: null,
   breakdown: {
     basis: [
       { kind: 'grossSalary', amountCents: 360000 },
@@ -39,6 +41,7 @@ const COMMISSION_BALANCE = {
   availableCents: 40000,
   blockedReason: null,
   zeroReason: null,
+  limitedBy: null,
   breakdown: {
     basis: [{ kind: 'commissionsDue', amountCents: 80000 }],
     lines: [
@@ -51,11 +54,18 @@ const COMMISSION_BALANCE = {
 export const HOME = {
   ...buildSummary({
     employment: { id: '00000000-0000-4000-8000-000000000001' },
-    commissions: { dueCents: 80000 },
+    sales: [buildSale(80000)],
   }),
   currency: 'BRL',
   updatedAt: '2027-09-10T12:41:00.000Z',
   balances: [SALARY_BALANCE, THIRTEENTH_BALANCE, COMMISSION_BALANCE],
+  upcomingPayments: [
+    { kind: 'monthly', month: '2027-09', estimatedCents: 370309 },
+    { kind: 'thirteenthFirst', month: '2027-11', estimatedCents: 180000 },
+    { kind: 'thirteenthFinal', month: '2027-12', estimatedCents: 120000 },
+  ],
+  feesThisYear: { advanceCount: 0, amountCents: 0 },
+  severance: null,
   nextBills: [],
   guidanceCard: null,
 };

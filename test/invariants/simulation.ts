@@ -129,7 +129,10 @@ export class Simulation {
     await this.server.pool.query(
       'UPDATE withdrawals SET next_attempt_at = now() WHERE next_attempt_at > now()'
     );
-    const payments = await claimPayments(this.server, CLAIM_LIMIT);
+    const payments = [
+      ...(await claimPayments(this.server, 'advances', CLAIM_LIMIT)),
+      ...(await claimPayments(this.server, 'boletos', CLAIM_LIMIT)),
+    ];
     const listIds = (items) => items.map(({ id }) => id).sort();
     expect(listIds(payments)).toEqual(listIds(withdrawals));
 

@@ -16,6 +16,7 @@ import { createHttpClient, requireSuccess } from './httpClient';
 import { PROVIDER_API_KEY } from './testServer';
 import { waitUntil } from './waitUntil';
 
+const DECISION = { reason: 'Chamado 123', operator: 'financeiro' };
 const SAO_PAULO_OFFSET_MS = -3 * 60 * 60 * 1000;
 
 function getToday(server) {
@@ -66,6 +67,26 @@ export async function createEmployer(server, agreementOverrides = {}) {
       http.post(`/payroll-runs/${runId}/close`, { results }),
     cancelRun: (runId) => http.delete(`/payroll-runs/${runId}`),
     getOutstanding: () => requireSuccess(http.get('/outstanding')),
+    getLedger: (from = '2027-01-01', to = '2029-12-31') =>
+      requireSuccess(http.get(`/ledger?from=${from}&to=${to}`)),
+    putAdjustment: (body, adjustmentId = randomUUID()) =>
+      http.put(`/adjustments/${adjustmentId}`, { ...DECISION, ...body }),
+    requestVoid: (adjustmentId, body) =>
+      http.post(`/adjustments/${adjustmentId}/void`, { ...DECISION, ...body }),
+    requestReversal: ({ id, netCents }, body) =>
+      http.post(`/withdrawals/${id}/reverse`, {
+        netCents,
+        ...DECISION,
+        ...body,
+      }),
+    requestResolution: ({ id }, body) =>
+      http.post(`/withdrawals/${id}/resolve`, { ...DECISION, ...body }),
+    reverseWithdrawal: (withdrawal) =>
+      requireSuccess(employer.requestReversal(withdrawal)),
+    resolveWithdrawal: (withdrawal, status) =>
+      requireSuccess(employer.requestResolution(withdrawal, { status })),
+    /** Sends an empty batch, so that the data is not stale after the clock has moved. */
+    reportNoChanges: () => requireSuccess(employer.putWorkDays([])),
 
     /** Opens and closes a run. Without `results`, payroll deducts all that was frozen. */
     async completeRun(body, results) {
@@ -188,6 +209,27 @@ function createPayrollActions(server, employer, employment) {
       requireSuccess(
         employer.putEmployments([Object.assign(employment, changes)])
       ),
+
+    /** Records a repayment, writeOff or refund, and returns the adjustment. */
+    recordAdjustment: (kind, amountCents, withdrawalId) =>
+      requireSuccess(
+        employer.putAdjustment({
+          employmentId: employment.id,
+          kind,
+          amountCents,
+          withdrawalId,
+        })
+      ),
+
+    /** Opens the monthly run whose id is `month`, unless it exists, and closes it with one result. */
+    async recordWithheld(month, deductedCents) {
+      await requireSuccess(employer.openRun(month, { kind: 'monthly', month }));
+      return requireSuccess(
+        employer.closeRun(month, [
+          { employmentId: employment.id, deductedCents },
+        ])
+      );
+    },
 
     reportWorkDays: (month, daysWorked, overrides) =>
       requireSuccess(

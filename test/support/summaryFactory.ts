@@ -1,8 +1,25 @@
+import {
+  summarizeCommissions,
+  summarizeDebt,
+  summarizeWithdrawals,
+} from '@folego/core';
+
 /**
  * Builds an `EmploymentSummary` for 2027-09-10: net R$ 3,000, gross R$ 3,600, 10 of 30 days, 8 full
  * months, cap 50, fee R$ 5, limit 3 and cutoff 25. Each section of `overrides` is merged into its default.
+ * The totals are those of `sales` and of the withdrawals in `history`.
  */
-export function buildSummary(overrides = {}) {
+export function buildSummary({ sales = [], history = [], ...overrides } = {}) {
+  const inputs = buildInputs(overrides);
+  return {
+    ...inputs,
+    commissions: summarizeCommissions(sales, inputs),
+    withdrawals: summarizeWithdrawals(history, inputs),
+    debt: summarizeDebt(history, inputs),
+  };
+}
+
+function buildInputs(overrides) {
   const today = overrides.today ?? '2027-09-10';
   return {
     today,
@@ -11,6 +28,11 @@ export function buildSummary(overrides = {}) {
     ],
     daysWorkedByMonth: [31, 28, 31, 30, 31, 30, 31, 31],
     lastReportedOn: today,
+    otherWorkDaysByMonth: {},
+    securityHold: null,
+    personalLimit: { monthlyLimitCents: null, pendingIncrease: null },
+    isPayrollDataStale: false,
+    isPayrollDataInvalid: false,
     ...overrides,
     employment: {
       id: 'employment-1',
@@ -19,6 +41,8 @@ export function buildSummary(overrides = {}) {
       admissionDate: '2025-03-03',
       grossMonthlySalaryCents: 360000,
       netMonthlySalaryCents: 300000,
+      thirteenthBaseCents:
+        overrides.employment?.grossMonthlySalaryCents ?? 360000,
       ...overrides.employment,
     },
     agreement: {
@@ -28,6 +52,7 @@ export function buildSummary(overrides = {}) {
       feePerAdvanceCents: 500,
       monthlyAdvanceLimit: 3,
       payrollCutoffDay: 25,
+      payDayOfMonth: null,
       firstPayrollMonth: '2026-01',
       ...overrides.agreement,
     },
@@ -39,6 +64,8 @@ export function buildSummary(overrides = {}) {
       hasThirteenthFinalRun: false,
       isThirteenthFinalClosed: false,
       thirteenthPaidCents: 0,
+      isThirteenthFirstOpen: false,
+      hasTerminationRun: false,
       ...overrides.payroll,
     },
     workDays: {
@@ -49,36 +76,25 @@ export function buildSummary(overrides = {}) {
       reportedOn: today,
       ...overrides.workDays,
     },
-    commissions: {
-      dueCents: 0,
-      laterCents: 0,
-      pendingCents: 0,
-      ...overrides.commissions,
-    },
-    withdrawals: {
-      advanceCount: 0,
-      salaryAdvancedCents: 0,
-      billsPaidCents: 0,
-      carriedOverCents: 0,
-      thirteenthAdvancedCents: 0,
-      thirteenthOutstandingCents: 0,
-      commissionOutstandingCents: 0,
-      paycheckDeductionCents: 0,
-      ...overrides.withdrawals,
-    },
   };
 }
 
-/** Builds an outstanding salary advance of R$ 200 from September 2027. */
-export function buildWithdrawalEntry(overrides = {}) {
-  const requestMonth = overrides.requestMonth ?? '2027-09';
+/** Builds a confirmed sale. */
+export function buildSale(amountCents, payrollMonth = '2027-09') {
+  return { amountCents, payrollMonth, status: 'confirmed' };
+}
+
+/** Builds a paid withdrawal from September 2027 that is outstanding in full. */
+export function buildWithdrawalState(type, amountCents, overrides = {}) {
+  const month = overrides.requestMonth ?? '2027-09';
   return {
-    type: 'salary',
-    amountCents: 20000,
-    outstandingCents: 20000,
-    requestMonth,
-    payrollMonth: overrides.type === 'thirteenth' ? null : requestMonth,
-    openRun: null,
+    type,
+    status: 'paid',
+    amountCents,
+    ledgerTotalCents: amountCents,
+    requestMonth: month,
+    paycheckParts: type === 'thirteenth' ? [] : [{ month, amountCents }],
+    runs: [],
     ...overrides,
   };
 }

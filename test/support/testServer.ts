@@ -13,14 +13,19 @@ import { startServer } from '../../server/src/startServer';
 export const PROVIDER_API_KEY =
   'test-provider-api-key-of-32-or-more-characters';
 
+function copyTemplateDatabase() {
+  return createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+}
+
 /**
  * Starts the real app on a new database, with stand-ins for the clock and gateways.
  * The default `serveApp` also runs the workers.
  */
-export async function startTestServer(serveApp = startServer) {
-  const databaseUrl = await createTemporaryDatabase(
-    process.env.TEMPLATE_DATABASE_URL
-  );
+export async function startTestServer(
+  serveApp = startServer,
+  createDatabase = copyTemplateDatabase
+) {
+  const databaseUrl = await createDatabase();
   const logger = createLogger('error');
   const context = {
     logger,
@@ -54,10 +59,10 @@ export async function startTestServer(serveApp = startServer) {
  * Runs one server for the calling test file. The result is filled in before the first test, and
  * each test starts on 2027-09-10 at 09:41 in São Paulo with payments accepted.
  */
-export function setUpTestServer() {
+export function setUpTestServer(createDatabase = copyTemplateDatabase) {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startTestServer());
+    Object.assign(server, await startTestServer(startServer, createDatabase));
   });
   beforeEach(() => {
     server.clock.setTime(DEMO_START_TIME);

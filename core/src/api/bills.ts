@@ -8,7 +8,7 @@ import {
   idParamsSchema,
   uuidSchema,
 } from './fields';
-import { withdrawalSchema } from './withdrawals';
+import { authorizationVersionSchema, withdrawalSchema } from './withdrawals';
 
 export const MAX_PAYEE_LENGTH = 100;
 export const MAX_REMIND_DAYS_BEFORE = 10;
@@ -91,6 +91,7 @@ const billPaymentRequestSchema = z.object({
     'The amount that the employee confirmed'
   ),
   boletoLine: boletoInputSchema.nullish(),
+  authorizationVersion: authorizationVersionSchema,
 });
 export type BillPaymentRequest = z.infer<typeof billPaymentRequestSchema>;
 

@@ -42,7 +42,7 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-const fieldErrorSchema = z.object({
+export const fieldErrorSchema = z.object({
   index: z.int().optional().describe('Zero-based index of the row in a batch'),
   field: z.string(),
   reason: z.string(),

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { commissionStatusSchema } from '../balances/totals';
+import { commissionStatusSchema } from '../balances/commissionTotals';
 import { balanceSchema } from '../eligibility';
 import { employmentSummarySchema } from '../employmentSummary';
+import { payrollReferenceSchema } from '../payroll/payrollReference';
+import { monthlyLimitSchema, personalLimitSchema } from '../personalLimit';
 import { upcomingBillSchema } from './bills';
 import type { EndpointTable } from './endpoint';
 import {
@@ -17,6 +19,25 @@ const homeSchema = employmentSummarySchema.extend({
   currency: currencySchema,
   updatedAt: timestampSchema,
   balances: z.array(balanceSchema),
+  upcomingPayments: z
+    .array(
+      payrollReferenceSchema.extend({
+        estimatedCents: z.int().describe('After deductions'),
+      })
+    )
+    .describe('The paychecks and 13th instalments ahead, earliest first'),
+  feesThisYear: z
+    .object({ advanceCount: z.int(), amountCents: z.int() })
+    .describe('Of paid advances'),
+  severance: z
+    .object({
+      owedCents: z
+        .int()
+        .describe('What was outstanding at the termination run'),
+      deductedCents: z.int(),
+    })
+    .nullable()
+    .describe('Null until a termination run with a deduction closes'),
   nextBills: z.array(upcomingBillSchema),
   guidanceCard: guidanceCardSchema.nullable(),
 });
@@ -53,8 +74,18 @@ export const homeEndpoints = {
   getCommissions: {
     method: 'get',
     path: '/commissions',
-    summary: 'List the sales of the current and later payrolls, newest first.',
+    summary:
+      'List the sales of unclosed payrolls and the pending ones, newest first.',
     status: 200,
     response: commissionListSchema,
+  },
+  setAdvanceLimit: {
+    method: 'put',
+    path: '/account/advance-limit',
+    summary:
+      "Set the employee's own monthly limit. An increase applies after 48 hours; sending the current limit withdraws it.",
+    body: z.object({ monthlyLimitCents: monthlyLimitSchema }),
+    status: 200,
+    response: personalLimitSchema,
   },
 } as const satisfies EndpointTable;

@@ -1,13 +1,20 @@
 import { z } from 'zod';
-import { advanceTypeSchema, withdrawalTypeSchema } from '../agreement';
 import {
+  advanceTypeSchema,
+  payScheduleSchema,
+  withdrawalTypeSchema,
+} from '../agreement';
+import {
+  debtSchema,
   destinationKindSchema,
   maskedDestinationSchema,
 } from '../employmentSummary';
-import { deductionSchema } from '../payroll/deductions';
+import { ledgerEntrySchema } from '../ledger';
+import { deductionSchema } from '../payroll/payrollReference';
 import type { EndpointTable } from './endpoint';
 import {
   centsSchema,
+  createTextSchema,
   currencySchema,
   idParamsSchema,
   timestampSchema,
@@ -29,6 +36,19 @@ export const withdrawalStatusSchema = z.enum([
 ]);
 export type WithdrawalStatus = z.infer<typeof withdrawalStatusSchema>;
 
+export const failureCodeSchema = z.enum([
+  'PROVIDER_REJECTED',
+  'PAYOUT_RETURNED',
+]);
+export type FailureCode = z.infer<typeof failureCodeSchema>;
+
+export const authorizationVersionSchema = z
+  .union([createTextSchema(40), z.int()])
+  .optional()
+  .describe(
+    'Identifies the deduction authorisation that the employee confirmed. Stored as text'
+  );
+
 /** An advance or a bill payment. */
 export const withdrawalSchema = z.object({
   id: uuidSchema,
@@ -38,33 +58,38 @@ export const withdrawalSchema = z.object({
   ),
   currency: currencySchema,
   amountCents: z.int(),
-  feeCents: z.int(),
+  feeCents: z.int().describe('Not charged if the status is failed'),
   netCents: z.int(),
   authCode: z.string().nullable(),
-  failureCode: z.literal('PROVIDER_REJECTED').nullable(),
+  failureCode: failureCodeSchema.nullable(),
   createdAt: timestampSchema,
   processingAt: timestampSchema.nullable(),
   settledAt: timestampSchema
     .nullable()
     .describe('When it was paid or rejected'),
+  employeeName: z.string(),
   employerName: z.string(),
+  paySchedule: payScheduleSchema,
   destination: maskedDestinationSchema
     .nullable()
     .describe('Null for a bill payment'),
   billId: uuidSchema.nullable(),
   payee: z.string().nullable(),
   boletoLine: z.string().nullable(),
+  ...debtSchema.shape,
+  entries: z.array(ledgerEntrySchema).describe('Oldest first'),
   deductions: z
     .array(deductionSchema)
     .describe('What closed payrolls deducted, oldest first'),
+  upcomingDeductions: z
+    .array(deductionSchema)
+    .describe('What open and future runs are expected to deduct, in order'),
   nextDeduction: deductionSchema
     .nullable()
-    .describe('What the next payroll to include it is expected to deduct'),
+    .describe('The first of upcomingDeductions'),
   laterDeduction: deductionSchema
     .optional()
-    .describe(
-      'The rest, when an open run froze only part of the outstanding amount'
-    ),
+    .describe('The second of upcomingDeductions'),
 });
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
@@ -74,6 +99,10 @@ const advanceRequestSchema = z.object({
   amountCents: centsSchema,
   expectedFeeCents: centsSchema,
   destination: destinationKindSchema,
+  expectedDestination: maskedDestinationSchema
+    .optional()
+    .describe('The destination that was on screen, as Home gave it'),
+  authorizationVersion: authorizationVersionSchema,
 });
 export type AdvanceRequest = z.infer<typeof advanceRequestSchema>;
 
@@ -82,6 +111,13 @@ const upcomingDeductionSchema = deductionSchema.extend({
   employerName: z.string(),
 });
 export type UpcomingDeduction = z.infer<typeof upcomingDeductionSchema>;
+
+const employmentDebtSchema = debtSchema.extend({
+  employmentId: uuidSchema,
+  employerName: z.string(),
+  paySchedule: payScheduleSchema,
+});
+export type EmploymentDebt = z.infer<typeof employmentDebtSchema>;
 
 const activityPageSchema = z.object({
   currency: currencySchema,
@@ -92,6 +128,9 @@ const activityPageSchema = z.object({
     .describe(
       'The total owed to each payroll, earliest first, whatever the filter and cursor'
     ),
+  debts: z
+    .array(employmentDebtSchema)
+    .describe('One for each employment that the account can use'),
 });
 export type ActivityPage = z.infer<typeof activityPageSchema>;
 

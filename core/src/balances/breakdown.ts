@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { sumAmounts } from '../money';
+import {
+  createOptionalSubtraction,
+  createSubtraction,
+  sumAmounts,
+} from '../money';
 
 export const zeroReasonSchema = z.enum([
   'BEFORE_FIRST_PAYROLL',
@@ -12,6 +16,14 @@ export const zeroReasonSchema = z.enum([
   'INSTALMENT_PAID',
   'NO_COMMISSION_DUE',
   'FULLY_DRAWN',
+  'NO_FIXED_PAY',
+  'DEBT_CARRIED_OVER',
+  'COMMISSION_DEBT',
+  'OTHER_DEBT',
+  'PAYCHECK_INSUFFICIENT',
+  'INSTALMENT_INSUFFICIENT',
+  'PERSONAL_LIMIT_REACHED',
+  'PAYROLL_DATA_INVALID',
 ]);
 export type ZeroReason = z.infer<typeof zeroReasonSchema>;
 
@@ -29,6 +41,27 @@ const basisLineSchema = z.object({
 });
 export type BasisLine = z.infer<typeof basisLineSchema>;
 
+const boundKindSchema = z.enum([
+  // Commission advances above the paycheck's commission limit, as after a cancelled sale.
+  'commissionDebt',
+  // Deductions above a paycheck's limits, which the commissions have to cover.
+  'otherDebt',
+  // The expected pay of the paychecks.
+  'paycheckCoverage',
+  // The accrued 13th after taxes and standing deductions.
+  'instalmentCoverage',
+  'personalLimit',
+]);
+export type BoundKind = z.infer<typeof boundKindSchema>;
+
+const ZERO_REASON_BY_BOUND: Record<BoundKind, ZeroReason> = {
+  commissionDebt: 'COMMISSION_DEBT',
+  otherDebt: 'OTHER_DEBT',
+  paycheckCoverage: 'PAYCHECK_INSUFFICIENT',
+  instalmentCoverage: 'INSTALMENT_INSUFFICIENT',
+  personalLimit: 'PERSONAL_LIMIT_REACHED',
+};
+
 const balanceLineSchema = z.object({
   kind: z
     .enum([
@@ -39,6 +72,7 @@ const balanceLineSchema = z.object({
       'carriedOver',
       'overdrawn',
       'unavailable',
+      ...boundKindSchema.options,
     ])
     .describe(
       'overdrawn raises a negative total to 0; unavailable lowers it to 0 for zeroReason'
@@ -52,6 +86,9 @@ export const balanceAmountSchema = z.object({
   zeroReason: zeroReasonSchema
     .nullable()
     .describe('Null when availableCents is above 0'),
+  limitedBy: boundKindSchema
+    .nullable()
+    .describe("The last line that lowered the formula's result"),
   breakdown: z.object({
     basis: z
       .array(basisLineSchema)
@@ -67,30 +104,16 @@ export type BalanceAmount = z.infer<typeof balanceAmountSchema>;
 export interface FormulaResult {
   basis: BasisLine[];
   lines: BalanceLine[];
+  /** Each one that is below the running total lowers it, with a line of its own. */
+  bounds: { kind: BoundKind; maxCents: number }[];
   /** Set when nothing can be drawn, whatever `lines` add up to. */
   unavailableReason: ZeroReason | null;
   /** The explanation to give if `lines` add up to 0 or less. */
   exhaustedReason: ZeroReason;
 }
 
-/** Returns a subtraction line, or no line when `amountCents` is 0. */
-export function createOptionalSubtraction<Kind extends string>(
-  kind: Kind,
-  amountCents: number
-) {
-  return amountCents > 0 ? [createSubtraction(kind, amountCents)] : [];
-}
-
-export function createSubtraction<Kind extends string>(
-  kind: Kind,
-  amountCents: number
-) {
-  // `0 - x` instead of `-x`, which gives -0 for 0.
-  return { kind, amountCents: 0 - amountCents };
-}
-
 export function totalFormulaResult(result: FormulaResult): BalanceAmount {
-  const { basis, unavailableReason, exhaustedReason } = result;
+  const { basis, bounds, unavailableReason, exhaustedReason } = result;
   const lines = [...result.lines];
   const subtotalCents = sumAmounts(lines);
   if (subtotalCents < 0) {
@@ -99,8 +122,22 @@ export function totalFormulaResult(result: FormulaResult): BalanceAmount {
     lines.push(...createOptionalSubtraction('unavailable', subtotalCents));
   }
 
+  let limitedBy: BoundKind | null = null;
+  for (const { kind, maxCents } of bounds) {
+    const excessCents = sumAmounts(lines) - Math.max(0, maxCents);
+    if (excessCents <= 0) continue;
+    lines.push(createSubtraction(kind, excessCents));
+    limitedBy = kind;
+  }
+
   const availableCents = sumAmounts(lines);
-  const zeroReason =
-    availableCents > 0 ? null : (unavailableReason ?? exhaustedReason);
-  return { availableCents, zeroReason, breakdown: { basis, lines } };
+  const reason =
+    unavailableReason ??
+    (limitedBy ? ZERO_REASON_BY_BOUND[limitedBy] : exhaustedReason);
+  return {
+    availableCents,
+    zeroReason: availableCents > 0 ? null : reason,
+    limitedBy,
+    breakdown: { basis, lines },
+  };
 }

@@ -59,6 +59,7 @@ export function findAvailabilityDate(
       const workDays = {
         ...summary.workDays,
         daysWorked: projectDaysWorked(summary, date),
+        reportedOn: date,
       };
       const balance = computeBalanceAmount(
         { ...summary, today: date, workDays },

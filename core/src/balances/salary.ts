@@ -1,51 +1,73 @@
 import { getMonth } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
-import { prorateCents } from '../money';
-import { getOldestUnopenedMonth } from '../payroll/calendar';
 import {
   createOptionalSubtraction,
   createSubtraction,
-  type FormulaResult,
-  type ZeroReason,
-} from './breakdown';
+  prorateCents,
+} from '../money';
+import { listUnclosedPaychecks } from '../payments/paychecks';
+import { getOldestUnopenedMonth, getPayrollMonth } from '../payroll/calendar';
+import type { FormulaResult, ZeroReason } from './breakdown';
+import { getPayableSalary, getSalaryLimit, listCapacities } from './capacity';
 
 export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
-  const { employment, agreement, withdrawals } = summary;
+  const { salaryAdvancedCents, billsPaidCents, carriedOverCents } =
+    summary.withdrawals;
   const { daysWorked, daysInMonth, prepaidCents } = summary.workDays;
-  const payableCents = Math.max(
-    0,
-    employment.netMonthlySalaryCents - prepaidCents
-  );
-  const limitCents = prorateCents(
-    payableCents,
-    daysWorked * agreement.advanceCapPct,
-    daysInMonth * 100
-  );
+  const paycheck = listCapacities(summary)[0]!;
   const isPaycheckFixed =
     getOldestUnopenedMonth(summary) > getMonth(summary.today);
 
   return {
     basis: [
-      { kind: 'netSalary', amountCents: employment.netMonthlySalaryCents },
+      {
+        kind: 'netSalary',
+        amountCents: summary.employment.netMonthlySalaryCents,
+      },
       ...createOptionalSubtraction('prepaid', prepaidCents),
       {
         kind: 'accruedSalary',
-        amountCents: prorateCents(payableCents, daysWorked, daysInMonth),
+        amountCents: prorateCents(
+          getPayableSalary(summary),
+          daysWorked,
+          daysInMonth
+        ),
       },
     ],
     lines: [
-      { kind: 'limit', amountCents: limitCents },
-      createSubtraction('advanced', withdrawals.salaryAdvancedCents),
-      ...createOptionalSubtraction('billsPaid', withdrawals.billsPaidCents),
-      ...createOptionalSubtraction('carriedOver', withdrawals.carriedOverCents),
+      { kind: 'limit', amountCents: getSalaryLimit(summary) },
+      createSubtraction('advanced', salaryAdvancedCents),
+      ...createOptionalSubtraction('billsPaid', billsPaidCents),
+      ...createOptionalSubtraction(
+        'carriedOver',
+        carriedOverCents + getEarlierShortfall(summary)
+      ),
+    ],
+    bounds: [
+      { kind: 'commissionDebt', maxCents: paycheck.unusedSharedLimitCents },
+      { kind: 'paycheckCoverage', maxCents: paycheck.capacityCents },
     ],
     unavailableReason: isPaycheckFixed ? 'PAYCHECK_FIXED' : null,
-    exhaustedReason:
-      limitCents > 0 ? 'FULLY_DRAWN' : getZeroLimitReason(summary),
+    exhaustedReason: getExhaustedReason(summary),
   };
 }
 
-function getZeroLimitReason({ workDays }: EmploymentSummary): ZeroReason {
+/** Returns the debt that the unclosed paychecks before today's cannot cover. */
+function getEarlierShortfall(summary: EmploymentSummary): number {
+  const earlierPaychecks = listUnclosedPaychecks(summary).filter(
+    ({ month }) => month < getPayrollMonth(summary)
+  );
+  return earlierPaychecks.at(-1)?.shortfallCents ?? 0;
+}
+
+function getExhaustedReason(summary: EmploymentSummary): ZeroReason {
+  const { employment, workDays, withdrawals } = summary;
+  const limitCents = getSalaryLimit(summary);
+  const withdrawnCents =
+    withdrawals.salaryAdvancedCents + withdrawals.billsPaidCents;
+  if (limitCents > 0)
+    return withdrawnCents >= limitCents ? 'FULLY_DRAWN' : 'DEBT_CARRIED_OVER';
+  if (employment.netMonthlySalaryCents === 0) return 'NO_FIXED_PAY';
   if (workDays.reportedOn === null) return 'DAYS_NOT_REPORTED';
   return workDays.daysWorked > 0 && workDays.prepaidCents > 0
     ? 'SALARY_PREPAID'

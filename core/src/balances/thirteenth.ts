@@ -1,7 +1,8 @@
 import type { EmploymentSummary } from '../employmentSummary';
-import { prorateCents, sumAmounts } from '../money';
-import { getThirteenthDeadline } from '../payroll/calendar';
-import { createSubtraction, type FormulaResult } from './breakdown';
+import { createSubtraction, prorateCents, sumAmounts } from '../money';
+import { estimateNet } from '../payments/withholding';
+import { hasThirteenthYearEnded } from '../payroll/calendar';
+import type { FormulaResult, ZeroReason } from './breakdown';
 
 /** A month counts toward the 13th salary with this many days worked. */
 export const THIRTEENTH_MIN_DAYS = 15;
@@ -15,57 +16,69 @@ export function countMonthsWorked({
   ).length;
 }
 
-/** Returns the lower of the two bounds: on the whole 13th, and on the part not paid yet. */
+/** Returns the lower of the two limits: on the whole 13th, and on the part not paid yet. */
 export function applyThirteenthFormula(
   summary: EmploymentSummary,
   monthsWorked = countMonthsWorked(summary)
 ): FormulaResult {
-  const { today, payroll, withdrawals } = summary;
-  const grossCents = summary.employment.grossMonthlySalaryCents;
+  const { thirteenthAdvancedCents, thirteenthOutstandingCents } =
+    summary.withdrawals;
+  const baseCents = summary.employment.thirteenthBaseCents;
+  const paidCents = summary.payroll.thirteenthPaidCents;
   const capPct = summary.agreement.advanceCapPct;
-  const hasYearEnded =
-    payroll.isThirteenthFinalClosed || today > getThirteenthDeadline(today);
+  const accruedCents = prorateCents(baseCents, monthsWorked, 12);
 
-  const wholeYearBound: FormulaResult = {
+  const wholeYearResult: FormulaResult = {
     basis: [
-      { kind: 'grossSalary', amountCents: grossCents },
-      {
-        kind: 'accruedThirteenth',
-        amountCents: prorateCents(grossCents, monthsWorked, 12),
-      },
+      { kind: 'grossSalary', amountCents: baseCents },
+      { kind: 'accruedThirteenth', amountCents: accruedCents },
     ],
     lines: [
       {
         kind: 'limit',
-        amountCents: prorateCents(grossCents, monthsWorked * capPct, 1200),
+        amountCents: prorateCents(baseCents, monthsWorked * capPct, 1200),
       },
-      createSubtraction('advanced', withdrawals.thirteenthAdvancedCents),
+      createSubtraction('advanced', thirteenthAdvancedCents),
     ],
-    unavailableReason: hasYearEnded ? 'THIRTEENTH_YEAR_ENDED' : null,
-    exhaustedReason: monthsWorked === 0 ? 'NO_MONTH_COUNTED' : 'FULLY_DRAWN',
+    bounds: [
+      {
+        kind: 'instalmentCoverage',
+        maxCents:
+          estimateNet(summary, accruedCents) -
+          paidCents -
+          thirteenthOutstandingCents,
+      },
+    ],
+    unavailableReason: hasThirteenthYearEnded(summary)
+      ? 'THIRTEENTH_YEAR_ENDED'
+      : null,
+    exhaustedReason: getExhaustedReason(baseCents, monthsWorked),
   };
 
-  const unpaidTwelfths = Math.max(
-    0,
-    grossCents * monthsWorked - 12 * payroll.thirteenthPaidCents
-  );
-  const unpaidBound: FormulaResult = {
+  const unpaidTwelfths = Math.max(0, baseCents * monthsWorked - 12 * paidCents);
+  const unpaidLimitCents = prorateCents(unpaidTwelfths, capPct, 1200);
+  const unpaidResult: FormulaResult = {
+    ...wholeYearResult,
     basis: [
-      ...wholeYearBound.basis,
-      createSubtraction('instalmentsPaid', payroll.thirteenthPaidCents),
+      ...wholeYearResult.basis,
+      createSubtraction('instalmentsPaid', paidCents),
     ],
     lines: [
-      {
-        kind: 'limit',
-        amountCents: prorateCents(unpaidTwelfths, capPct, 1200),
-      },
-      createSubtraction('outstanding', withdrawals.thirteenthOutstandingCents),
+      { kind: 'limit', amountCents: unpaidLimitCents },
+      createSubtraction('outstanding', thirteenthOutstandingCents),
     ],
-    unavailableReason: wholeYearBound.unavailableReason,
-    exhaustedReason: unpaidTwelfths === 0 ? 'INSTALMENT_PAID' : 'FULLY_DRAWN',
+    exhaustedReason: unpaidLimitCents === 0 ? 'INSTALMENT_PAID' : 'FULLY_DRAWN',
   };
 
-  return sumAmounts(unpaidBound.lines) < sumAmounts(wholeYearBound.lines)
-    ? unpaidBound
-    : wholeYearBound;
+  return sumAmounts(unpaidResult.lines) < sumAmounts(wholeYearResult.lines)
+    ? unpaidResult
+    : wholeYearResult;
+}
+
+function getExhaustedReason(
+  baseCents: number,
+  monthsWorked: number
+): ZeroReason {
+  if (baseCents === 0) return 'NO_FIXED_PAY';
+  return monthsWorked === 0 ? 'NO_MONTH_COUNTED' : 'FULLY_DRAWN';
 }

@@ -57,6 +57,13 @@ export function listThirteenthMonths(
   });
 }
 
+/** Counts the months that count by the end of this year if the employee works every day ahead. */
+export function countProjectedMonths(summary: EmploymentSummary): number {
+  return listThirteenthMonths(summary).filter(({ state }) =>
+    ['counted', 'inProgress', 'future'].includes(state)
+  ).length;
+}
+
 function getMonthState(
   summary: EmploymentSummary,
   month: string,

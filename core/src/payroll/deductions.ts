@@ -1,147 +1,168 @@
-import { z } from 'zod';
+// Decides which payroll deducts how much of a withdrawal, for the runs and for the screens.
 import type { WithdrawalType } from '../agreement';
-import { monthSchema } from '../api/fields';
-import { buildMonth, getMonthNumber, getYear } from '../dates';
-import type { EmploymentStatus } from '../employmentSummary';
+import type { WithdrawalStatus } from '../api/withdrawals';
+import { getYear } from '../dates';
+import type { EmploymentStatus, ItemizedDeduction } from '../employmentSummary';
+import { sumAmounts } from '../money';
 import {
   getLastCarriedOverYear,
+  getNextThirteenthPayroll,
   getOldestUnopenedMonth,
   type PayrollCalendar,
 } from './calendar';
+import type { Deduction, PayrollReference } from './payrollReference';
 
-const NOVEMBER = 11;
-const DECEMBER = 12;
-
-export const payrollKindSchema = z.enum([
-  'monthly',
-  'thirteenthFirst',
-  'thirteenthFinal',
-  'termination',
-]);
-export type PayrollKind = z.infer<typeof payrollKindSchema>;
-
-export const payrollReferenceSchema = z.object({
-  kind: payrollKindSchema,
-  month: monthSchema.describe(
-    'For a 13th run that is not open yet, the month of its legal deadline'
-  ),
-});
-export type PayrollReference = z.infer<typeof payrollReferenceSchema>;
-
-export const deductionSchema = payrollReferenceSchema.extend({
-  amountCents: z.int(),
-});
-export type Deduction = z.infer<typeof deductionSchema>;
-
-/** An advance or a bill payment that has not failed. */
-export interface WithdrawalEntry {
-  type: WithdrawalType;
+/** The part of a withdrawal that the paycheck of `month` is scheduled to deduct. */
+export interface PaycheckPart {
+  month: string;
   amountCents: number;
-  outstandingCents: number;
-  /** The month of the request, in the employer's time zone. */
-  requestMonth: string;
-  /** Null for a 13th advance. */
-  payrollMonth: string | null;
-  /** The open run that holds the withdrawal, with the amount that it froze. */
-  openRun: Deduction | null;
 }
 
-/** Lists the payrolls that are expected to deduct the outstanding amount, in order. */
+/** What is fixed about a withdrawal's deduction when it is accepted. */
+export interface DeductionSchedule {
+  type: WithdrawalType;
+  /** The month of the request, in the employer's time zone. */
+  requestMonth: string;
+  /** Earliest first. Empty for a 13th advance. */
+  paycheckParts: PaycheckPart[];
+}
+
+export interface WithdrawalState extends DeductionSchedule {
+  status: WithdrawalStatus;
+  amountCents: number;
+  /** The sum of its ledger entries: outstanding above 0, a credit below. */
+  ledgerTotalCents: number;
+  /** The runs that include it, oldest first; `deductedCents` is null in an open one. */
+  runs: (PayrollReference & {
+    frozenCents: number;
+    deductedCents: number | null;
+  })[];
+}
+
+export type EmploymentCalendar = PayrollCalendar & {
+  employment: { status: EmploymentStatus };
+};
+
+export function isUnsettled({ status }: { status: WithdrawalStatus }): boolean {
+  return status === 'requested' || status === 'processing';
+}
+
+/** Returns the outstanding amount, taking an unsettled withdrawal as paid. */
+export function getCommittedCents(withdrawal: WithdrawalState): number {
+  return isUnsettled(withdrawal)
+    ? withdrawal.amountCents
+    : Math.max(0, withdrawal.ledgerTotalCents);
+}
+
+/** Returns the part of `outstandingCents` that `run` deducts. */
+export function getDeductibleCents(
+  { type, requestMonth, paycheckParts }: DeductionSchedule,
+  outstandingCents: number,
+  run: PayrollReference,
+  lastCarriedOverYear: number
+): number {
+  if (run.kind === 'termination') return outstandingCents;
+  if (type === 'thirteenth') {
+    const isDue =
+      run.kind === 'monthly'
+        ? getYear(requestMonth) <= lastCarriedOverYear
+        : getYear(requestMonth) === getYear(run.month);
+    return isDue ? outstandingCents : 0;
+  }
+  if (run.kind !== 'monthly') return 0;
+  const laterParts = paycheckParts.filter(({ month }) => month > run.month);
+  return Math.max(0, outstandingCents - sumAmounts(laterParts));
+}
+
+/** Lists what closed runs deducted, oldest first. */
+export function listPastDeductions({ runs }: WithdrawalState): Deduction[] {
+  return runs.flatMap(({ kind, month, deductedCents }) =>
+    deductedCents ? { kind, month, amountCents: deductedCents } : []
+  );
+}
+
+/** Lists what an open run has frozen, and then what each future run will freeze. */
 export function listUpcomingDeductions(
-  withdrawal: WithdrawalEntry,
-  calendar: PayrollCalendar,
-  employmentStatus: EmploymentStatus
+  withdrawal: WithdrawalState,
+  calendar: EmploymentCalendar
 ): Deduction[] {
-  const deductions = withdrawal.openRun ? [withdrawal.openRun] : [];
-  const amountCents = getUnfrozenCents(withdrawal);
-  if (amountCents > 0) {
-    deductions.push({
-      ...getNextPayroll(withdrawal, calendar, employmentStatus),
-      amountCents,
-    });
+  const deductions = withdrawal.runs
+    .filter(({ deductedCents }) => deductedCents === null)
+    .map(({ kind, month, frozenCents }) => ({
+      kind,
+      month,
+      amountCents: frozenCents,
+    }));
+  const lastCarriedOverYear = getLastCarriedOverYear(
+    calendar.today,
+    calendar.payroll.hasThirteenthFinalRun
+  );
+
+  for (const run of listFutureRuns(withdrawal, calendar)) {
+    const remainingCents =
+      getCommittedCents(withdrawal) - sumAmounts(deductions);
+    const amountCents = getDeductibleCents(
+      withdrawal,
+      remainingCents,
+      run,
+      lastCarriedOverYear
+    );
+    if (amountCents > 0) deductions.push({ ...run, amountCents });
   }
   return deductions;
 }
 
-/** Returns the part of the outstanding amount that the withdrawal's own payroll will not deduct. */
-export function getCarriedOverCents(
-  withdrawal: WithdrawalEntry,
-  calendar: PayrollCalendar
+function listFutureRuns(
+  { paycheckParts }: DeductionSchedule,
+  calendar: EmploymentCalendar
+): PayrollReference[] {
+  const nextMonth = getOldestUnopenedMonth(calendar);
+  if (calendar.payroll.hasTerminationRun) return [];
+  if (calendar.employment.status === 'terminated')
+    return [{ kind: 'termination', month: nextMonth }];
+
+  const laterMonths = paycheckParts
+    .map(({ month }) => month)
+    .filter((month) => month > nextMonth);
+  return [
+    ...[nextMonth, ...laterMonths].map((month) => ({
+      kind: 'monthly' as const,
+      month,
+    })),
+    getNextThirteenthPayroll(calendar),
+  ];
+}
+
+/** Splits `deduction` into what was scheduled for its payroll and what was carried over to it. */
+export function itemizeDeduction(
+  withdrawal: DeductionSchedule,
+  deduction: Deduction,
+  today: string
+): ItemizedDeduction[] {
+  const scheduledCents = Math.min(
+    deduction.amountCents,
+    getScheduledLimit(withdrawal, deduction, today)
+  );
+  const items: ItemizedDeduction[] = [
+    { ...deduction, source: withdrawal.type, amountCents: scheduledCents },
+    {
+      ...deduction,
+      source: 'carriedOver',
+      amountCents: deduction.amountCents - scheduledCents,
+    },
+  ];
+  return items.filter(({ amountCents }) => amountCents > 0);
+}
+
+/** A 13th advance is scheduled for either instalment, until its year ends. */
+function getScheduledLimit(
+  { requestMonth, paycheckParts }: DeductionSchedule,
+  payroll: PayrollReference,
+  today: string
 ): number {
-  if (isOwnPayrollClosed(withdrawal, calendar))
-    return withdrawal.outstandingCents;
-  return isOwnPayrollFrozen(withdrawal, calendar)
-    ? getUnfrozenCents(withdrawal)
-    : 0;
-}
-
-/** Returns this year's next 13th instalment. By law the first is paid by 30 November. */
-export function getNextThirteenthPayroll({
-  today,
-  payroll,
-}: PayrollCalendar): PayrollReference {
-  const isFirstPending =
-    !payroll.hasThirteenthFirstRun &&
-    !payroll.hasThirteenthFinalRun &&
-    getMonthNumber(today) <= NOVEMBER;
-  return isFirstPending
-    ? { kind: 'thirteenthFirst', month: buildMonth(getYear(today), NOVEMBER) }
-    : { kind: 'thirteenthFinal', month: buildMonth(getYear(today), DECEMBER) };
-}
-
-function getNextPayroll(
-  withdrawal: WithdrawalEntry,
-  calendar: PayrollCalendar,
-  employmentStatus: EmploymentStatus
-): PayrollReference {
-  const month = getOldestUnopenedMonth(calendar);
-  if (employmentStatus === 'terminated') return { kind: 'termination', month };
-  if (isOwnPayrollFrozen(withdrawal, calendar))
-    return { kind: 'monthly', month };
-  return withdrawal.payrollMonth
-    ? { kind: 'monthly', month: withdrawal.payrollMonth }
-    : getNextThirteenthPayroll(calendar);
-}
-
-/** An open run holds less than the outstanding amount after an earlier run is corrected downward. */
-function getUnfrozenCents({
-  outstandingCents,
-  openRun,
-}: WithdrawalEntry): number {
-  return outstandingCents - (openRun?.amountCents ?? 0);
-}
-
-// A withdrawal's own payroll is that of its payrollMonth, or the final 13th run of its year.
-function isOwnPayrollClosed(
-  { payrollMonth, requestMonth }: WithdrawalEntry,
-  { today, payroll }: PayrollCalendar
-): boolean {
-  return payrollMonth
-    ? payrollMonth < payroll.oldestUnclosedMonth
-    : getYear(requestMonth) <=
-        getLastCarriedOverYear(today, payroll.isThirteenthFinalClosed);
-}
-
-function isOwnPayrollFrozen(
-  { payrollMonth, requestMonth }: WithdrawalEntry,
-  calendar: PayrollCalendar
-): boolean {
-  const { today, payroll } = calendar;
-  return payrollMonth
-    ? payrollMonth < getOldestUnopenedMonth(calendar)
-    : getYear(requestMonth) <=
-        getLastCarriedOverYear(today, payroll.hasThirteenthFinalRun);
-}
-
-/** Splits `deductedCents` over the frozen amounts of `withdrawals`, which are ordered oldest first. */
-export function allocateDeduction<Item extends { amountCents: number }>(
-  deductedCents: number,
-  withdrawals: readonly Item[]
-): { withdrawal: Item; allocatedCents: number }[] {
-  let remainingCents = deductedCents;
-  return withdrawals.map((withdrawal) => {
-    const allocatedCents = Math.min(withdrawal.amountCents, remainingCents);
-    remainingCents -= allocatedCents;
-    return { withdrawal, allocatedCents };
-  });
+  if (payroll.kind === 'monthly')
+    return sumAmounts(
+      paycheckParts.filter(({ month }) => month === payroll.month)
+    );
+  return getYear(requestMonth) === getYear(today) ? Infinity : 0;
 }

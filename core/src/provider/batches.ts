@@ -1,37 +1,24 @@
 import { z } from 'zod';
 import { agreementSchema } from '../agreement';
 import type { EndpointTable } from '../api/endpoint';
+import { fieldErrorSchema } from '../api/errors';
 import {
   centsSchema,
-  cpfSchema,
-  createTextSchema,
   dateSchema,
   monthSchema,
-  phoneSchema,
   timestampSchema,
 } from '../api/fields';
-import { commissionStatusSchema } from '../balances/totals';
-import { employmentStatusSchema } from '../employmentSummary';
+import { commissionStatusSchema } from '../balances/commissionTotals';
+import { employmentRowSchema } from './employmentRow';
 import {
   createRowsSchema,
   EMPLOYER_PATH,
   employerParamsSchema,
   externalIdSchema,
 } from './fields';
-import { pixKeyCandidatesSchema, selectPixKey } from './pixKey';
 
 const MAX_BATCH_ROWS = 10_000;
-
-/** Payroll exports write a missing value as null or as blank text. */
-function allowBlank<Schema extends z.ZodType>(schema: Schema) {
-  return z
-    .preprocess(
-      (value) =>
-        typeof value === 'string' && value.trim() === '' ? null : value,
-      schema.nullable()
-    )
-    .optional();
-}
+const DEFAULT_MAX_MONTHLY_PAY_CENTS = 5_000_000;
 
 // Strict, because a misspelled timeZone would take the default.
 const agreementRequestSchema = z.strictObject({
@@ -43,35 +30,14 @@ const agreementRequestSchema = z.strictObject({
       'must be an IANA time zone name'
     )
     .default('America/Sao_Paulo'),
+  maxMonthlyPayCents: centsSchema
+    .min(1)
+    .default(DEFAULT_MAX_MONTHLY_PAY_CENTS)
+    .describe(
+      'A higher salary moves no money, and a higher commission is refused'
+    ),
 });
 export type AgreementRequest = z.infer<typeof agreementRequestSchema>;
-
-const bankAccountSchema = z.object({
-  bank: createTextSchema(60),
-  branch: createTextSchema(20),
-  number: createTextSchema(30),
-});
-export type BankAccount = z.infer<typeof bankAccountSchema>;
-
-const employmentRowSchema = z
-  .object({
-    id: externalIdSchema,
-    cpf: cpfSchema,
-    name: createTextSchema(200),
-    phone: allowBlank(phoneSchema),
-    pixKey: allowBlank(pixKeyCandidatesSchema),
-    bankAccount: allowBlank(bankAccountSchema),
-    grossMonthlySalaryCents: centsSchema,
-    netMonthlySalaryCents: centsSchema,
-    admissionDate: dateSchema,
-    status: employmentStatusSchema,
-    updatedAt: timestampSchema,
-  })
-  .transform((row, context) => ({
-    ...row,
-    pixKey: row.pixKey && selectPixKey(row.pixKey, row, context),
-  }));
-export type EmploymentRow = z.infer<typeof employmentRowSchema>;
 
 // Strict, because a misspelled prepaidCents would offer pay that was already received.
 const workDayRowSchema = z.strictObject({
@@ -113,6 +79,9 @@ const batchResultSchema = z.object({
     .describe(
       'Rows older than the stored row, or than another row of the batch'
     ),
+  warnings: z
+    .array(fieldErrorSchema)
+    .describe('Values that were left out or need correcting'),
 });
 export type BatchResult = z.infer<typeof batchResultSchema>;
 
@@ -132,6 +101,14 @@ export const batchEndpoints = {
     params: employerParamsSchema,
     body: agreementRequestSchema,
     status: 204,
+  },
+  getAgreement: {
+    method: 'get',
+    path: `${EMPLOYER_PATH}/agreement`,
+    summary: 'Read the stored agreement.',
+    params: employerParamsSchema,
+    status: 200,
+    response: agreementRequestSchema,
   },
   putEmployments: {
     ...BATCH_ENDPOINT,

@@ -32,3 +32,18 @@ export const decisionSchema = z.object({
   operator: createTextSchema(200).describe('Who decided'),
 });
 export type Decision = z.infer<typeof decisionSchema>;
+
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .max(1000)
+    .optional()
+    .describe('nextCursor of the previous page'),
+});
+
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({
+    items: z.array(itemSchema),
+    nextCursor: z.string().nullable(),
+  });
+}

@@ -8,12 +8,14 @@ import {
   timestampSchema,
   uuidSchema,
 } from '../api/fields';
-import { payrollKindSchema } from '../payroll/deductions';
+import { payrollKindSchema } from '../payroll/payrollReference';
 import {
+  createPageSchema,
   createRowsSchema,
   EMPLOYER_PATH,
   employerParamsSchema,
   externalIdSchema,
+  pageQuerySchema,
 } from './fields';
 
 const MAX_RUN_EMPLOYMENTS = 100_000;
@@ -98,21 +100,10 @@ const closedRunSchema = runHeaderSchema.extend({
 });
 export type ClosedRun = z.infer<typeof closedRunSchema>;
 
-const outstandingReportSchema = z.object({
-  currency: currencySchema,
-  outstanding: z.array(
-    z.object({ employmentId: externalIdSchema, amountCents: z.int() })
-  ),
-  processing: z.array(
-    z.object({
-      id: uuidSchema,
-      employmentId: externalIdSchema,
-      amountCents: z.int(),
-      createdAt: timestampSchema,
-    })
-  ),
+const listedRunSchema = runHeaderSchema.extend({
+  openedAt: timestampSchema,
+  closedAt: timestampSchema.nullable().describe('Of the first close'),
 });
-export type OutstandingReport = z.infer<typeof outstandingReportSchema>;
 
 export const payrollRunEndpoints = {
   openPayrollRun: {
@@ -136,7 +127,7 @@ export const payrollRunEndpoints = {
   cancelPayrollRun: {
     method: 'delete',
     path: RUN_PATH,
-    summary: 'Cancel an open run.',
+    summary: 'Cancel an open run, or a closed one whose results are all zero.',
     params: runParamsSchema,
     status: 204,
   },
@@ -144,7 +135,7 @@ export const payrollRunEndpoints = {
     method: 'post',
     path: `${RUN_PATH}/close`,
     summary:
-      'Record what payroll deducted. Closing again replaces the results.',
+      'Record what payroll withheld. Closing again records the difference.',
     params: runParamsSchema,
     bodyLimit: '20mb',
     body: z.object({
@@ -153,13 +144,13 @@ export const payrollRunEndpoints = {
     status: 200,
     response: closedRunSchema,
   },
-  getOutstanding: {
+  listPayrollRuns: {
     method: 'get',
-    path: `${EMPLOYER_PATH}/outstanding`,
-    summary:
-      'List what was paid and not deducted yet, and payments with an unknown outcome.',
+    path: `${EMPLOYER_PATH}/payroll-runs`,
+    summary: 'List the runs, the last opened first.',
     params: employerParamsSchema,
+    query: pageQuerySchema,
     status: 200,
-    response: outstandingReportSchema,
+    response: createPageSchema(listedRunSchema),
   },
 } as const satisfies EndpointTable;

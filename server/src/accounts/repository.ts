@@ -1,6 +1,7 @@
 import type { Account, NotificationSettings } from '@folego/core';
 import type { PoolClient } from 'pg';
-import { AGREEMENT_JSON, type SnapshotRow } from '../balances/repository';
+import type { SnapshotRow } from '../balances/repository';
+import { AGREEMENT_JSON } from '../balances/snapshotParts';
 import type { Queryable } from '../database/pool';
 import type { Session } from '../sessions/session';
 

@@ -1,42 +1,51 @@
 import {
-  listUpcomingDeductions,
+  estimateDueDate,
+  mergeDeductions,
   type ActivityPage,
+  type EmploymentSummary,
   type UpcomingDeduction,
   type WithdrawalStatus,
 } from '@folego/core';
-import {
-  loadAllSnapshots,
-  type EmploymentSnapshot,
-} from '../balances/snapshot';
+import { loadAccountSummaries } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import type { Session } from '../sessions/session';
 import { selectWithdrawalPage } from '../withdrawals/repository';
-import { serializeWithdrawals } from '../withdrawals/serialization';
+import {
+  getPaySchedule,
+  serializeWithdrawal,
+} from '../withdrawals/serialization';
 
 const PAGE_SIZE = 20;
 
 export async function getActivityPage(
   { pool, clock }: ServerContext,
-  session: Session,
+  { accountId }: Session,
   { status, cursor }: { status?: WithdrawalStatus; cursor?: string }
 ): Promise<ActivityPage> {
-  const [rows, snapshots] = await Promise.all([
-    selectWithdrawalPage(pool, session, {
+  const [rows, summaries] = await Promise.all([
+    selectWithdrawalPage(pool, accountId, {
       statuses: status ? expandStatusFilter(status) : null,
       cursor: cursor ?? null,
       limit: PAGE_SIZE + 1,
     }),
-    loadAllSnapshots(pool, session, clock.getTime()),
+    loadAccountSummaries(pool, accountId, clock.getTime()),
   ]);
-  const lastRowBeforeNextPage =
-    rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     currency: 'BRL',
-    items: serializeWithdrawals(rows.slice(0, PAGE_SIZE), snapshots),
-    nextCursor: lastRowBeforeNextPage?.id ?? null,
-    upcomingDeductions: snapshots
-      .flatMap(sumDeductionsByPayroll)
-      .sort((first, second) => first.month.localeCompare(second.month)),
+    items: rows.slice(0, PAGE_SIZE).flatMap((row) => {
+      // The account can lose an employment between the two queries.
+      const summary = summaries.find(
+        ({ employment }) => employment.id === row.employmentId
+      );
+      return summary ? serializeWithdrawal(row, summary) : [];
+    }),
+    nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1]!.id : null,
+    upcomingDeductions: listDeductionsByDueDate(summaries),
+    debts: summaries.map((summary) => ({
+      ...identifyEmployment(summary),
+      paySchedule: getPaySchedule(summary),
+      ...summary.debt,
+    })),
   };
 }
 
@@ -45,23 +54,24 @@ function expandStatusFilter(status: WithdrawalStatus): WithdrawalStatus[] {
   return status === 'processing' ? ['requested', 'processing'] : [status];
 }
 
-function sumDeductionsByPayroll({
-  summary,
-  withdrawals,
-}: EmploymentSnapshot): UpcomingDeduction[] {
-  const totals = new Map<string, UpcomingDeduction>();
-  const deductions = withdrawals.flatMap((withdrawal) =>
-    listUpcomingDeductions(withdrawal, summary, summary.employment.status)
-  );
-  for (const { kind, month, amountCents } of deductions) {
-    const key = `${kind} ${month}`;
-    totals.set(key, {
-      kind,
-      month,
-      amountCents: (totals.get(key)?.amountCents ?? 0) + amountCents,
-      employmentId: summary.employment.id,
-      employerName: summary.agreement.employerName,
-    });
-  }
-  return [...totals.values()];
+function listDeductionsByDueDate(
+  summaries: EmploymentSummary[]
+): UpcomingDeduction[] {
+  return summaries
+    .flatMap((summary) =>
+      mergeDeductions(
+        summary.withdrawals.upcomingDeductions.map(
+          ({ source, ...deduction }) => deduction
+        )
+      ).map((deduction) => ({
+        deduction: { ...deduction, ...identifyEmployment(summary) },
+        dueDate: estimateDueDate(deduction, summary.agreement),
+      }))
+    )
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate))
+    .map(({ deduction }) => deduction);
+}
+
+function identifyEmployment({ employment, agreement }: EmploymentSummary) {
+  return { employmentId: employment.id, employerName: agreement.employerName };
 }

@@ -1,9 +1,14 @@
 import { employeeEndpoints, type AdvanceRequest } from '@folego/core';
 import type { EmploymentSnapshot } from '../balances/snapshot';
 import type { ServerContext } from '../context';
+import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
 import { assertEligible } from '../withdrawals/eligibility';
-import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
+import {
+  createWithdrawal,
+  findWithdrawal,
+  type WithdrawalTerms,
+} from '../withdrawals/service';
 
 export function registerAdvanceRoutes(
   routes: RouteRegistry,
@@ -17,6 +22,23 @@ export function registerAdvanceRoutes(
         request: body,
         authorizeWithdrawal: (snapshot) => authorizeAdvance(snapshot, body),
       })
+  );
+
+  routes.addEmployeeRoute(
+    employeeEndpoints.getAdvance,
+    async ({ session, params }) => {
+      const withdrawal = await findWithdrawal(
+        context.pool,
+        session,
+        params.id,
+        context.clock.getTime()
+      );
+      if (withdrawal && withdrawal.type !== 'billPayment') return withdrawal;
+      throw new ApiError(
+        'NOT_FOUND',
+        `The account has no advance ${params.id}`
+      );
+    }
   );
 }
 

@@ -1,16 +1,4 @@
-import {
-  buildMonth,
-  countDaysInMonth,
-  getMonth,
-  getMonthNumber,
-  getYear,
-  shiftMonth,
-  summarizeCommissions,
-  summarizeWithdrawals,
-  type EmploymentSummary,
-  type PayrollState,
-  type WithdrawalEntry,
-} from '@folego/core';
+import type { EmploymentSummary } from '@folego/core';
 import type { Queryable } from '../database/pool';
 import {
   listDestinations,
@@ -23,18 +11,17 @@ import {
   type Session,
 } from '../sessions/session';
 import {
-  selectAllSnapshots,
+  selectAccountSnapshots,
   selectSnapshot,
   type SnapshotRow,
 } from './repository';
+import { buildSummary } from './summary';
 
 /** An employment's financial state at one instant. */
 export interface EmploymentSnapshot {
   summary: EmploymentSummary;
   /** Unmasked; never sent to the app. */
   destinations: AdvanceDestination[];
-  /** The withdrawals that still affect a balance. */
-  withdrawals: WithdrawalEntry[];
 }
 
 export async function loadLinkedSnapshot(
@@ -44,73 +31,38 @@ export async function loadLinkedSnapshot(
 ): Promise<EmploymentSnapshot> {
   const row = await selectSnapshot(
     database,
-    session,
     requireLinkedEmployment(session).id,
     now
   );
-  if (!row) throw createNotLinkedError();
-  return buildSnapshot(row);
+  // Payroll can have changed the phone since the request was authenticated.
+  if (row.accountId !== session.accountId) throw createNotLinkedError();
+  return buildSnapshot(row, now);
+}
+
+export async function loadSummary(
+  database: Queryable,
+  employmentId: string,
+  now: Date
+): Promise<EmploymentSummary> {
+  return buildSnapshot(await selectSnapshot(database, employmentId, now), now)
+    .summary;
 }
 
 /** Loads every employment that the account can use, linked or not. */
-export async function loadAllSnapshots(
+export async function loadAccountSummaries(
   database: Queryable,
-  session: Session,
+  accountId: string,
   now: Date
-): Promise<EmploymentSnapshot[]> {
-  const rows = await selectAllSnapshots(database, session, now);
-  return rows.map((row) => buildSnapshot(row));
+): Promise<EmploymentSummary[]> {
+  const rows = await selectAccountSnapshots(database, accountId, now);
+  return rows.map((row) => buildSnapshot(row, now).summary);
 }
 
-function buildSnapshot(row: SnapshotRow): EmploymentSnapshot {
-  const { today, withdrawals } = row;
-  const payroll = buildPayrollState(row);
-  const destinations = listDestinations(row, row.account);
-
-  const summary: EmploymentSummary = {
-    today,
-    payroll,
-    employment: row.employment,
-    agreement: row.agreement,
-    destinations: destinations.map(maskDestination),
-    workDays: row.currentWorkDays ?? {
-      daysWorked: 0,
-      daysInMonth: countDaysInMonth(getMonth(today)),
-      absences: 0,
-      prepaidCents: 0,
-      reportedOn: null,
-    },
-    daysWorkedByMonth: Array.from(
-      { length: getMonthNumber(today) - 1 },
-      (_, index) =>
-        row.daysWorkedByMonth?.[buildMonth(getYear(today), index + 1)] ?? null
-    ),
-    lastReportedOn: row.lastReportedOn,
-    commissions: summarizeCommissions(row.commissions, { today, payroll }),
-    withdrawals: summarizeWithdrawals(withdrawals, { today, payroll }),
-  };
-  return { summary, destinations, withdrawals };
-}
-
-function buildPayrollState(row: SnapshotRow): PayrollState {
-  const { latestMonthlyRun: run, thirteenthRuns } = row;
-  const currentYearRuns = thirteenthRuns.filter(
-    ({ year }) => year === getYear(row.today)
-  );
-  const finalRun = currentYearRuns.find(
-    ({ kind }) => kind === 'thirteenthFinal'
-  );
+function buildSnapshot(row: SnapshotRow, now: Date): EmploymentSnapshot {
+  const { cpf, hasCpfPixKey } = row;
+  const destinations = listDestinations(row, { cpf, hasCpfPixKey });
   return {
-    oldestUnclosedMonth: run
-      ? shiftMonth(run.month, run.isOpen ? 0 : 1)
-      : row.agreement.firstPayrollMonth,
-    isMonthlyRunOpen: run?.isOpen ?? false,
-    isThirteenthRunOpen: thirteenthRuns.some(({ isOpen }) => isOpen),
-    hasThirteenthFirstRun:
-      row.thirteenthPaidCents > 0 ||
-      currentYearRuns.some(({ kind }) => kind === 'thirteenthFirst'),
-    hasThirteenthFinalRun: finalRun !== undefined,
-    isThirteenthFinalClosed: finalRun?.isOpen === false,
-    thirteenthPaidCents: row.thirteenthPaidCents,
+    summary: buildSummary(row, destinations.map(maskDestination), now),
+    destinations,
   };
 }

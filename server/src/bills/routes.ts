@@ -1,6 +1,8 @@
 import { employeeEndpoints } from '@folego/core';
 import type { ServerContext } from '../context';
+import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
+import { findWithdrawal } from '../withdrawals/service';
 import { markBillPaid, markBillUnpaid } from './markPaid';
 import { payBill } from './payBill';
 import { createBill, editBill, listBills, removeBill } from './service';
@@ -39,5 +41,22 @@ export function registerBillRoutes(
     employeeEndpoints.payBill,
     ({ session, params, body, idempotencyKey }) =>
       payBill(context, session, idempotencyKey, { ...body, billId: params.id })
+  );
+
+  routes.addEmployeeRoute(
+    employeeEndpoints.getBillPayment,
+    async ({ session, params }) => {
+      const withdrawal = await findWithdrawal(
+        pool,
+        session,
+        params.id,
+        context.clock.getTime()
+      );
+      if (withdrawal?.type === 'billPayment') return withdrawal;
+      throw new ApiError(
+        'NOT_FOUND',
+        `The account has no bill payment ${params.id}`
+      );
+    }
   );
 }

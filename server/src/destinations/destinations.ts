@@ -1,5 +1,10 @@
 import { maskCpf, type MaskedDestination } from '@folego/core';
-import type { BankAccount, PixKey } from '@folego/core/provider';
+import {
+  isAnotherPersonsCpf,
+  isPlaceholderAccount,
+  type BankAccount,
+  type PixKey,
+} from '@folego/core/provider';
 
 export type AdvanceDestination =
   | { kind: 'pix'; keyType: PixKey['type']; key: string }
@@ -15,11 +20,13 @@ export function listDestinations(
 ): AdvanceDestination[] {
   const { pixKey, bankAccount } = employment;
   const destinations: AdvanceDestination[] = [];
-  if (pixKey)
+  // Version 1.0 stored destinations without these checks.
+  if (pixKey && !isAnotherPersonsCpf(pixKey, account.cpf))
     destinations.push({ kind: 'pix', keyType: pixKey.type, key: pixKey.value });
   else if (account.hasCpfPixKey)
     destinations.push({ kind: 'pix', keyType: 'cpf', key: account.cpf });
-  if (bankAccount) destinations.push({ kind: 'bankAccount', ...bankAccount });
+  if (bankAccount && !isPlaceholderAccount(bankAccount))
+    destinations.push({ kind: 'bankAccount', ...bankAccount });
   return destinations;
 }
 

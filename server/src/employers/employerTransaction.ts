@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import type { ServerContext } from '../context';
+import type { Clock, ServerContext } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { ApiError } from '../errors/apiError';
 import { lockEmployer } from './locks';
@@ -12,10 +12,20 @@ export interface EmployerScope {
 /** A transaction in which nothing else can withdraw from or write to the employer. */
 export interface EmployerTransaction extends EmployerScope {
   client: PoolClient;
+  clock: Clock;
   firstPayrollMonth: string;
+  maxMonthlyPayCents: number;
   now: Date;
   /** In the employer's time zone. */
   today: string;
+}
+
+/** For reads, which take no lock. */
+export async function loadEmployerScope(
+  client: Queryable,
+  externalId: string
+): Promise<EmployerScope> {
+  return { client, employerId: await requireEmployerId(client, externalId) };
 }
 
 export async function requireEmployerId(
@@ -44,13 +54,14 @@ export function runEmployerTransaction<Result>(
     const now = clock.getTime();
     const { rows } = await client.query<{
       firstPayrollMonth: string;
+      maxMonthlyPayCents: number;
       today: string;
     }>(
-      `SELECT first_payroll_month AS "firstPayrollMonth",
+      `SELECT first_payroll_month AS "firstPayrollMonth", max_monthly_pay_cents AS "maxMonthlyPayCents",
               timezone(time_zone, $2::timestamptz)::date AS today
        FROM employers WHERE id = $1`,
       [employerId, now]
     );
-    return callback({ client, employerId, now, ...rows[0]! });
+    return callback({ client, clock, employerId, now, ...rows[0]! });
   });
 }

@@ -1,3 +1,4 @@
+import { bankReferenceSchema } from '@folego/core/provider';
 import { z } from 'zod';
 import type { Destination } from '../destinations/destinations';
 import { postToGateway, type GatewaySettings } from './gatewayClient';
@@ -9,10 +10,16 @@ export interface PaymentOrder {
   amountCents: number;
   employeeCpf: string;
   destination: Destination;
+  /** From then on, the gateway rejects the order unless it has started it. */
+  expiresAt: string;
 }
 
 const paymentOutcomeSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('paid'), reference: z.string() }),
+  // The money has moved, whatever `reference` holds.
+  z.object({
+    status: z.literal('paid'),
+    reference: bankReferenceSchema.nullable().catch(null),
+  }),
   z.object({ status: z.literal('rejected') }),
   z.object({ status: z.literal('pending') }),
 ]);

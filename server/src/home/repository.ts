@@ -1,43 +1,67 @@
-import type { Commission, UpcomingBill } from '@folego/core';
+import {
+  buildMonth,
+  getYear,
+  type EmploymentSummary,
+  type Home,
+  type UpcomingBill,
+} from '@folego/core';
 import type { BillRow } from '../bills/repository';
+import { nestRows } from '../database/nestedRows';
 import type { Queryable } from '../database/pool';
+import type { GuidanceState } from '../guidance/repository';
 
-interface CommissionRow extends Omit<Commission, 'isDue'> {
-  /** The latest report of any selected row. */
-  lastReportedOn: string;
+export interface HomeDetails extends GuidanceState, Pick<Home, 'feesThisYear'> {
+  nextBills: Pick<BillRow, keyof UpcomingBill>[];
 }
 
-type NextBillRow = Pick<BillRow, keyof UpcomingBill>;
+/** Overdue bills come first. */
+const SELECT_NEXT_BILLS = `
+  SELECT id, payee, amount_cents AS "amountCents", due_date AS "dueDate", status
+  FROM bills
+  WHERE account_id = $1 AND status <> 'paid'
+  ORDER BY due_date, id LIMIT 3`;
 
-/** Selects the 3 unpaid bills with the earliest due dates, overdue ones included. */
-export async function selectNextBills(
+/** The condition on `last_limit_month` follows from the one on `request_month`, and has an index. */
+const SELECT_FEES = `
+  SELECT json_build_object('advanceCount', count(*), 'amountCents', coalesce(sum(fee_cents), 0))
+  FROM withdrawals
+  WHERE employment_id = $2 AND request_month >= $3 AND last_limit_month >= $3
+    AND type <> 'billPayment' AND status IN ('paid', 'repaid')`;
+
+/** Selects what Home shows beside the balances, or undefined if the account has been deleted. */
+export async function selectHomeDetails(
   database: Queryable,
-  accountId: string
-): Promise<NextBillRow[]> {
-  const { rows } = await database.query<NextBillRow>({
-    name: 'select-next-bills',
-    text: `SELECT id, payee, amount_cents AS "amountCents", due_date AS "dueDate", status
-           FROM bills WHERE account_id = $1 AND status <> 'paid'
-           ORDER BY due_date, id LIMIT 3`,
-    values: [accountId],
+  accountId: string,
+  { employment, today }: EmploymentSummary
+): Promise<HomeDetails | undefined> {
+  const { rows } = await database.query<HomeDetails>({
+    name: 'select-home-details',
+    text: `
+      SELECT profile_type AS "profileType", article_reads AS "articleReads",
+             ${nestRows(SELECT_NEXT_BILLS)} AS "nextBills", (${SELECT_FEES}) AS "feesThisYear"
+      FROM accounts WHERE id = $1`,
+    values: [accountId, employment.id, buildMonth(getYear(today), 1)],
   });
-  return rows;
+  return rows[0];
 }
 
-export async function selectCommissions(
+/** A later termination run freezes what the first one left, so only the largest frozen amount counts. */
+export async function selectSeverance(
   database: Queryable,
-  employmentId: string,
-  minPayrollMonth: string
-): Promise<CommissionRow[]> {
-  const { rows } = await database.query<CommissionRow>(
-    `SELECT commission.external_id AS id, sale_date AS "saleDate", payroll_month AS "payrollMonth",
-            amount_cents AS "amountCents", status,
-            timezone(employer.time_zone, max(updated_at) OVER ())::date AS "lastReportedOn"
-     FROM commissions commission
-     JOIN employers employer ON employer.id = commission.employer_id
-     WHERE employment_id = $1 AND payroll_month >= $2
-     ORDER BY sale_date DESC, commission.external_id`,
-    [employmentId, minPayrollMonth]
+  employmentId: string
+): Promise<Home['severance']> {
+  const { rows } = await database.query<NonNullable<Home['severance']>>(
+    `SELECT sum(frozen_cents)::bigint AS "owedCents", sum(deducted_cents)::bigint AS "deductedCents"
+     FROM (
+       SELECT max(frozen_cents) AS frozen_cents, sum(deducted_cents) AS deducted_cents
+       FROM payroll_run_members
+       JOIN payroll_deductions USING (run_id, employment_id)
+       JOIN payroll_runs run ON run.id = run_id
+       WHERE employment_id = $1 AND run.kind = 'termination' AND run.closed_at IS NOT NULL
+       GROUP BY withdrawal_id
+     ) withdrawal
+     HAVING count(*) > 0`,
+    [employmentId]
   );
-  return rows;
+  return rows[0] ?? null;
 }

@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import { uuidSchema, type Endpoint, type EndpointOutput } from '@folego/core';
 import type { Express, Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
@@ -14,7 +15,7 @@ export type ApiName = (typeof API_NAMES)[number];
 export class FileResponse {
   constructor(
     readonly fileName: string,
-    readonly content: string
+    readonly chunks: string[] | AsyncIterable<string>
   ) {}
 }
 
@@ -126,7 +127,7 @@ function sendResult(
 ): void {
   response.status(endpoint.status);
   if (result instanceof FileResponse)
-    response.attachment(result.fileName).send(result.content);
+    await pipeline(result.chunks, response.attachment(result.fileName));
   else if (endpoint.response) response.json(result);
   else response.end();
 }

@@ -1,10 +1,14 @@
+import { getNetPayout } from '@folego/core';
 import type { ServerContext } from '../context';
 import { GATEWAY_TIMEOUT_MS } from '../gateways/gatewayClient';
 import type { PaymentOutcome } from '../gateways/paymentGateway';
 import { startQueueWorker, type QueueWorker } from '../queue/queueWorker';
+import { getOrderExpiry, OVERDUE_AFTER_MS, RETRY_PERIOD_MS } from './deadlines';
 import {
   claimDuePayments,
+  removeFromQueue,
   scheduleRetry,
+  type PaymentQueue,
   type QueuedPayment,
 } from './repository';
 import { settlePayment } from './settlement';
@@ -13,21 +17,27 @@ import { settlePayment } from './settlement';
 const LEASE_SECONDS = GATEWAY_TIMEOUT_MS / 1000 + 5;
 const MAX_RETRY_DELAY_SECONDS = 60;
 
-export function startPaymentWorker(context: ServerContext): QueueWorker {
+export function startPaymentWorker(
+  context: ServerContext,
+  queue: PaymentQueue
+): QueueWorker {
   return startQueueWorker({
-    logger: context.logger.child({ worker: 'payments' }),
+    name: queue,
+    logger: context.logger,
     pollIntervalMs: 100,
     batchSize: 100,
-    claimJobs: (limit) => claimPayments(context, limit),
+    claimJobs: (limit) => claimPayments(context, queue, limit),
     processJob: (payment) => attemptPayment(context, payment),
   });
 }
 
 export function claimPayments(
   { pool, clock }: ServerContext,
+  queue: PaymentQueue,
   limit: number
 ): Promise<QueuedPayment[]> {
   return claimDuePayments(pool, {
+    queue,
     limit,
     leaseSeconds: LEASE_SECONDS,
     now: clock.getTime(),
@@ -39,24 +49,48 @@ export async function attemptPayment(
   context: ServerContext,
   payment: QueuedPayment
 ): Promise<void> {
-  const { id, amountCents, employeeCpf, destination, attemptCount } = payment;
-  const outcome = await context.paymentGateway
-    .submitPayment({ id, amountCents, employeeCpf, destination })
-    .catch((error): PaymentOutcome => {
-      context.logger.warn(
-        { error, withdrawalId: id, attemptCount },
-        'Payment outcome is unknown'
-      );
-      return { status: 'pending' };
-    });
-
-  if (outcome.status === 'pending') {
-    const delaySeconds = Math.min(
-      2 ** (attemptCount - 1),
-      MAX_RETRY_DELAY_SECONDS
+  const { pool, clock, logger } = context;
+  const { id: withdrawalId, attemptCount } = payment;
+  const ageMs = clock.getTime().getTime() - payment.createdAt.getTime();
+  if (ageMs > RETRY_PERIOD_MS) {
+    logger.warn(
+      { withdrawalId, attemptCount },
+      'Payment is no longer retried and must be resolved'
     );
-    await scheduleRetry(context.pool, id, delaySeconds);
-  } else {
-    await settlePayment(context, payment, outcome);
+    return removeFromQueue(pool, withdrawalId);
+  }
+
+  const outcome = await submitOrder(context, payment);
+  if (outcome.status !== 'pending')
+    return settlePayment(context, payment, outcome);
+
+  if (ageMs > OVERDUE_AFTER_MS)
+    logger.warn({ withdrawalId, attemptCount }, 'Payment is overdue');
+  await scheduleRetry(
+    pool,
+    withdrawalId,
+    Math.min(2 ** (attemptCount - 1), MAX_RETRY_DELAY_SECONDS)
+  );
+}
+
+async function submitOrder(
+  { paymentGateway, logger }: ServerContext,
+  payment: QueuedPayment
+): Promise<PaymentOutcome> {
+  const { id, employeeCpf, destination, attemptCount } = payment;
+  try {
+    return await paymentGateway.submitPayment({
+      id,
+      amountCents: getNetPayout(payment.amountCents, payment.feeCents),
+      employeeCpf,
+      destination,
+      expiresAt: getOrderExpiry(payment).toISOString(),
+    });
+  } catch (error) {
+    logger.warn(
+      { error, withdrawalId: id, attemptCount },
+      'Payment outcome is unknown'
+    );
+    return { status: 'pending' };
   }
 }

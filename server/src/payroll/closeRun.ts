@@ -1,17 +1,16 @@
-import { allocateDeduction, sumAmounts } from '@folego/core';
-import type { ClosedRun, RunDeduction, RunResult } from '@folego/core/provider';
+import { allocateWithheldCents, isThirteenthRun, sumCents } from '@folego/core';
+import type { ClosedRun, RunResult } from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
 import { findEmployments } from '../employers/employmentLookup';
 import { assertNoFieldErrors } from '../errors/fieldErrors';
+import { appendEntries } from '../ledger/appendEntries';
 import {
-  applyAllocations,
-  findLaterRunsByWithdrawal,
-  selectDeductions,
-  type Allocation,
+  selectRunWithdrawals,
+  updateDeductedAmounts,
+  type RunWithdrawal,
 } from './deductionRepository';
 import { validateResults } from './resultValidation';
 import {
-  isThirteenthRun,
   markRunClosed,
   replaceInstalments,
   requireRun,
@@ -19,7 +18,7 @@ import {
 } from './runRepository';
 import { serializeRunHeader } from './serialization';
 
-/** Records what payroll deducted, replacing the results of any earlier close of the run. */
+/** Records what payroll withheld. The ledger gets the difference from any earlier close of the run. */
 export async function closeRun(
   transaction: EmployerTransaction,
   externalId: string,
@@ -27,28 +26,29 @@ export async function closeRun(
 ): Promise<ClosedRun> {
   const { client } = transaction;
   const run = await requireRun(transaction, externalId);
-  const deductionRows = await selectDeductions(client, run.id);
-  const deductions = new Map(
-    deductionRows.map((row) => [row.employmentId, row])
-  );
+  const withdrawals = await selectRunWithdrawals(client, run.id);
   const members = await selectMemberExternalIds(client, run.id);
   const employments = await findEmployments(
     transaction,
     results.map((result) => result.employmentId)
   );
   assertNoFieldErrors(
-    validateResults({ run, deductions, members, employments }, results)
+    validateResults({ run, withdrawals, members, employments }, results)
   );
 
-  const allocationsByResult = results.map(({ employmentId, deductedCents }) =>
-    allocateResult(
-      deductedCents,
-      deductions.get(employmentId)?.withdrawals ?? []
-    )
+  const deductions = results.flatMap(({ employmentId, deductedCents }) =>
+    allocateResult(deductedCents, withdrawals.get(employmentId) ?? [])
   );
-  if (!run.isOpen)
-    await assertNoIncreaseHeldLater(transaction, run.id, allocationsByResult);
-  await applyAllocations(client, run.id, allocationsByResult.flat());
+  await updateDeductedAmounts(client, run.id, deductions);
+  await appendEntries(
+    transaction,
+    { run },
+    deductions.map(({ withdrawal, deductedCents }) => ({
+      withdrawalId: withdrawal.id,
+      kind: 'deduction',
+      amountCents: withdrawal.deductedCents - deductedCents,
+    }))
+  );
 
   if (isThirteenthRun(run)) {
     const instalments = results.map(
@@ -61,48 +61,25 @@ export async function closeRun(
   }
   await markRunClosed(transaction, run.id);
 
-  const deductedCents = results.reduce(
-    (total, result) => total + result.deductedCents,
-    0
-  );
   return {
     ...serializeRunHeader({ ...run, isOpen: false }),
-    deductedCents,
-    remainderCents: sumAmounts(deductionRows) - deductedCents,
+    deductedCents: sumCents(deductions, ({ deductedCents }) => deductedCents),
+    remainderCents: sumCents(
+      deductions,
+      ({ withdrawal, deductedCents }) => withdrawal.frozenCents - deductedCents
+    ),
   };
 }
 
-function allocateResult(
-  deductedCents: number,
-  withdrawals: RunDeduction['withdrawals']
-): Allocation[] {
-  return allocateDeduction(deductedCents, withdrawals).map(
-    ({ withdrawal, allocatedCents }) => ({
-      withdrawalId: withdrawal.id,
-      deductedCents: allocatedCents,
-      changeCents: allocatedCents - (withdrawal.deductedCents ?? 0),
-    })
-  );
-}
-
-/** A later run froze what this one left, so raising this result would deduct those cents twice. */
-async function assertNoIncreaseHeldLater(
-  { client }: EmployerTransaction,
-  runId: number,
-  allocationsByResult: Allocation[][]
-): Promise<void> {
-  const laterRuns = await findLaterRunsByWithdrawal(client, runId);
-  const errors = allocationsByResult.flatMap((allocations, index) =>
-    allocations
-      .filter(
-        ({ withdrawalId, changeCents }) =>
-          changeCents > 0 && laterRuns.has(withdrawalId)
-      )
-      .map(({ withdrawalId }) => ({
-        index,
-        field: 'deductedCents',
-        reason: `cannot increase: the later run "${laterRuns.get(withdrawalId)}" holds withdrawal ${withdrawalId}`,
+/** An unchanged result keeps its allocation, so that repeating a close appends nothing. */
+function allocateResult(withheldCents: number, withdrawals: RunWithdrawal[]) {
+  const isUnchanged =
+    withheldCents ===
+    sumCents(withdrawals, ({ deductedCents }) => deductedCents);
+  return isUnchanged
+    ? withdrawals.map((withdrawal) => ({
+        withdrawal,
+        deductedCents: withdrawal.deductedCents,
       }))
-  );
-  assertNoFieldErrors(errors, 'PAYROLL_CONFLICT');
+    : allocateWithheldCents(withheldCents, withdrawals);
 }

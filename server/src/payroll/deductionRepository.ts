@@ -1,43 +1,64 @@
-import type { OutstandingReport, RunDeduction } from '@folego/core/provider';
+import type { DeductionSchedule, FrozenWithdrawal } from '@folego/core';
+import type { RunDeduction } from '@folego/core/provider';
 import type { Queryable } from '../database/pool';
-import type { EmployerTransaction } from '../employers/employerTransaction';
+import type { EmployerScope } from '../employers/employerTransaction';
 import type { RunRow } from './runRepository';
 
-export interface Allocation {
-  withdrawalId: string;
-  deductedCents: number;
-  /** The difference from what an earlier close of the same run recorded. */
-  changeCents: number;
+export interface OutstandingWithdrawal extends DeductionSchedule {
+  id: string;
+  employmentId: string;
+  outstandingCents: number;
 }
 
-/** Freezes each paid, outstanding withdrawal that the run deducts and no other open run holds. */
-export async function freezeDeductions(
-  { client, employerId }: EmployerTransaction,
-  run: RunRow,
-  lastCarriedOverYear: number
+export interface RunWithdrawal extends FrozenWithdrawal {
+  id: string;
+}
+
+/** Selects the outstanding withdrawals of the employments that `run` covers, unless an open run holds them. */
+export async function selectUnheldWithdrawals(
+  { client, employerId }: EmployerScope,
+  run: RunRow
+): Promise<OutstandingWithdrawal[]> {
+  const conditions = [
+    'employer_id = $1 AND ledger_total_cents > 0',
+    'NOT EXISTS (SELECT FROM payroll_deductions WHERE withdrawal_id = withdrawal.id AND deducted_cents IS NULL)',
+  ];
+  const values = [employerId];
+  if (run.kind !== 'termination') {
+    conditions.push(
+      'NOT EXISTS (SELECT FROM termination_run_members WHERE employment_id = withdrawal.employment_id)'
+    );
+  }
+  if (!run.coversAllEmployments) {
+    conditions.push(
+      'employment_id IN (SELECT employment_id FROM payroll_run_members WHERE run_id = $2)'
+    );
+    values.push(run.id);
+  }
+
+  const { rows } = await client.query<OutstandingWithdrawal>(
+    `SELECT id, employment_id AS "employmentId", type, request_month AS "requestMonth",
+            paycheck_parts AS "paycheckParts", ledger_total_cents AS "outstandingCents"
+     FROM withdrawals withdrawal
+     WHERE ${conditions.join(' AND ')}`,
+    values
+  );
+  return rows;
+}
+
+export async function insertFrozenDeductions(
+  database: Queryable,
+  runId: number,
+  deductions: { withdrawal: OutstandingWithdrawal; frozenCents: number }[]
 ): Promise<void> {
-  await client.query(
-    `INSERT INTO payroll_deductions (run_id, withdrawal_id, frozen_cents)
-     SELECT $1, withdrawal.id, withdrawal.outstanding_cents
-     FROM employments employment
-     JOIN outstanding_withdrawals withdrawal ON withdrawal.employment_id = employment.id
-     WHERE employment.employer_id = $2 AND withdrawal.status = 'paid'
-       AND ($3 OR employment.id IN (SELECT employment_id FROM payroll_run_members WHERE run_id = $1))
-       AND ($4 = 'termination' OR employment.id NOT IN (SELECT employment_id FROM termination_run_members))
-       AND CASE
-         WHEN $4 = 'termination' THEN true
-         WHEN withdrawal.type <> 'thirteenth' THEN $4 = 'monthly' AND payroll_month <= $5::text
-         WHEN $4 = 'monthly' THEN left(request_month, 4)::integer <= $6
-         ELSE left(request_month, 4) = left($5, 4)
-       END
-     ON CONFLICT (withdrawal_id) WHERE deducted_cents IS NULL DO NOTHING`,
+  await database.query(
+    `INSERT INTO payroll_deductions (run_id, withdrawal_id, employment_id, frozen_cents)
+     SELECT $1, * FROM unnest($2::uuid[], $3::uuid[], $4::integer[])`,
     [
-      run.id,
-      employerId,
-      run.coversAllEmployments,
-      run.kind,
-      run.month,
-      lastCarriedOverYear,
+      runId,
+      deductions.map(({ withdrawal }) => withdrawal.id),
+      deductions.map(({ withdrawal }) => withdrawal.employmentId),
+      deductions.map(({ frozenCents }) => frozenCents),
     ]
   );
 }
@@ -66,95 +87,42 @@ export async function selectDeductions(
   return rows;
 }
 
-/** Maps each of `employmentIds` that has a withdrawal in an open run to that run's external id. */
-export async function findOpenRunsByEmployment(
-  database: Queryable,
-  employmentIds: string[]
-): Promise<Map<string, string>> {
-  const { rows } = await database.query<[string, string]>({
-    rowMode: 'array',
-    text: `
-      SELECT withdrawal.employment_id, run.external_id
-      FROM outstanding_withdrawals withdrawal
-      JOIN payroll_deductions deduction ON deduction.withdrawal_id = withdrawal.id
-      JOIN payroll_runs run ON run.id = deduction.run_id
-      WHERE withdrawal.employment_id = ANY($1) AND deduction.deducted_cents IS NULL`,
-    values: [employmentIds],
-  });
-  return new Map(rows);
-}
-
-/** Maps each withdrawal of the run that a later run also holds to that run's external id. */
-export async function findLaterRunsByWithdrawal(
+/** Maps the provider's id of each employment in the run to its withdrawals there, oldest first. */
+export async function selectRunWithdrawals(
   database: Queryable,
   runId: number
-): Promise<Map<string, string>> {
-  const { rows } = await database.query<[string, string]>({
+): Promise<Map<string, RunWithdrawal[]>> {
+  const { rows } = await database.query<[string, RunWithdrawal[]]>({
     rowMode: 'array',
     text: `
-      SELECT later.withdrawal_id, run.external_id
+      SELECT employment.external_id,
+             json_agg(json_build_object(
+               'id', withdrawal.id, 'frozenCents', frozen_cents, 'deductedCents', coalesce(deducted_cents, 0),
+               'ledgerTotalCents', ledger_total_cents, 'writtenOffCents', written_off_cents
+             ) ORDER BY withdrawal.sequence_number)
       FROM payroll_deductions deduction
-      JOIN payroll_deductions later USING (withdrawal_id)
-      JOIN payroll_runs run ON run.id = later.run_id
-      WHERE deduction.run_id = $1 AND later.run_id > $1`,
+      JOIN withdrawals withdrawal ON withdrawal.id = deduction.withdrawal_id
+      JOIN employments employment ON employment.id = deduction.employment_id
+      WHERE deduction.run_id = $1
+      GROUP BY employment.external_id`,
     values: [runId],
   });
   return new Map(rows);
 }
 
-export async function applyAllocations(
+export async function updateDeductedAmounts(
   database: Queryable,
   runId: number,
-  allocations: Allocation[]
+  deductions: { withdrawal: RunWithdrawal; deductedCents: number }[]
 ): Promise<void> {
-  const withdrawalIds = allocations.map(
-    (allocation) => allocation.withdrawalId
-  );
   await database.query(
     `UPDATE payroll_deductions SET deducted_cents = input.cents
      FROM unnest($2::uuid[], $3::integer[]) AS input (id, cents)
      WHERE run_id = $1 AND withdrawal_id = input.id`,
     [
       runId,
-      withdrawalIds,
-      allocations.map((allocation) => allocation.deductedCents),
+      deductions.map(({ withdrawal }) => withdrawal.id),
+      deductions.map(({ deductedCents }) => deductedCents),
     ]
   );
-  await database.query(
-    `UPDATE withdrawals
-     SET deducted_cents = deducted_cents + change_cents,
-         status = CASE
-           WHEN type <> 'billPayment' AND deducted_cents + change_cents = amount_cents THEN 'repaid'
-           ELSE 'paid'
-         END::withdrawal_status
-     FROM unnest($1::uuid[], $2::integer[]) AS input (id, change_cents)
-     WHERE withdrawals.id = input.id AND change_cents <> 0`,
-    [withdrawalIds, allocations.map((allocation) => allocation.changeCents)]
-  );
-}
-
-export async function selectOutstandingReport(
-  database: Queryable,
-  employerId: number
-): Promise<OutstandingReport> {
-  const { rows } = await database.query<OutstandingReport>(
-    `WITH withdrawal AS (
-       SELECT withdrawal.*, employment.external_id
-       FROM employments employment
-       JOIN outstanding_withdrawals withdrawal ON withdrawal.employment_id = employment.id
-       WHERE employment.employer_id = $1
-     )
-     SELECT
-       'BRL' AS currency,
-       (SELECT coalesce(json_agg(total ORDER BY "employmentId"), '[]')
-        FROM (SELECT external_id AS "employmentId", sum(outstanding_cents) AS "amountCents"
-              FROM withdrawal WHERE status = 'paid' GROUP BY external_id) total) AS outstanding,
-       (SELECT coalesce(json_agg(json_build_object(
-                 'id', id, 'employmentId', external_id,
-                 'amountCents', outstanding_cents, 'createdAt', created_at
-               ) ORDER BY sequence_number), '[]')
-        FROM withdrawal WHERE status <> 'paid') AS processing`,
-    [employerId]
-  );
-  return rows[0]!;
 }

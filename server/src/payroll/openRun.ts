@@ -1,29 +1,33 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getLastCarriedOverYear, getYear, shiftMonth } from '@folego/core';
+import {
+  getDeductibleCents,
+  getLastCarriedOverYear,
+  getMonth,
+  getOldestUnclosedMonth,
+  getYear,
+  isThirteenthRun,
+} from '@folego/core';
 import type { OpenRunRequest } from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
 import {
   describeUnknownEmployment,
   findEmployments,
-  type StoredEmployment,
 } from '../employers/employmentLookup';
-import type { ApiError } from '../errors/apiError';
 import { assertNoFieldErrors, createFieldError } from '../errors/fieldErrors';
 import {
-  findOpenRunsByEmployment,
-  freezeDeductions,
+  insertFrozenDeductions,
+  selectUnheldWithdrawals,
 } from './deductionRepository';
+import { createPayrollConflict } from './payrollConflict';
 import {
-  deleteRun,
   findFinalRun,
   findLatestMonthlyRun,
   findRun,
   insertRun,
-  isThirteenthRun,
-  requireRun,
   selectMemberExternalIds,
   type RunRow,
 } from './runRepository';
+import { assertReadyForTermination } from './terminationChecks';
 
 /** Opens a run and freezes its deductions. A repeated request returns the existing run. */
 export async function openRun(
@@ -50,33 +54,33 @@ export async function openRun(
     month,
     memberIds,
   });
-
-  const finalRun = await findFinalRun(transaction, getYear(transaction.today));
-
-  await freezeDeductions(
-    transaction,
-    run,
-    getLastCarriedOverYear(transaction.today, finalRun !== undefined)
-  );
+  await freezeDeductions(transaction, run);
   return run;
 }
 
-export async function cancelRun(
+async function freezeDeductions(
   transaction: EmployerTransaction,
-  externalId: string
+  run: RunRow
 ): Promise<void> {
-  const run = await requireRun(transaction, externalId);
-  if (!run.isOpen) {
-    throw createConflict(
-      'runId',
-      `run "${externalId}" is closed; close it again to correct it`
-    );
-  }
-  await deleteRun(transaction.client, run.id);
-}
-
-function createConflict(field: string, reason: string): ApiError {
-  return createFieldError([{ field, reason }], 'PAYROLL_CONFLICT');
+  const { client, today } = transaction;
+  const finalRun = await findFinalRun(transaction, getYear(today));
+  const lastCarriedOverYear = getLastCarriedOverYear(
+    today,
+    finalRun !== undefined
+  );
+  const withdrawals = await selectUnheldWithdrawals(transaction, run);
+  const deductions = withdrawals
+    .map((withdrawal) => ({
+      withdrawal,
+      frozenCents: getDeductibleCents(
+        withdrawal,
+        withdrawal.outstandingCents,
+        run,
+        lastCarriedOverYear
+      ),
+    }))
+    .filter(({ frozenCents }) => frozenCents > 0);
+  await insertFrozenDeductions(client, run.id, deductions);
 }
 
 async function assertSameRequest(
@@ -90,7 +94,7 @@ async function assertSameRequest(
     run.month !== month ||
     !isDeepStrictEqual(members, new Set(employmentIds))
   ) {
-    throw createConflict(
+    throw createPayrollConflict(
       'runId',
       `run "${run.externalId}" (${run.kind}, ${run.month}) was opened with a different body`
     );
@@ -103,23 +107,26 @@ async function assertNextMonth(
 ): Promise<void> {
   const latestRun = await findLatestMonthlyRun(transaction);
   if (latestRun?.isOpen) {
-    throw createConflict(
+    throw createPayrollConflict(
       'month',
       `run "${latestRun.externalId}" for ${latestRun.month} is still open`
     );
   }
-  const expectedMonth = latestRun
-    ? shiftMonth(latestRun.month, 1)
-    : transaction.firstPayrollMonth;
+  const expectedMonth = getOldestUnclosedMonth(
+    latestRun,
+    transaction.firstPayrollMonth
+  );
   if (month !== expectedMonth) {
-    throw createConflict(
+    throw createPayrollConflict(
       'month',
       `${month} is out of order; the next monthly run is ${expectedMonth}`
     );
   }
+  if (month > getMonth(transaction.today))
+    throw createPayrollConflict('month', `${month} has not begun`);
 }
 
-/** A late final run sent with the new `year` would end that year's 13th balances irreversibly. */
+/** A late final run sent with the new `year` would end that year's 13th balances. */
 function assertFinalRunNotPremature(
   { today }: EmployerTransaction,
   year: number
@@ -136,7 +143,7 @@ async function assertNoFinalRun(
 ): Promise<void> {
   const finalRun = await findFinalRun(transaction, year);
   if (finalRun) {
-    throw createConflict(
+    throw createPayrollConflict(
       'month',
       `${year} already has the final 13th run "${finalRun.externalId}"`
     );
@@ -163,33 +170,4 @@ async function resolveMemberIds(
     );
   }
   return [...employments.values()].map(({ id }) => id);
-}
-
-async function assertReadyForTermination(
-  { client }: EmployerTransaction,
-  employments: StoredEmployment[]
-): Promise<void> {
-  const openRuns = await findOpenRunsByEmployment(
-    client,
-    employments.map(({ id }) => id)
-  );
-  const errors = employments.flatMap(({ id, externalId, status }, index) => {
-    const field = 'employmentId';
-    if (status !== 'terminated') {
-      return {
-        index,
-        field,
-        reason: `employment "${externalId}" is ${status}, not terminated`,
-      };
-    }
-    if (openRuns.has(id)) {
-      return {
-        index,
-        field,
-        reason: `open run "${openRuns.get(id)}" holds withdrawals of "${externalId}"`,
-      };
-    }
-    return [];
-  });
-  assertNoFieldErrors(errors, 'PAYROLL_CONFLICT');
 }

@@ -1,15 +1,16 @@
-import type { FieldError } from '@folego/core';
-import type { RunDeduction, RunResult } from '@folego/core/provider';
+import { isThirteenthRun, sumCents, type FieldError } from '@folego/core';
+import type { RunResult } from '@folego/core/provider';
 import {
   describeUnknownEmployment,
   type StoredEmployment,
 } from '../employers/employmentLookup';
-import { isThirteenthRun, type RunRow } from './runRepository';
+import type { RunWithdrawal } from './deductionRepository';
+import type { RunRow } from './runRepository';
 
 /** Every key is the provider's id of an employment. */
 export interface RunContents {
   run: RunRow;
-  deductions: Map<string, RunDeduction>;
+  withdrawals: Map<string, RunWithdrawal[]>;
   members: Set<string>;
   employments: Map<string, StoredEmployment>;
 }
@@ -37,7 +38,7 @@ export function validateResults(
   // Every employment that a 13th run lists receives an instalment.
   const instalmentIds = isThirteenthRun(contents.run) ? contents.members : [];
   for (const employmentId of new Set([
-    ...contents.deductions.keys(),
+    ...contents.withdrawals.keys(),
     ...instalmentIds,
   ])) {
     if (reportedIds.has(employmentId)) continue;
@@ -50,7 +51,7 @@ export function validateResults(
 }
 
 function validateResult(
-  { run, deductions, members, employments }: RunContents,
+  { run, withdrawals, members, employments }: RunContents,
   { employmentId, deductedCents, thirteenthPaidCents }: RunResult,
   index: number
 ): FieldError | null {
@@ -64,9 +65,12 @@ function validateResult(
     };
   }
 
-  const frozenCents = deductions.get(employmentId)?.amountCents ?? 0;
+  const frozenCents = sumCents(
+    withdrawals.get(employmentId) ?? [],
+    (withdrawal) => withdrawal.frozenCents
+  );
   if (deductedCents > frozenCents) {
-    const reason = `${deductedCents} exceeds the ${frozenCents} frozen for "${employmentId}"`;
+    const reason = `${deductedCents} exceeds the ${frozenCents} frozen for "${employmentId}"; the employer owes the employee the excess of ${deductedCents - frozenCents}`;
     return { index, field: 'deductedCents', reason };
   }
 

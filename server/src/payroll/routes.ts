@@ -1,21 +1,19 @@
 import { providerEndpoints } from '@folego/core/provider';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
 import {
-  requireEmployerId,
+  loadEmployerScope,
   runEmployerTransaction,
 } from '../employers/employerTransaction';
+import { isCsvRequested } from '../http/csv';
+import { buildPage, LIST_PAGE_SIZE, parseCursor } from '../http/paging';
 import { FileResponse, type RouteRegistry } from '../http/routeRegistry';
+import { cancelRun } from './cancelRun';
 import { closeRun } from './closeRun';
-import {
-  selectDeductions,
-  selectOutstandingReport,
-} from './deductionRepository';
-import { cancelRun, openRun } from './openRun';
-import { requireRun } from './runRepository';
+import { selectDeductions } from './deductionRepository';
+import { openRun } from './openRun';
+import { requireRun, selectRunPage } from './runRepository';
 import { formatDeductionsCsv, serializeRunHeader } from './serialization';
-
-/** Matches an Accept header with or without the charset parameter. */
-const CSV_MEDIA_TYPE = 'text/csv; charset=utf-8';
 
 export function registerPayrollRoutes(
   routes: RouteRegistry,
@@ -40,14 +38,13 @@ export function registerPayrollRoutes(
   routes.addProviderRoute(
     providerEndpoints.getPayrollRun,
     async ({ params, request }) => {
-      const employerId = await requireEmployerId(pool, params.employerId);
-      const run = await requireRun({ client: pool, employerId }, params.runId);
+      const scope = await loadEmployerScope(pool, params.employerId);
+      const run = await requireRun(scope, params.runId);
       const deductions = await selectDeductions(pool, run.id);
-      return request.accepts('json', CSV_MEDIA_TYPE) === CSV_MEDIA_TYPE
-        ? new FileResponse(
-            `descontos-${run.kind}-${run.month}.csv`,
-            formatDeductionsCsv(deductions)
-          )
+      return isCsvRequested(request)
+        ? new FileResponse(`descontos-${run.kind}-${run.month}.csv`, [
+            formatDeductionsCsv(deductions),
+          ])
         : { ...serializeRunHeader(run), deductions };
     }
   );
@@ -67,11 +64,27 @@ export function registerPayrollRoutes(
   );
 
   routes.addProviderRoute(
-    providerEndpoints.getOutstanding,
-    async ({ params }) =>
-      selectOutstandingReport(
-        pool,
-        await requireEmployerId(pool, params.employerId)
-      )
+    providerEndpoints.listPayrollRuns,
+    async ({ params, query }) => {
+      const scope = await loadEmployerScope(pool, params.employerId);
+      const runs = await selectRunPage(
+        scope,
+        parseCursor(query.cursor, z.int32()),
+        LIST_PAGE_SIZE + 1
+      );
+      const { items, nextCursor } = buildPage(
+        runs,
+        LIST_PAGE_SIZE,
+        (run) => run.id
+      );
+      return {
+        items: items.map((run) => ({
+          ...serializeRunHeader(run),
+          openedAt: run.openedAt.toISOString(),
+          closedAt: run.closedAt?.toISOString() ?? null,
+        })),
+        nextCursor,
+      };
+    }
   );
 }

@@ -1,4 +1,4 @@
-import type { PayrollKind, PayrollReference } from '@folego/core';
+import type { PayrollReference } from '@folego/core';
 import type { Queryable } from '../database/pool';
 import type {
   EmployerScope,
@@ -16,10 +16,6 @@ export interface RunRow extends PayrollReference {
 const RUN_COLUMNS = `
   id, external_id AS "externalId", kind, month,
   covers_all_employments AS "coversAllEmployments", closed_at IS NULL AS "isOpen"`;
-
-export function isThirteenthRun({ kind }: { kind: PayrollKind }): boolean {
-  return kind === 'thirteenthFirst' || kind === 'thirteenthFinal';
-}
 
 /** `condition` is an SQL literal that refers to `value` as $2. */
 async function findLatestRun(
@@ -97,10 +93,43 @@ export async function selectMemberExternalIds(
   return new Set(rows.map((row) => row.externalId));
 }
 
+/** Selects the runs opened before the one with id `beforeId`, the last opened first. */
+export async function selectRunPage(
+  { client, employerId }: EmployerScope,
+  beforeId: number | null,
+  limit: number
+) {
+  const { rows } = await client.query<
+    RunRow & { openedAt: Date; closedAt: Date | null }
+  >(
+    `SELECT ${RUN_COLUMNS}, opened_at AS "openedAt", closed_at AS "closedAt"
+     FROM payroll_runs
+     WHERE employer_id = $1 AND ($2::integer IS NULL OR id < $2)
+     ORDER BY id DESC LIMIT $3`,
+    [employerId, beforeId, limit]
+  );
+  return rows;
+}
+
+export async function hasNonZeroResult(
+  database: Queryable,
+  runId: number
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `SELECT FROM payroll_deductions WHERE run_id = $1 AND deducted_cents > 0
+     UNION ALL
+     SELECT FROM thirteenth_instalments WHERE run_id = $1 AND paid_cents > 0
+     LIMIT 1`,
+    [runId]
+  );
+  return rowCount === 1;
+}
+
 export async function deleteRun(
   database: Queryable,
   runId: number
 ): Promise<void> {
+  await replaceInstalments(database, runId, []);
   await database.query('DELETE FROM payroll_runs WHERE id = $1', [runId]);
 }
 

@@ -1,12 +1,11 @@
 import {
   formatCpf,
-  formatDecimal,
   sumAmounts,
   withdrawalTypeSchema,
   type WithdrawalType,
 } from '@folego/core';
 import type { RunDeduction, RunHeader } from '@folego/core/provider';
-import { stringify } from 'csv-stringify/sync';
+import { formatCsv, formatCsvId } from '../http/csv';
 import type { RunRow } from './runRepository';
 
 const CSV_HEADING_BY_TYPE: Record<WithdrawalType, string> = {
@@ -31,7 +30,6 @@ export function serializeRunHeader({
   };
 }
 
-/** Formats deductions for a spreadsheet with Brazilian regional settings. */
 export function formatDeductionsCsv(deductions: RunDeduction[]): string {
   const types = withdrawalTypeSchema.options;
   const headings = [
@@ -48,31 +46,12 @@ export function formatDeductionsCsv(deductions: RunDeduction[]): string {
       // The punctuation makes a spreadsheet read the CPF as text and keep its leading zeros.
       formatCpf(cpf),
       name,
-      formatCsvAmount(amountCents),
+      amountCents,
       ...types.map((type) =>
-        formatCsvAmount(
-          sumAmounts(withdrawals.filter((item) => item.type === type))
-        )
+        sumAmounts(withdrawals.filter((item) => item.type === type))
       ),
-      deductedCents === null ? '' : formatCsvAmount(deductedCents),
+      deductedCents,
     ]
   );
-  return stringify([headings, ...rows], {
-    bom: true,
-    delimiter: ';',
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[\r\n]/,
-  });
-}
-
-/** Prefixes an apostrophe where a spreadsheet would alter `id`, as with 000123, 12-3 or 1E5. */
-function formatCsvId(id: string): string {
-  const resemblesNumberOrDate = /^\d[\d.,:/e -]*$/i.test(id);
-  const isShortInteger = /^[1-9]\d{0,10}$/.test(id);
-  return resemblesNumberOrDate && !isShortInteger ? `'${id}` : id;
-}
-
-function formatCsvAmount(cents: number): string {
-  return formatDecimal(cents).replaceAll('.', '');
+  return formatCsv(rows, headings);
 }

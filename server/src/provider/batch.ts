@@ -2,28 +2,25 @@ import { isDeepStrictEqual } from 'node:util';
 import type { FieldError } from '@folego/core';
 import type { BatchResult } from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
-import { assertNoFieldErrors } from '../errors/fieldErrors';
 
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 
-interface Batch<Row> {
-  rows: Row[];
-  /** The result of the checks that are specific to this kind of row. */
-  errors: FieldError[];
-  getKey(row: Row): string;
-  /** Receives the employer's id as $1 and the rows as JSON in $2. */
-  upsertSql: string;
-}
+/** A row with its position in the request. */
+export type IndexedRow<Row> = Row & { index: number };
 
-/** Upserts the newest row of each key, or refuses the whole batch if any row is invalid. */
-export async function storeBatch<Row extends { updatedAt: string }>(
-  { client, employerId, now }: EmployerTransaction,
-  batch: Batch<Row>
-): Promise<BatchResult> {
-  const errors = [...batch.errors];
-  const newestRowByKey = new Map<string, Row>();
+/** Keeps the newest row of each key, and finds the rows whose `updatedAt` cannot order them. */
+export function selectNewestRows<Row extends { updatedAt: string }>(
+  rows: Row[],
+  getKey: (row: Row) => string,
+  now: Date
+): { newestRows: IndexedRow<Row>[]; errors: FieldError[] } {
+  const errors: FieldError[] = [];
+  const newestByKey = new Map<
+    string,
+    { row: Row; index: number; updatedAt: number }
+  >();
 
-  batch.rows.forEach((row, index) => {
+  rows.forEach((row, index) => {
     const updatedAt = Date.parse(row.updatedAt);
     if (updatedAt > now.getTime() + MAX_CLOCK_SKEW_MS) {
       errors.push({
@@ -33,13 +30,13 @@ export async function storeBatch<Row extends { updatedAt: string }>(
       });
     }
 
-    const key = batch.getKey(row);
-    const newestRow = newestRowByKey.get(key);
-    if (!newestRow || updatedAt > Date.parse(newestRow.updatedAt)) {
-      newestRowByKey.set(key, row);
+    const key = getKey(row);
+    const newest = newestByKey.get(key);
+    if (!newest || updatedAt > newest.updatedAt) {
+      newestByKey.set(key, { row, index, updatedAt });
     } else if (
-      updatedAt === Date.parse(newestRow.updatedAt) &&
-      !isDeepStrictEqual(row, newestRow)
+      updatedAt === newest.updatedAt &&
+      !isDeepStrictEqual(row, newest.row)
     ) {
       errors.push({
         index,
@@ -48,12 +45,46 @@ export async function storeBatch<Row extends { updatedAt: string }>(
       });
     }
   });
-  assertNoFieldErrors(errors);
+  return {
+    newestRows: [...newestByKey.values()].map(({ row, index }) => ({
+      ...row,
+      index,
+    })),
+    errors,
+  };
+}
 
-  const { rowCount } = await client.query(batch.upsertSql, [
+/** Records that the employer has reported, which keeps its data from going stale. */
+export async function completeBatch(
+  { client, employerId, now }: EmployerTransaction,
+  {
+    rowCount,
+    storedCount,
+    warnings,
+  }: { rowCount: number; storedCount: number; warnings: FieldError[] }
+): Promise<BatchResult> {
+  await client.query('UPDATE employers SET last_batch_at = $2 WHERE id = $1', [
     employerId,
-    JSON.stringify([...newestRowByKey.values()]),
+    now,
   ]);
-  const storedCount = rowCount ?? 0;
-  return { storedCount, ignoredCount: batch.rows.length - storedCount };
+  return {
+    storedCount,
+    ignoredCount: rowCount - storedCount,
+    warnings: warnings.toSorted(
+      (first, second) => first.index! - second.index!
+    ),
+  };
+}
+
+/** Returns the number of rows stored. `upsertSql` receives the employer's id as $1 and the rows as JSON in $2. */
+export async function upsertRows(
+  { client, employerId }: EmployerTransaction,
+  upsertSql: string,
+  rows: object[]
+): Promise<number> {
+  const { rowCount } = await client.query(upsertSql, [
+    employerId,
+    JSON.stringify(rows),
+  ]);
+  return rowCount ?? 0;
 }

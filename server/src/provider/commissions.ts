@@ -1,10 +1,22 @@
+import {
+  getLastCommissionMonth,
+  getOldestUnclosedMonth,
+  type FieldError,
+} from '@folego/core';
 import type { BatchResult, CommissionRow } from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
 import {
   describeUnknownEmployment,
   findEmployments,
 } from '../employers/employmentLookup';
-import { storeBatch } from './batch';
+import { assertNoFieldErrors } from '../errors/fieldErrors';
+import { findLatestMonthlyRun } from '../payroll/runRepository';
+import {
+  completeBatch,
+  selectNewestRows,
+  upsertRows,
+  type IndexedRow,
+} from './batch';
 
 export const UPSERT_COMMISSIONS = `
   INSERT INTO commissions (
@@ -27,18 +39,98 @@ export async function storeCommissions(
   transaction: EmployerTransaction,
   rows: CommissionRow[]
 ): Promise<BatchResult> {
+  const { newestRows, errors } = selectNewestRows(
+    rows,
+    (row) => row.id,
+    transaction.now
+  );
+  assertNoFieldErrors([
+    ...(await validateCommissions(transaction, rows)),
+    ...errors,
+  ]);
+
+  const warnings = [
+    ...(await findSalesOfClosedPayrolls(transaction, newestRows)),
+    ...findSalesOfDistantPayrolls(transaction, newestRows),
+  ];
+  const storedCount = await upsertRows(
+    transaction,
+    UPSERT_COMMISSIONS,
+    newestRows
+  );
+  return completeBatch(transaction, {
+    rowCount: rows.length,
+    storedCount,
+    warnings,
+  });
+}
+
+async function validateCommissions(
+  transaction: EmployerTransaction,
+  rows: CommissionRow[]
+): Promise<FieldError[]> {
+  const { maxMonthlyPayCents } = transaction;
   const employments = await findEmployments(
     transaction,
     rows.map((row) => row.employmentId)
   );
-  return storeBatch(transaction, {
-    rows,
-    errors: rows.flatMap(({ employmentId }, index) =>
-      employments.has(employmentId)
-        ? []
-        : describeUnknownEmployment(index, employmentId)
-    ),
-    getKey: (row) => row.id,
-    upsertSql: UPSERT_COMMISSIONS,
+  return rows.flatMap(({ employmentId, amountCents, status }, index) => {
+    if (!employments.has(employmentId))
+      return describeUnknownEmployment(index, employmentId);
+    // A stored sale above the maximum must remain cancellable.
+    if (amountCents <= maxMonthlyPayCents || status === 'cancelled') return [];
+    return {
+      index,
+      field: 'amountCents',
+      reason: `${amountCents} exceeds maxMonthlyPayCents ${maxMonthlyPayCents}`,
+    };
   });
+}
+
+/** Finds the rows that newly confirm a sale for a payroll that can no longer pay it. */
+async function findSalesOfClosedPayrolls(
+  transaction: EmployerTransaction,
+  rows: IndexedRow<CommissionRow>[]
+): Promise<FieldError[]> {
+  const { client, employerId, firstPayrollMonth } = transaction;
+  const oldestUnclosedMonth = getOldestUnclosedMonth(
+    await findLatestMonthlyRun(transaction),
+    firstPayrollMonth
+  );
+  const candidates = rows.filter(
+    ({ status, payrollMonth }) =>
+      status === 'confirmed' && payrollMonth < oldestUnclosedMonth
+  );
+  const result = await client.query<{ index: number; payrollMonth: string }>(
+    `SELECT index, "payrollMonth"
+     FROM json_to_recordset($2) AS input (index integer, id text, "payrollMonth" text, "updatedAt" timestamptz)
+     WHERE NOT EXISTS (
+       SELECT FROM commissions
+       WHERE employer_id = $1 AND external_id = input.id
+         AND (updated_at > "updatedAt" OR (status = 'confirmed' AND payroll_month = "payrollMonth"))
+     )`,
+    [employerId, JSON.stringify(candidates)]
+  );
+  return result.rows.map(({ index, payrollMonth }) => ({
+    index,
+    field: 'payrollMonth',
+    reason: `${payrollMonth} is closed; unless it paid this sale, move the sale to ${oldestUnclosedMonth} or later`,
+  }));
+}
+
+function findSalesOfDistantPayrolls(
+  { today }: EmployerTransaction,
+  rows: IndexedRow<CommissionRow>[]
+): FieldError[] {
+  const lastMonth = getLastCommissionMonth(today);
+  return rows
+    .filter(
+      ({ status, payrollMonth }) =>
+        status !== 'cancelled' && payrollMonth > lastMonth
+    )
+    .map(({ index, payrollMonth }) => ({
+      index,
+      field: 'payrollMonth',
+      reason: `${payrollMonth} is after ${lastMonth}, so the sale does not count yet; check its year`,
+    }));
 }

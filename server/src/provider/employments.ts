@@ -1,70 +1,147 @@
-import type { FieldError } from '@folego/core';
-import type { BatchResult, EmploymentRow } from '@folego/core/provider';
+import { isDeepStrictEqual } from 'node:util';
+import { employmentStatusSchema, type FieldError } from '@folego/core';
+import {
+  findImplausiblePay,
+  findUnknownFields,
+  readContacts,
+  type BatchResult,
+  type Contacts,
+  type EmploymentRow,
+} from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
-import { storeBatch } from './batch';
+import {
+  applyContactChanges,
+  type ContactChange,
+} from '../employments/contactChanges';
+import { assertNoFieldErrors } from '../errors/fieldErrors';
+import { completeBatch, selectNewestRows, upsertRows } from './batch';
+import {
+  findDuplicateEmployments,
+  findForbiddenChanges,
+} from './employmentConflicts';
+import {
+  selectStoredEmployments,
+  UPSERT_EMPLOYMENTS,
+  type CleanEmployment,
+  type StoredVersion,
+} from './employmentRepository';
+import {
+  findSharedPhones,
+  removeSharedPhones,
+  unlinkSharedPhones,
+} from './sharedPhones';
 
-export const UPSERT_EMPLOYMENTS = `
-  INSERT INTO employments (
-    employer_id, external_id, cpf, name, phone, pix_key, bank_account,
-    gross_monthly_salary_cents, net_monthly_salary_cents, admission_date, status, updated_at
-  )
-  SELECT $1, input.* FROM json_to_recordset($2) AS input (
-    id text, cpf text, name text, phone text, "pixKey" jsonb, "bankAccount" jsonb,
-    "grossMonthlySalaryCents" integer, "netMonthlySalaryCents" integer, "admissionDate" date,
-    status employment_status, "updatedAt" timestamptz
-  )
-  ON CONFLICT (employer_id, external_id) DO UPDATE
-  SET cpf = excluded.cpf, name = excluded.name, phone = excluded.phone,
-      pix_key = excluded.pix_key, bank_account = excluded.bank_account,
-      gross_monthly_salary_cents = excluded.gross_monthly_salary_cents,
-      net_monthly_salary_cents = excluded.net_monthly_salary_cents,
-      admission_date = excluded.admission_date, status = excluded.status,
-      updated_at = excluded.updated_at
-  WHERE employments.updated_at <= excluded.updated_at`;
-
+/** A refusal delays the dismissals in a batch, so only what cannot be stored safely is refused. */
 export async function storeEmployments(
   transaction: EmployerTransaction,
-  rows: EmploymentRow[]
+  requestRows: EmploymentRow[]
 ): Promise<BatchResult> {
-  return storeBatch(transaction, {
-    rows,
-    errors: await findForbiddenChanges(transaction, rows),
-    getKey: (row) => row.id,
-    upsertSql: UPSERT_EMPLOYMENTS,
+  const results = requestRows.map((row, index) =>
+    cleanRow(row, index, transaction.maxMonthlyPayCents)
+  );
+  const { newestRows, errors } = selectNewestRows(
+    results.map(({ row }) => row),
+    (row) => row.id,
+    transaction.now
+  );
+  const storedById = await selectStoredEmployments(
+    transaction,
+    newestRows.map(({ id }) => id)
+  );
+  const currentRows = newestRows.filter((row) =>
+    isCurrent(row, storedById.get(row.id))
+  );
+  assertNoFieldErrors([
+    ...(await findForbiddenChanges(transaction, currentRows, storedById)),
+    ...(await findDuplicateEmployments(transaction, currentRows, storedById)),
+    ...errors,
+  ]);
+
+  const sharedPhones = await findSharedPhones(transaction, currentRows);
+  const { rows, warnings: phoneWarnings } = removeSharedPhones(
+    currentRows,
+    sharedPhones
+  );
+  const storedCount = await upsertRows(transaction, UPSERT_EMPLOYMENTS, rows);
+  await unlinkSharedPhones(transaction, sharedPhones);
+  await applyContactChanges(
+    transaction,
+    rows.flatMap((row) => findContactChange(row, storedById.get(row.id)) ?? [])
+  );
+
+  const warnings = [
+    ...results.flatMap((result) => result.warnings),
+    ...phoneWarnings,
+  ];
+  return completeBatch(transaction, {
+    rowCount: requestRows.length,
+    storedCount,
+    warnings,
   });
 }
 
-/** Finds the rows that would move a debt to another person or undo a termination run. */
-async function findForbiddenChanges(
-  { client, employerId }: EmployerTransaction,
-  rows: EmploymentRow[]
-): Promise<FieldError[]> {
-  const inputs = rows.map(({ id, cpf, status, updatedAt }, index) => ({
-    index,
-    id,
-    cpf,
-    status,
-    updatedAt,
-  }));
-  const result = await client.query<FieldError>(
-    `WITH change AS (
-       SELECT input.index, stored.id, stored.cpf <> input.cpf AS changes_cpf, input.status
-       FROM json_to_recordset($2) AS input (
-         index integer, id text, cpf text, status employment_status, "updatedAt" timestamptz
-       )
-       JOIN employments stored ON stored.employer_id = $1 AND stored.external_id = input.id
-       WHERE stored.updated_at <= input."updatedAt"
-         AND (stored.cpf <> input.cpf OR stored.status <> input.status)
-     )
-     SELECT index, 'cpf' AS field, 'cannot change once the employment has a withdrawal' AS reason
-     FROM change
-     WHERE changes_cpf AND EXISTS (SELECT FROM withdrawals WHERE employment_id = change.id)
-     UNION ALL
-     SELECT index, 'status', 'must stay terminated after a termination run; a rehire needs a new id'
-     FROM change
-     WHERE status <> 'terminated' AND id IN (SELECT employment_id FROM termination_run_members)
-     ORDER BY index`,
-    [employerId, JSON.stringify(inputs)]
+function cleanRow(
+  input: EmploymentRow,
+  index: number,
+  maxMonthlyPayCents: number
+): { row: CleanEmployment; warnings: FieldError[] } {
+  const { contacts, warnings } = readContacts(input);
+  return {
+    row: {
+      id: input.id,
+      cpf: input.cpf,
+      name: input.name,
+      grossMonthlySalaryCents: input.grossMonthlySalaryCents,
+      netMonthlySalaryCents: input.netMonthlySalaryCents,
+      thirteenthBaseCents: input.thirteenthBaseCents,
+      admissionDate: input.admissionDate,
+      status: input.status,
+      updatedAt: input.updatedAt,
+      ...contacts,
+    },
+    warnings: [
+      ...warnings,
+      ...findImplausiblePay(input, maxMonthlyPayCents),
+      ...findUnknownFields(input),
+    ].map((warning) => ({ index, ...warning })),
+  };
+}
+
+/** With an equal `updatedAt` the row may be a repeat of an earlier one, so it cannot lift a restriction. */
+function isCurrent(
+  row: CleanEmployment,
+  stored: StoredVersion | undefined
+): boolean {
+  if (!stored) return true;
+  const differenceMs = Date.parse(row.updatedAt) - stored.updatedAt.getTime();
+  if (differenceMs !== 0) return differenceMs > 0;
+  const statuses = employmentStatusSchema.options;
+  return statuses.indexOf(row.status) >= statuses.indexOf(stored.status);
+}
+
+function findContactChange(
+  row: CleanEmployment,
+  stored: StoredVersion | undefined
+): ContactChange | null {
+  if (!stored) return null;
+  const hasDestinationChanged = !isDeepStrictEqual(
+    listDestinationFields(row),
+    listDestinationFields(stored)
   );
-  return result.rows;
+  if (row.phone === stored.phone && !hasDestinationChanged) return null;
+  return {
+    employmentId: stored.employmentId,
+    previousPhone: stored.phone,
+    phone: row.phone,
+    hasDestinationChanged,
+  };
+}
+
+function listDestinationFields({ pixKey, bankAccount }: Contacts) {
+  return [
+    pixKey?.value,
+    bankAccount?.bank,
+    bankAccount?.branch,
+    bankAccount?.number,
+  ];
 }

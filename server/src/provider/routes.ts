@@ -1,8 +1,11 @@
 import { providerEndpoints } from '@folego/core/provider';
 import type { ServerContext } from '../context';
-import { runEmployerTransaction } from '../employers/employerTransaction';
+import {
+  loadEmployerScope,
+  runEmployerTransaction,
+} from '../employers/employerTransaction';
 import type { RouteRegistry } from '../http/routeRegistry';
-import { saveAgreement } from './agreement';
+import { saveAgreement, selectAgreement } from './agreement';
 import { storeCommissions } from './commissions';
 import { storeEmployments } from './employments';
 import { storeWorkDays } from './workDays';
@@ -13,6 +16,9 @@ export function registerProviderRoutes(
 ): void {
   routes.addProviderRoute(providerEndpoints.putAgreement, ({ params, body }) =>
     saveAgreement(context, params.employerId, body)
+  );
+  routes.addProviderRoute(providerEndpoints.getAgreement, async ({ params }) =>
+    selectAgreement(await loadEmployerScope(context.pool, params.employerId))
   );
   routes.addProviderRoute(
     providerEndpoints.putEmployments,

@@ -9,17 +9,19 @@ import {
   describeUnknownEmployment,
   findEmployments,
 } from '../employers/employmentLookup';
-import { storeBatch } from './batch';
+import { assertNoFieldErrors } from '../errors/fieldErrors';
+import { completeBatch, selectNewestRows, upsertRows } from './batch';
 
 /** Brazilian payrolls commonly divide every monthly salary by 30. */
 const COMMERCIAL_MONTH_DAYS = 30;
 
+/** 31 of 30 days are stored as the full month, 30 of 30. */
 export const UPSERT_WORK_DAYS = `
   INSERT INTO work_days (
     employment_id, month, days_worked, days_in_month, absences, prepaid_cents, updated_at
   )
   SELECT (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
-         month, "daysWorked", "daysInMonth", absences, "prepaidCents", "updatedAt"
+         month, least("daysWorked", "daysInMonth"), "daysInMonth", absences, "prepaidCents", "updatedAt"
   FROM json_to_recordset($2) AS input (
     "employmentId" text, month text, "daysWorked" smallint, "daysInMonth" smallint,
     absences smallint, "prepaidCents" integer, "updatedAt" timestamptz
@@ -34,62 +36,64 @@ export async function storeWorkDays(
   transaction: EmployerTransaction,
   rows: WorkDayRow[]
 ): Promise<BatchResult> {
-  return storeBatch(transaction, {
-    rows,
-    errors: await validateWorkDays(transaction, rows),
-    getKey: (row) => `${row.employmentId} ${row.month}`,
-    upsertSql: UPSERT_WORK_DAYS,
-  });
-}
-
-async function validateWorkDays(
-  transaction: EmployerTransaction,
-  rows: WorkDayRow[]
-): Promise<FieldError[]> {
-  const { today } = transaction;
+  const { today, now } = transaction;
   const employments = await findEmployments(
     transaction,
     rows.map((row) => row.employmentId)
   );
-
-  return rows.flatMap(
-    ({ employmentId, month, daysWorked, daysInMonth }, index) => {
-      const employment = employments.get(employmentId);
-      if (!employment) return describeUnknownEmployment(index, employmentId);
-
-      if (
-        daysInMonth !== COMMERCIAL_MONTH_DAYS &&
-        daysInMonth !== countDaysInMonth(month)
-      ) {
-        return {
-          index,
-          field: 'daysInMonth',
-          reason: `${daysInMonth} is neither the length of ${month} nor ${COMMERCIAL_MONTH_DAYS}`,
-        };
-      }
-
-      const field = 'daysWorked';
-      if (daysWorked > daysInMonth) {
-        return {
-          index,
-          field,
-          reason: `${daysWorked} exceeds daysInMonth ${daysInMonth}`,
-        };
-      }
-      const elapsedDays = countMonthDaysInRange(
-        month,
-        employment.admissionDate,
-        today
-      );
-      if (daysWorked > elapsedDays) {
-        const range = `from admission on ${employment.admissionDate} to ${today}`;
-        return {
-          index,
-          field,
-          reason: `${daysWorked} exceeds the ${elapsedDays} days of ${month} elapsed ${range}`,
-        };
-      }
-      return [];
-    }
+  const rowErrors = rows.flatMap((row, index) => {
+    const employment = employments.get(row.employmentId);
+    if (!employment) return describeUnknownEmployment(index, row.employmentId);
+    const error = validateDayCounts(row, employment.admissionDate, today);
+    return error ? { index, ...error } : [];
+  });
+  const { newestRows, errors } = selectNewestRows(
+    rows,
+    (row) => `${row.employmentId} ${row.month}`,
+    now
   );
+  assertNoFieldErrors([...rowErrors, ...errors]);
+
+  const storedCount = await upsertRows(
+    transaction,
+    UPSERT_WORK_DAYS,
+    newestRows
+  );
+  return completeBatch(transaction, {
+    rowCount: rows.length,
+    storedCount,
+    warnings: [],
+  });
+}
+
+function validateDayCounts(
+  { month, daysWorked, daysInMonth }: WorkDayRow,
+  admissionDate: string,
+  today: string
+): FieldError | null {
+  const calendarDays = countDaysInMonth(month);
+  if (daysInMonth !== COMMERCIAL_MONTH_DAYS && daysInMonth !== calendarDays) {
+    return {
+      field: 'daysInMonth',
+      reason: `${daysInMonth} is neither the length of ${month} nor ${COMMERCIAL_MONTH_DAYS}`,
+    };
+  }
+
+  const field = 'daysWorked';
+  if (daysWorked > Math.max(daysInMonth, calendarDays)) {
+    return {
+      field,
+      reason: `${daysWorked} exceeds daysInMonth ${daysInMonth}`,
+    };
+  }
+  // A 30-day payroll counts a whole February as 30 days.
+  const elapsedDays = countMonthDaysInRange(month, admissionDate, today);
+  if (daysWorked > elapsedDays && elapsedDays < calendarDays) {
+    const range = `from admission on ${admissionDate} to ${today}`;
+    return {
+      field,
+      reason: `${daysWorked} exceeds the ${elapsedDays} days of ${month} elapsed ${range}`,
+    };
+  }
+  return null;
 }

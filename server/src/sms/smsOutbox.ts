@@ -11,14 +11,16 @@ interface QueuedSms extends SmsMessage {
   attemptCount: number;
 }
 
+/** Queues each distinct message once. */
 export async function enqueueSms(
   database: Queryable,
-  { phone, text }: SmsMessage
+  messages: SmsMessage[]
 ): Promise<void> {
-  await database.query('INSERT INTO sms_outbox (phone, text) VALUES ($1, $2)', [
-    phone,
-    text,
-  ]);
+  await database.query(
+    `INSERT INTO sms_outbox (phone, text)
+     SELECT DISTINCT phone, text FROM json_to_recordset($1) AS message (phone text, text text)`,
+    [JSON.stringify(messages)]
+  );
 }
 
 export function startSmsOutboxWorker(context: ServerContext): QueueWorker {

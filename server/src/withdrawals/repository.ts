@@ -1,80 +1,81 @@
 import type {
-  PayrollReference,
+  BalanceAmount,
+  FailureCode,
+  LedgerEntry,
+  WithdrawalState,
   WithdrawalStatus,
-  WithdrawalType,
 } from '@folego/core';
-import { selectJsonRows } from '../database/jsonRows';
+import { WITHDRAWAL_STATE_COLUMNS } from '../balances/snapshotParts';
+import { nestRows } from '../database/nestedRows';
 import type { Queryable } from '../database/pool';
 import type { Destination } from '../destinations/destinations';
-import type { Session } from '../sessions/session';
+import { ENTRY_COLUMNS } from '../ledger/entryRepository';
 
-export interface WithdrawalRow {
+export interface WithdrawalRow extends WithdrawalState {
   id: string;
   employmentId: string;
-  type: WithdrawalType;
-  status: WithdrawalStatus;
-  amountCents: number;
   feeCents: number;
-  requestMonth: string;
-  payrollMonth: string | null;
   destination: Destination;
   billId: string | null;
   authCode: string | null;
-  createdAt: string;
-  processingAt: string | null;
-  settledAt: string | null;
-  /** The runs that include the withdrawal, oldest first; `deductedCents` is null in an open one. */
-  runs: (PayrollReference & {
-    frozenCents: number;
-    deductedCents: number | null;
-  })[];
+  failureCode: FailureCode | null;
+  createdAt: Date;
+  processingAt: Date | null;
+  settledAt: Date | null;
+  entries: LedgerEntry[];
 }
 
-/** The format of `Date.prototype.toISOString`. */
-const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+export interface NewWithdrawal extends WithdrawalRow {
+  employerId: number;
+  requestHash: Buffer;
+  singleUseBoletoKey: string | null;
+  authorizationVersion: string | null;
+  approvedBalance: BalanceAmount;
+}
 
-const WITHDRAWAL_COLUMNS = `
-  withdrawal.id, employment_id AS "employmentId", type, withdrawal.status,
-  amount_cents AS "amountCents", fee_cents AS "feeCents", request_month AS "requestMonth",
-  payroll_month AS "payrollMonth", destination, bill_id AS "billId", auth_code AS "authCode",
-  to_char(created_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "createdAt",
-  to_char(processing_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "processingAt",
-  to_char(settled_at AT TIME ZONE 'UTC', ${ISO_FORMAT}) AS "settledAt",
-  ARRAY(SELECT json_build_object('kind', run.kind, 'month', run.month,
-                                 'frozenCents', frozen_cents, 'deductedCents', deduction.deducted_cents)
-        FROM payroll_deductions deduction
-        JOIN payroll_runs run ON run.id = deduction.run_id
-        WHERE deduction.withdrawal_id = withdrawal.id
-        ORDER BY run.id) AS runs`;
+const SELECT_ENTRIES = `
+  SELECT ${ENTRY_COLUMNS} FROM ledger_entries entry WHERE withdrawal_id = withdrawal.id ORDER BY id`;
 
+export const WITHDRAWAL_COLUMNS = `
+  withdrawal.id, withdrawal.employment_id AS "employmentId", ${WITHDRAWAL_STATE_COLUMNS},
+  fee_cents AS "feeCents", destination, bill_id AS "billId", auth_code AS "authCode",
+  failure_code AS "failureCode", created_at AS "createdAt", processing_at AS "processingAt",
+  settled_at AS "settledAt", ${nestRows(SELECT_ENTRIES)} AS entries`;
+
+/** Returns false, and inserts nothing, if `row.id` is taken. */
 export async function insertWithdrawal(
   database: Queryable,
-  row: WithdrawalRow,
-  keys: { requestHash: Buffer; singleUseBoletoKey: string | null }
-): Promise<void> {
-  await database.query({
+  row: NewWithdrawal
+): Promise<boolean> {
+  const { rowCount } = await database.query({
     name: 'insert-withdrawal',
     text: `
       INSERT INTO withdrawals (
-        id, employment_id, type, status, amount_cents, fee_cents, request_month, payroll_month,
-        destination, bill_id, created_at, request_hash, single_use_boleto_key
-      ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
+        id, employment_id, employer_id, type, status, amount_cents, fee_cents, request_month,
+        paycheck_parts, destination, bill_id, created_at, request_hash, single_use_boleto_key,
+        authorization_version, approved_balance
+      ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+      ON CONFLICT (id) DO NOTHING`,
     values: [
       row.id,
       row.employmentId,
+      row.employerId,
       row.type,
       row.status,
       row.amountCents,
       row.feeCents,
       row.requestMonth,
-      row.payrollMonth,
+      JSON.stringify(row.paycheckParts),
       row.destination,
       row.billId,
       row.createdAt,
-      keys.requestHash,
-      keys.singleUseBoletoKey,
+      row.requestHash,
+      row.singleUseBoletoKey,
+      row.authorizationVersion,
+      row.approvedBalance,
     ],
   });
+  return rowCount === 1;
 }
 
 /** Looks up `id` among the withdrawals of all accounts. */
@@ -82,27 +83,28 @@ export async function selectRequestHash(
   database: Queryable,
   id: string
 ): Promise<Buffer | undefined> {
-  const { rows } = await database.query<{ hash: Buffer }>(
-    'SELECT request_hash AS hash FROM withdrawals WHERE id = $1',
-    [id]
-  );
+  const { rows } = await database.query<{ hash: Buffer }>({
+    name: 'select-request-hash',
+    text: 'SELECT request_hash AS hash FROM withdrawals WHERE id = $1',
+    values: [id],
+  });
   return rows[0]?.hash;
 }
 
-/** Returns undefined unless the withdrawal's employment has the session's CPF and phone. */
+/** Returns undefined unless the account can use the withdrawal's employment. */
 export async function selectWithdrawal(
   database: Queryable,
-  session: Session,
+  accountId: string,
   id: string
 ): Promise<WithdrawalRow | undefined> {
-  const rows = await selectJsonRows<WithdrawalRow>(database, {
+  const { rows } = await database.query<WithdrawalRow>({
     name: 'select-withdrawal',
     text: `
       SELECT ${WITHDRAWAL_COLUMNS}
       FROM withdrawals withdrawal
-      JOIN employments employment ON employment.id = withdrawal.employment_id
-      WHERE withdrawal.id = $1 AND employment.cpf = $2 AND employment.phone = $3`,
-    values: [id, session.cpf, session.phone],
+      JOIN account_employments USING (employment_id)
+      WHERE account_id = $1 AND withdrawal.id = $2`,
+    values: [accountId, id],
   });
   return rows[0];
 }
@@ -110,36 +112,31 @@ export async function selectWithdrawal(
 /** Selects the account's withdrawals, newest first, starting after the one with id `cursor`. */
 export async function selectWithdrawalPage(
   database: Queryable,
-  session: Session,
+  accountId: string,
   page: {
     statuses: WithdrawalStatus[] | null;
     cursor: string | null;
     limit: number;
   }
 ): Promise<WithdrawalRow[]> {
-  return selectJsonRows<WithdrawalRow>(database, {
+  const { rows } = await database.query<WithdrawalRow>({
     name: 'select-withdrawal-page',
     text: `
       SELECT ${WITHDRAWAL_COLUMNS}
-      FROM employments employment
+      FROM account_employments access
       CROSS JOIN LATERAL (
         SELECT * FROM withdrawals
-        WHERE employment_id = employment.id
-          AND ($3::withdrawal_status[] IS NULL OR status = ANY($3))
+        WHERE employment_id = access.employment_id
+          AND ($2::withdrawal_status[] IS NULL OR status = ANY($2))
           AND sequence_number < CASE
-            WHEN $4::uuid IS NULL THEN ${Number.MAX_SAFE_INTEGER}
-            ELSE (SELECT sequence_number FROM withdrawals WHERE id = $4)
+            WHEN $3::uuid IS NULL THEN ${Number.MAX_SAFE_INTEGER}
+            ELSE (SELECT sequence_number FROM withdrawals WHERE id = $3)
           END
-        ORDER BY sequence_number DESC LIMIT $5
+        ORDER BY sequence_number DESC LIMIT $4
       ) withdrawal
-      WHERE employment.cpf = $1 AND employment.phone = $2
-      ORDER BY sequence_number DESC LIMIT $5`,
-    values: [
-      session.cpf,
-      session.phone,
-      page.statuses,
-      page.cursor,
-      page.limit,
-    ],
+      WHERE access.account_id = $1
+      ORDER BY sequence_number DESC LIMIT $4`,
+    values: [accountId, page.statuses, page.cursor, page.limit],
   });
+  return rows;
 }

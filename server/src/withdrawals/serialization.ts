@@ -1,27 +1,14 @@
 import {
   getNetPayout,
+  listPastDeductions,
   listUpcomingDeductions,
-  sumAmounts,
+  summarizeDebt,
   type EmploymentSummary,
+  type PaySchedule,
   type Withdrawal,
-  type WithdrawalEntry,
 } from '@folego/core';
-import type { EmploymentSnapshot } from '../balances/snapshot';
 import { maskDestination } from '../destinations/destinations';
 import type { WithdrawalRow } from './repository';
-
-/** Omits a row whose employment is not in `snapshots`: the account has just lost access to it. */
-export function serializeWithdrawals(
-  rows: WithdrawalRow[],
-  snapshots: EmploymentSnapshot[]
-): Withdrawal[] {
-  return rows.flatMap((row) => {
-    const snapshot = snapshots.find(
-      ({ summary }) => summary.employment.id === row.employmentId
-    );
-    return snapshot ? serializeWithdrawal(row, snapshot.summary) : [];
-  });
-}
 
 /** `summary` is that of the withdrawal's employment. */
 export function serializeWithdrawal(
@@ -30,14 +17,7 @@ export function serializeWithdrawal(
 ): Withdrawal {
   const { destination } = row;
   const isBoleto = destination.kind === 'boleto';
-  const deductions = row.runs.flatMap(({ kind, month, deductedCents }) =>
-    deductedCents ? [{ kind, month, amountCents: deductedCents }] : []
-  );
-  const [nextDeduction = null, laterDeduction] = listUpcomingDeductions(
-    buildEntry(row, sumAmounts(deductions)),
-    summary,
-    summary.employment.status
-  );
+  const upcomingDeductions = listUpcomingDeductions(row, summary);
   return {
     id: row.id,
     type: row.type,
@@ -47,35 +27,36 @@ export function serializeWithdrawal(
     feeCents: row.feeCents,
     netCents: getNetPayout(row.amountCents, row.feeCents),
     authCode: row.authCode,
-    failureCode: row.status === 'failed' ? 'PROVIDER_REJECTED' : null,
-    createdAt: row.createdAt,
-    processingAt: row.processingAt,
-    settledAt: row.settledAt,
+    failureCode: row.failureCode,
+    createdAt: row.createdAt.toISOString(),
+    processingAt: row.processingAt?.toISOString() ?? null,
+    settledAt: row.settledAt?.toISOString() ?? null,
+    employeeName: summary.employment.employeeName,
     employerName: summary.agreement.employerName,
+    paySchedule: getPaySchedule(summary),
     destination: isBoleto ? null : maskDestination(destination),
     billId: row.billId,
     payee: isBoleto ? destination.payee : null,
     boletoLine: isBoleto ? destination.line : null,
-    deductions,
-    nextDeduction,
-    laterDeduction,
+    entries: row.entries.map(normalizeCreatedAt),
+    deductions: listPastDeductions(row),
+    upcomingDeductions,
+    nextDeduction: upcomingDeductions[0] ?? null,
+    laterDeduction: upcomingDeductions[1],
+    ...summarizeDebt([row], summary),
   };
 }
 
-function buildEntry(
-  row: WithdrawalRow,
-  deductedCents: number
-): WithdrawalEntry {
-  const { type, status, amountCents, requestMonth, payrollMonth } = row;
-  const run = row.runs.find((candidate) => candidate.deductedCents === null);
+export function getPaySchedule({ agreement }: EmploymentSummary): PaySchedule {
   return {
-    type,
-    amountCents,
-    requestMonth,
-    payrollMonth,
-    outstandingCents: status === 'failed' ? 0 : amountCents - deductedCents,
-    openRun: run
-      ? { kind: run.kind, month: run.month, amountCents: run.frozenCents }
-      : null,
+    payrollCutoffDay: agreement.payrollCutoffDay,
+    payDayOfMonth: agreement.payDayOfMonth,
   };
+}
+
+/** In a nested row, PostgreSQL writes a timestamp with the offset of its own time zone. */
+export function normalizeCreatedAt<Row extends { createdAt: string }>(
+  row: Row
+): Row {
+  return { ...row, createdAt: new Date(row.createdAt).toISOString() };
 }

@@ -1,12 +1,18 @@
-import { getMonth, getPayrollMonth, type Withdrawal } from '@folego/core';
+import {
+  computeBalanceAmount,
+  getMonth,
+  planDeductions,
+  type EmploymentSummary,
+  type Withdrawal,
+} from '@folego/core';
 import type { PoolClient } from 'pg';
 import {
-  loadAllSnapshots,
   loadLinkedSnapshot,
+  loadSummary,
   type EmploymentSnapshot,
 } from '../balances/snapshot';
 import type { ServerContext } from '../context';
-import { isUniqueViolation } from '../database/errors';
+import type { Queryable } from '../database/pool';
 import { runWithEmploymentLock } from '../employers/locks';
 import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
@@ -17,7 +23,7 @@ import {
   selectWithdrawal,
   type WithdrawalRow,
 } from './repository';
-import { serializeWithdrawal, serializeWithdrawals } from './serialization';
+import { serializeWithdrawal } from './serialization';
 
 export interface WithdrawalTerms extends Pick<
   WithdrawalRow,
@@ -31,7 +37,7 @@ export interface WithdrawalTerms extends Pick<
 export interface WithdrawalCommand {
   idempotencyKey: string;
   /** The parsed request. A repeated key must come with an equal one. */
-  request: object;
+  request: { authorizationVersion?: string | number };
   /** Runs under the employment's lock. Refuses the request by throwing an `ApiError`. */
   authorizeWithdrawal(
     snapshot: EmploymentSnapshot,
@@ -40,75 +46,88 @@ export interface WithdrawalCommand {
 }
 
 /** The only way to create an advance or a bill payment. */
-export async function createWithdrawal(
-  context: ServerContext,
+export function createWithdrawal(
+  { pool, clock }: ServerContext,
   session: Session,
   command: WithdrawalCommand
 ): Promise<Withdrawal> {
-  const { idempotencyKey } = command;
-  const requestHash = computeSha256(JSON.stringify(command.request));
-  try {
-    return await acceptWithdrawal(context, session, command, requestHash);
-  } catch (error) {
-    // A repeated key always arrives here: the rules refuse it, or else the primary key does.
-    if (!(error instanceof ApiError) && !isUniqueViolation(error)) throw error;
-    const storedHash = await selectRequestHash(context.pool, idempotencyKey);
-    if (!storedHash) throw error;
-
-    const withdrawal = await findWithdrawal(context, session, idempotencyKey);
-    if (withdrawal && storedHash.equals(requestHash)) return withdrawal;
-    throw new ApiError(
-      'IDEMPOTENCY_CONFLICT',
-      `Idempotency-Key ${idempotencyKey} belongs to a different request`
-    );
-  }
-}
-
-async function acceptWithdrawal(
-  { pool, clock }: ServerContext,
-  session: Session,
-  command: WithdrawalCommand,
-  requestHash: Buffer
-): Promise<Withdrawal> {
+  const { idempotencyKey: id, request } = command;
   const employment = requireLinkedEmployment(session);
+  const requestHash = computeSha256(JSON.stringify(request));
+
   return runWithEmploymentLock(pool, employment, async (client) => {
     const now = clock.getTime();
+    const storedHash = await selectRequestHash(client, id);
+    if (storedHash) {
+      const withdrawal = await findWithdrawal(client, session, id, now);
+      if (withdrawal && storedHash.equals(requestHash)) return withdrawal;
+      throw createIdempotencyConflict(id);
+    }
+
     const snapshot = await loadLinkedSnapshot(client, session, now);
     const terms = await command.authorizeWithdrawal(snapshot, client);
-
-    const { summary } = snapshot;
-    const row: WithdrawalRow = {
-      id: command.idempotencyKey,
-      employmentId: employment.id,
-      type: terms.type,
-      status: terms.type === 'billPayment' ? 'processing' : 'requested',
-      amountCents: terms.amountCents,
-      feeCents: terms.feeCents,
-      requestMonth: getMonth(summary.today),
-      payrollMonth:
-        terms.type === 'thirteenth' ? null : getPayrollMonth(summary),
-      destination: terms.destination,
-      billId: terms.billId ?? null,
-      authCode: null,
-      createdAt: now.toISOString(),
-      processingAt: null,
-      settledAt: null,
-      runs: [],
-    };
-    const singleUseBoletoKey = terms.singleUseBoletoKey ?? null;
-    await insertWithdrawal(client, row, { requestHash, singleUseBoletoKey });
-    return serializeWithdrawal(row, summary);
+    const row = buildRow(id, terms, snapshot.summary, now);
+    const isInserted = await insertWithdrawal(client, {
+      employerId: employment.employerId,
+      requestHash,
+      singleUseBoletoKey: terms.singleUseBoletoKey ?? null,
+      authorizationVersion: request.authorizationVersion?.toString() ?? null,
+      approvedBalance: computeBalanceAmount(snapshot.summary, terms.type),
+      ...row,
+    });
+    // Another employment, under its own lock, has taken the key meanwhile.
+    if (!isInserted) throw createIdempotencyConflict(id);
+    return serializeWithdrawal(row, snapshot.summary);
   });
 }
 
 /** Finds a withdrawal of any employment that the account can use. */
 export async function findWithdrawal(
-  { pool, clock }: ServerContext,
+  database: Queryable,
   session: Session,
-  id: string
+  id: string,
+  now: Date
 ): Promise<Withdrawal | undefined> {
-  const row = await selectWithdrawal(pool, session, id);
-  if (!row) return undefined;
-  const snapshots = await loadAllSnapshots(pool, session, clock.getTime());
-  return serializeWithdrawals([row], snapshots)[0];
+  const row = await selectWithdrawal(database, session.accountId, id);
+  return (
+    row &&
+    serializeWithdrawal(row, await loadSummary(database, row.employmentId, now))
+  );
+}
+
+function buildRow(
+  id: string,
+  terms: WithdrawalTerms,
+  summary: EmploymentSummary,
+  now: Date
+): WithdrawalRow {
+  return {
+    id,
+    employmentId: summary.employment.id,
+    type: terms.type,
+    status: terms.type === 'billPayment' ? 'processing' : 'requested',
+    amountCents: terms.amountCents,
+    feeCents: terms.feeCents,
+    ledgerTotalCents: 0,
+    requestMonth: getMonth(summary.today),
+    paycheckParts: planDeductions(summary, terms.type, terms.amountCents)
+      .filter(({ kind }) => kind === 'monthly')
+      .map(({ month, amountCents }) => ({ month, amountCents })),
+    destination: terms.destination,
+    billId: terms.billId ?? null,
+    authCode: null,
+    failureCode: null,
+    createdAt: now,
+    processingAt: null,
+    settledAt: null,
+    runs: [],
+    entries: [],
+  };
+}
+
+function createIdempotencyConflict(idempotencyKey: string): ApiError {
+  return new ApiError(
+    'IDEMPOTENCY_CONFLICT',
+    `Idempotency-Key ${idempotencyKey} belongs to a different request`
+  );
 }

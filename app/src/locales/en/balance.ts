@@ -26,6 +26,11 @@ export const balance: typeof portuguese = {
   calculation: 'How we calculate it',
   available: 'Available',
   lines: {
+    commissionDebt: 'Commissions advanced in excess',
+    otherDebt: 'Other amounts to deduct',
+    paycheckCoverage: 'Not covered by the expected pay',
+    instalmentCoverage: 'Kept for taxes and deductions',
+    personalLimit: 'Above your own limit',
     netSalary: 'Net salary',
     prepaid: 'Mid-month or vacation pay',
     accruedSalary: 'Earned ({{daysWorked}}/{{daysInMonth}} days)',
@@ -95,11 +100,19 @@ export const balance: typeof portuguese = {
     },
   },
   blockedTitles: {
+    SECURITY_HOLD: 'Security hold',
+    PAYROLL_DATA_STALE: 'Payroll data is late',
+    PAYROLL_DATA_INVALID: 'Salary needs checking',
     BENEFITS_PAUSED: 'Benefits paused by your employer',
     PAYROLL_CUTOFF: 'Payroll is closing',
     LIMIT_REACHED: 'Monthly limit reached',
   },
   blockedMessages: {
+    SECURITY_HOLD: 'For your security, advances and payments are blocked.',
+    PAYROLL_DATA_STALE:
+      'Your employer has sent no payroll data for over 7 days.',
+    PAYROLL_DATA_INVALID:
+      'The salary that your employer reported looks wrong. Contact HR.',
     BENEFITS_PAUSED:
       'Advances and bill payments are not possible now. Your history stays in Activity. If in doubt, talk to HR.',
     PAYROLL_CUTOFF: 'Advances are on hold until your employer closes payroll.',
@@ -110,6 +123,14 @@ export const balance: typeof portuguese = {
       "You have used this month's {{count}} advances. The limit renews on {{renewalDate}}.",
   },
   zeroTitles: {
+    NO_FIXED_PAY: 'No fixed salary',
+    DEBT_CARRIED_OVER: 'Deduction from earlier months',
+    COMMISSION_DEBT: 'Commissions to deduct',
+    OTHER_DEBT: 'Amounts to deduct',
+    PAYCHECK_INSUFFICIENT: 'Paycheck fully committed',
+    INSTALMENT_INSUFFICIENT: 'Instalment fully committed',
+    PERSONAL_LIMIT_REACHED: 'Your limit is reached',
+    PAYROLL_DATA_INVALID: 'Salary needs checking',
     BEFORE_FIRST_PAYROLL: 'Not started yet',
     PAYCHECK_FIXED: "This month's pay is final",
     THIRTEENTH_YEAR_ENDED: 'Closed for this year',
@@ -122,6 +143,19 @@ export const balance: typeof portuguese = {
     FULLY_DRAWN: 'Balance fully used',
   },
   zeroMessages: {
+    NO_FIXED_PAY: 'Your employer reported no fixed salary.',
+    DEBT_CARRIED_OVER:
+      'What is left to deduct from earlier months takes up your limit.',
+    COMMISSION_DEBT:
+      'You advanced commissions that this payroll will no longer pay.',
+    OTHER_DEBT:
+      'Your commissions will cover amounts that you already advanced.',
+    PAYCHECK_INSUFFICIENT: 'Your expected pay covers no further deduction.',
+    INSTALMENT_INSUFFICIENT:
+      'After taxes, your 13th covers no further deduction.',
+    PERSONAL_LIMIT_REACHED: 'You reached the monthly limit that you chose.',
+    PAYROLL_DATA_INVALID:
+      'The salary that your employer reported looks wrong. Contact HR.',
     BEFORE_FIRST_PAYROLL: 'Fôlego starts at your employer in {{firstMonth}}.',
     PAYCHECK_FIXED:
       'The {{month}} payroll can no longer change. Your balance grows again from {{renewalDate}}.',

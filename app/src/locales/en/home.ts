@@ -15,6 +15,9 @@ export const home: typeof portuguese = {
     nextIncrease: 'Unlocks {{amount}} on {{date}}',
   },
   blockedCaptions: {
+    SECURITY_HOLD: 'Security hold',
+    PAYROLL_DATA_STALE: 'Payroll data is late',
+    PAYROLL_DATA_INVALID: 'Salary needs checking',
     BENEFITS_PAUSED: 'Paused',
     PAYROLL_CUTOFF: 'Payroll is closing',
     LIMIT_REACHED: 'Limit reached',

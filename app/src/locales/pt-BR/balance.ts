@@ -24,6 +24,11 @@ export const balance = {
   calculation: 'Como calculamos',
   available: 'Disponível',
   lines: {
+    commissionDebt: 'Comissões antecipadas a mais',
+    otherDebt: 'Outros valores a descontar',
+    paycheckCoverage: 'Não cabe no pagamento previsto',
+    instalmentCoverage: 'Reservado para impostos e descontos',
+    personalLimit: 'Acima do seu limite',
     netSalary: 'Salário líquido',
     prepaid: 'Vale ou férias, pagos à parte',
     accruedSalary: 'Acumulado ({{daysWorked}}/{{daysInMonth}} dias)',
@@ -92,11 +97,19 @@ export const balance = {
     },
   },
   blockedTitles: {
+    SECURITY_HOLD: 'Bloqueio de segurança',
+    PAYROLL_DATA_STALE: 'Dados da folha atrasados',
+    PAYROLL_DATA_INVALID: 'Salário em conferência',
     BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
     PAYROLL_CUTOFF: 'Folha em fechamento',
     LIMIT_REACHED: 'Limite do mês atingido',
   },
   blockedMessages: {
+    SECURITY_HOLD: 'Por segurança, antecipações e pagamentos estão bloqueados.',
+    PAYROLL_DATA_STALE:
+      'Sua empresa não envia os dados da folha há mais de 7 dias.',
+    PAYROLL_DATA_INVALID:
+      'O salário que sua empresa informou parece incorreto. Fale com o RH.',
     BENEFITS_PAUSED:
       'Não é possível antecipar nem pagar contas agora. Seu histórico continua no Extrato. Em caso de dúvida, fale com o RH.',
     PAYROLL_CUTOFF:
@@ -108,6 +121,14 @@ export const balance = {
       'Você já usou as {{count}} antecipações deste mês. O limite renova em {{renewalDate}}.',
   },
   zeroTitles: {
+    NO_FIXED_PAY: 'Sem salário fixo',
+    DEBT_CARRIED_OVER: 'Desconto de meses anteriores',
+    COMMISSION_DEBT: 'Comissões a descontar',
+    OTHER_DEBT: 'Valores a descontar',
+    PAYCHECK_INSUFFICIENT: 'Pagamento comprometido',
+    INSTALMENT_INSUFFICIENT: 'Parcela comprometida',
+    PERSONAL_LIMIT_REACHED: 'Seu limite foi atingido',
+    PAYROLL_DATA_INVALID: 'Salário em conferência',
     BEFORE_FIRST_PAYROLL: 'Ainda não começou',
     PAYCHECK_FIXED: 'Salário do mês já calculado',
     THIRTEENTH_YEAR_ENDED: 'Encerrado neste ano',
@@ -120,6 +141,19 @@ export const balance = {
     FULLY_DRAWN: 'Saldo todo usado',
   },
   zeroMessages: {
+    NO_FIXED_PAY: 'Sua empresa não informou um salário fixo.',
+    DEBT_CARRIED_OVER:
+      'O que falta descontar de meses anteriores ocupa seu limite.',
+    COMMISSION_DEBT:
+      'Você antecipou comissões que essa folha não vai mais pagar.',
+    OTHER_DEBT: 'Suas comissões vão cobrir valores que você já antecipou.',
+    PAYCHECK_INSUFFICIENT:
+      'Seu pagamento previsto não cobre mais nenhum desconto.',
+    INSTALMENT_INSUFFICIENT:
+      'Depois dos impostos, seu 13º não cobre mais nenhum desconto.',
+    PERSONAL_LIMIT_REACHED: 'Você chegou ao limite mensal que escolheu.',
+    PAYROLL_DATA_INVALID:
+      'O salário que sua empresa informou parece incorreto. Fale com o RH.',
     BEFORE_FIRST_PAYROLL:
       'O Fôlego começa a valer na sua empresa em {{firstMonth}}.',
     PAYCHECK_FIXED:

@@ -13,6 +13,9 @@ export const home = {
     nextIncrease: 'Libera {{amount}} em {{date}}',
   },
   blockedCaptions: {
+    SECURITY_HOLD: 'Bloqueio de segurança',
+    PAYROLL_DATA_STALE: 'Dados da folha atrasados',
+    PAYROLL_DATA_INVALID: 'Salário em conferência',
     BENEFITS_PAUSED: 'Em pausa',
     PAYROLL_CUTOFF: 'Folha em fechamento',
     LIMIT_REACHED: 'Limite atingido',

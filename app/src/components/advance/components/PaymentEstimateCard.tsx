@@ -1,7 +1,6 @@
 import {
-  estimatePayment,
   formatMoney,
-  sumAmounts,
+  previewPayments,
   type AdvanceRequest,
   type Home,
 } from '@folego/core';
@@ -22,50 +21,41 @@ export function PaymentEstimateCard({
   const { t } = useTranslation('advance');
   const { formatMonth } = useDateFormatter();
   const { formatPayrollPhrase } = useWithdrawalTexts();
-  const { payroll, lines, estimatedCents, shortfallCents } = estimatePayment(
-    home,
-    type,
-    amountCents
-  );
   const paymentKind = type === 'thirteenth' ? 'thirteenth' : 'paycheck';
-  const earnings = lines.filter(
-    ({ kind }) => kind !== 'thisAdvance' && kind !== 'otherDeductions'
-  );
 
-  return (
-    <Card title={t(`estimate.${paymentKind}Title`)}>
+  return previewPayments(home, type, amountCents).map((payment) => (
+    <Card key={payment.month} title={t(`estimate.${paymentKind}Title`)}>
       <AppText variant="detail">
         {t(`estimate.${paymentKind}Repayment`, {
-          month: formatMonth(payroll.month),
-          amount: formatMoney(amountCents),
-          payroll: formatPayrollPhrase(payroll),
+          month: formatMonth(payment.month),
+          amount: formatMoney(payment.deductions.at(-1)!.amountCents),
+          payroll: formatPayrollPhrase(payment),
         })}
       </AppText>
       <ProgressBar
-        value={estimatedCents}
-        max={sumAmounts(earnings)}
+        value={payment.estimatedCents}
+        max={payment.expectedCents}
         trackColor="warning"
       />
-      {lines.map((line) => (
+      {payment.earnings.map((line) => (
         <MoneyRow
           key={line.kind}
           label={t(`estimate.lines.${line.kind}`)}
           cents={line.amountCents}
         />
       ))}
+      {payment.deductions.map((line) => (
+        <MoneyRow
+          key={line.kind}
+          label={t(`estimate.lines.${line.kind}`)}
+          cents={-line.amountCents}
+        />
+      ))}
       <MoneyRow
         label={t('estimate.total')}
-        cents={estimatedCents}
+        cents={payment.estimatedCents}
         variant="total"
       />
-      {payroll.kind === 'thirteenthFinal' && (
-        <AppText variant="detail">{t('estimate.beforeTaxes')}</AppText>
-      )}
-      {shortfallCents > 0 && (
-        <AppText variant="detail" color="warning">
-          {t('estimate.shortfall', { amount: formatMoney(shortfallCents) })}
-        </AppText>
-      )}
     </Card>
-  );
+  ));
 }

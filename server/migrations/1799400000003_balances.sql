@@ -1,0 +1,47 @@
+-- Up Migration
+
+ALTER TABLE employers
+  ADD COLUMN pay_day_of_month smallint CHECK (pay_day_of_month BETWEEN 1 AND 31),
+  ADD COLUMN max_monthly_pay_cents cents NOT NULL DEFAULT 5000000,
+  -- When the server last accepted a batch.
+  ADD COLUMN last_batch_at timestamptz;
+
+UPDATE employers SET last_batch_at = report.updated_at
+FROM (
+  SELECT employer_id, max(updated_at) AS updated_at
+  FROM (
+    SELECT employer_id, updated_at FROM employments
+    UNION ALL
+    SELECT employer_id, updated_at FROM commissions
+    UNION ALL
+    SELECT employer_id, work_days.updated_at FROM work_days JOIN employments ON id = employment_id
+  ) batch_row
+  GROUP BY employer_id
+) report
+WHERE report.employer_id = employers.id;
+
+ALTER TABLE employments
+  ADD COLUMN thirteenth_base_cents cents,
+  -- The number that payroll lists. It is also in phone unless over two CPFs share it.
+  ADD COLUMN listed_phone e164_phone,
+  -- The employee's own monthly limit, as a PersonalLimit; null if never set.
+  ADD COLUMN personal_limit jsonb;
+
+UPDATE employments SET listed_phone = phone;
+CREATE INDEX employments_by_listed_phone ON employments (employer_id, listed_phone);
+
+-- The holder of a placeholder number loses the employments that list it.
+WITH placeholder AS (
+  SELECT employer_id, phone FROM employments
+  GROUP BY employer_id, phone
+  HAVING phone ~ '(\d)\1{7}$' OR count(DISTINCT cpf) FILTER (WHERE status <> 'terminated') > 2
+), cleared AS (
+  UPDATE employments SET phone = NULL
+  FROM placeholder
+  WHERE employments.employer_id = placeholder.employer_id AND employments.phone = placeholder.phone
+  RETURNING employments.id, placeholder.phone
+)
+UPDATE accounts SET linked_employment_id = NULL
+FROM cleared WHERE linked_employment_id = cleared.id AND accounts.phone = cleared.phone;
+
+CREATE INDEX commissions_pending ON commissions (employment_id) WHERE status = 'pending';

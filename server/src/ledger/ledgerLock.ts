@@ -1,0 +1,34 @@
+// An entry dated before midnight can commit after it. A reader therefore waits for the appends in
+// progress, and an append reads the clock only once it holds the lock, so an ended day never changes.
+import type { Pool, PoolClient } from 'pg';
+import { runInTransaction } from '../database/pool';
+
+const LEDGER_LOCK_NAMESPACE = 3;
+
+export async function lockLedgerForAppend(
+  client: PoolClient,
+  employerId: number
+): Promise<void> {
+  await client.query({
+    name: 'lock-ledger-for-append',
+    text: 'SELECT pg_advisory_xact_lock_shared($1, $2)',
+    values: [LEDGER_LOCK_NAMESPACE, employerId],
+  });
+}
+
+/** Returns an id up to which all of the employer's entries are committed. */
+export function selectLastCommittedEntryId(
+  pool: Pool,
+  employerId: number
+): Promise<number> {
+  return runInTransaction(pool, async (client) => {
+    await client.query('SELECT pg_advisory_xact_lock($1, $2)', [
+      LEDGER_LOCK_NAMESPACE,
+      employerId,
+    ]);
+    const { rows } = await client.query<{ id: number }>(
+      'SELECT coalesce(max(id), 0) AS id FROM ledger_entries'
+    );
+    return rows[0]!.id;
+  });
+}
