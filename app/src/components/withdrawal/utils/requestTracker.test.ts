@@ -107,6 +107,16 @@ describe('an unacknowledged request', () => {
     expect(getState()).toBe('notSent');
   });
 
+  test('stays unacknowledged at 130 s when a restart interrupted its resend at 110 s', async () => {
+    await submitWithModes({ post: 'dropsRequest', get: 'dropsRequest' });
+    await simulation.advanceTime(105_000);
+    simulation.modes = { post: 'arrivesAfterTimeout', get: 'normal' };
+    await simulation.advanceTime(5000);
+    await simulation.restartApp(20_000);
+
+    expect(getState()).toBe('unacknowledged');
+  });
+
   test('is notSent after the clock is set back an hour', async () => {
     await submitWithModes({ post: 'dropsRequest', get: 'dropsRequest' });
     simulation.modes = { post: 'normal', get: 'normal' };
