@@ -3,7 +3,8 @@
 -- An account can use an employment only while payroll holds the account's CPF and phone for it.
 CREATE VIEW account_employments AS
 SELECT account.id AS account_id, employment.id AS employment_id, employment.employer_id,
-       employment.id IS NOT DISTINCT FROM account.linked_employment_id AS is_linked
+       employment.id IS NOT DISTINCT FROM account.linked_employment_id AS is_linked,
+       employment.status = 'active' AS is_active
 FROM accounts account
 JOIN employments employment USING (cpf, phone);
 

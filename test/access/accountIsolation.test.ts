@@ -17,6 +17,7 @@ function buildOwnerRequests(owner) {
   const { employmentId, openBill } = owner;
   const billParams = { id: openBill.id };
   return {
+    stepUpSession: { status: 204, body: { code: '123456' } },
     getAccount: { status: 200 },
     setCredentials: {
       status: 204,

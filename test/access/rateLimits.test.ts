@@ -44,12 +44,12 @@ async function sendSuccessfully(requestCount, sendRequest) {
 }
 
 describe('SMS codes', () => {
-  test('a phone gets 5 an hour, whatever the CPF, address or formatting', async () => {
-    const { phone } = generateIdentity();
+  test('a CPF and phone get 5 an hour, whatever the address or formatting', async () => {
+    const { cpf, phone } = generateIdentity();
 
     const counts = await countConcurrentOutcomes(12, (index) =>
       postThroughProxy(index, '/auth/sms/request', {
-        cpf: generateIdentity().cpf,
+        cpf,
         phone: index < 6 ? phone : phone.slice(3),
       })
     );
@@ -75,10 +75,14 @@ describe('SMS codes', () => {
   });
 
   test.each([
-    ['an IPv4 address', () => '203.0.113.1', '203.0.113.2'],
+    [
+      'an IPv4 address on any port',
+      (index) => `203.0.113.1:${50000 + index}`,
+      '203.0.113.2:50000',
+    ],
     ['an IPv6 /64', (index) => `2001:db8:0:1::${index}`, '2001:db8:0:2::1'],
   ])(
-    '%s gets 1,000 an hour despite forged headers, and its neighbour is unaffected',
+    '%s has its own 1,000 an hour despite forged headers',
     async (_name, getAddress, neighbourAddress) => {
       const requestCode = (index, address = getAddress(index)) =>
         postThroughProxy(
@@ -165,10 +169,18 @@ describe('passwords', () => {
   });
 });
 
-test('a token from one process works on the other until it is revoked', async () => {
+test('a token from one process works on the other', async () => {
+  const [firstAuth, secondAuth] = servers.map(createAuthClient);
+
+  const tokens = await firstAuth.signInBySms(generateIdentity());
+
+  expect((await secondAuth.requestAccount(tokens)).status).toBe(200);
+});
+
+test('a token revoked on one process is refused by another that had accepted it', async () => {
   const [firstAuth, secondAuth] = servers.map(createAuthClient);
   const tokens = await firstAuth.signInBySms(generateIdentity());
-  expect((await secondAuth.requestAccount(tokens)).status).toBe(200);
+  await requireSuccess(secondAuth.requestAccount(tokens));
 
   await firstAuth.signOut(tokens);
 

@@ -23,7 +23,15 @@ export function createAuthClient({ url, smsGateway }) {
     /** Requests a code and returns it as the SMS gateway received it. */
     async receiveCode(identity) {
       await requireSuccess(auth.requestCode(identity));
-      return smsGateway.messages.at(-1).text.match(/\d{6}/)[0];
+      return findLatestCode(smsGateway.messages);
+    },
+
+    /** Requests a code, and makes `attemptCount` wrong attempts at it. */
+    async submitWrongCodes(identity, attemptCount) {
+      const wrongCode = getWrongCode(await auth.receiveCode(identity));
+      return countConcurrentOutcomes(attemptCount, () =>
+        auth.verifyCode(identity, wrongCode)
+      );
     },
 
     /** Returns the tokens of a complete SMS sign-in. */
@@ -33,6 +41,10 @@ export function createAuthClient({ url, smsGateway }) {
       ),
   };
   return auth;
+}
+
+export function findLatestCode(messages) {
+  return messages.flatMap(({ text }) => text.match(/\d{6}/) ?? []).at(-1);
 }
 
 export function getWrongCode(code) {

@@ -7,7 +7,7 @@ import {
   LINE_WITHOUT_AMOUNT,
   payBill,
 } from './billFactories';
-import { createEmployee } from './factories';
+import { createAccount, createEmployee, generateIdentity } from './factories';
 import { requireSuccess } from './httpClient';
 
 export function buildQuizAnswers(option) {
@@ -44,4 +44,35 @@ export async function createEmployeeWithHistory(server) {
   const billPayment = await payBill(employee, paidBill);
 
   return { ...employee, credentials, advance, openBill, paidBill, billPayment };
+}
+
+/** Has payroll set the employee's phone, and returns the signed-in account of that number. */
+export async function changePhone(
+  server,
+  employee,
+  phone = generateIdentity().phone
+) {
+  await employee.updateEmployment({ phone });
+  return createAccount(server, { cpf: employee.cpf, phone });
+}
+
+/** Like `changePhone`, after which the account links the employment. */
+export async function linkWithPhone(server, employee, phone) {
+  const account = await changePhone(server, employee, phone);
+  const { employmentId } = employee;
+  await requireSuccess(account.http.post('/employment/link', { employmentId }));
+  return account;
+}
+
+/** Returns the HTTP response. */
+export function blockEmployment({ employer, externalId }) {
+  return employer.http.put(`/employments/${externalId}/block`, {
+    reason: 'Stolen phone',
+    operator: 'support',
+  });
+}
+
+/** Returns the HTTP response. */
+export function unblockEmployment({ employer, externalId }) {
+  return employer.http.delete(`/employments/${externalId}/block`);
 }

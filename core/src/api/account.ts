@@ -4,6 +4,7 @@ import {
   employmentStatusSchema,
   maskedDestinationSchema,
 } from '../employmentSummary';
+import { securityHoldSchema } from '../securityHold';
 import { emailSchema, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './auth';
 import type { EndpointTable } from './endpoint';
 import { cpfSchema, currencySchema, uuidSchema } from './fields';
@@ -33,6 +34,22 @@ const accountSchema = z.object({
     })
     .nullable()
     .describe('The linked employment'),
+  hasLostEmployment: z
+    .boolean()
+    .describe(
+      "employment is null because payroll no longer holds the account's CPF and phone for it"
+    ),
+  securityHold: securityHoldSchema
+    .nullable()
+    .describe(
+      'While set, the account can neither set a password nor be deleted'
+    ),
+  outstandingCents: z
+    .int()
+    .describe("What is still owed, over all the account's employments"),
+  processingCents: z
+    .int()
+    .describe('Unsettled withdrawals, which are also owed if they are paid'),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -85,7 +102,8 @@ export const accountEndpoints = {
   deleteAccount: {
     method: 'delete',
     path: '/account',
-    summary: 'Delete the account. Withdrawals stay with the employment.',
+    summary:
+      'Delete the account. Withdrawals stay with the employment. Needs an SMS sign-in while an employment is active.',
     status: 204,
   },
   matchEmployments: {
@@ -99,7 +117,8 @@ export const accountEndpoints = {
   linkEmployment: {
     method: 'post',
     path: '/employment/link',
-    summary: 'Link a matched employment, replacing the current link.',
+    summary:
+      'Link a matched employment, replacing the current link, and merge in the account that linked it under another phone.',
     body: z.object({ employmentId: uuidSchema }),
     status: 204,
   },

@@ -51,16 +51,26 @@ export const authEndpoints = {
   verifySmsCode: {
     method: 'post',
     path: '/auth/sms/verify',
-    summary: 'Exchange an SMS code for tokens.',
+    summary:
+      "Exchange an SMS code for tokens, and end the account's other sessions.",
     isPublic: true,
     body: identitySchema.extend({ code: smsCodeSchema }),
     status: 200,
     response: tokensSchema,
   },
+  stepUpSession: {
+    method: 'post',
+    path: '/auth/sms/step-up',
+    summary:
+      "Give a password session the rights of an SMS sign-in, and end the account's other sessions. Safe to repeat.",
+    body: z.object({ code: smsCodeSchema }),
+    status: 204,
+  },
   signInWithPassword: {
     method: 'post',
     path: '/auth/login',
-    summary: 'Exchange an e-mail address and password for tokens.',
+    summary:
+      'Exchange an e-mail address and password for tokens. If they match several accounts, the answer is SMS_VERIFICATION_REQUIRED.',
     isPublic: true,
     body: z.object({
       email: emailSchema,

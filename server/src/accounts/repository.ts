@@ -13,9 +13,15 @@ type EmploymentRow = Omit<NonNullable<Account['employment']>, 'destinations'> &
 /** The parts of an account that its `Session` lacks. */
 export interface AccountRow extends Pick<
   Account,
-  'email' | 'profileType' | 'notifications'
+  | 'email'
+  | 'profileType'
+  | 'notifications'
+  | 'outstandingCents'
+  | 'processingCents'
 > {
   hasCpfPixKey: boolean;
+  /** This CPF and phone have linked an employment, possibly as an account that was then merged. */
+  hasEverLinked: boolean;
   employment: EmploymentRow | null;
 }
 
@@ -39,20 +45,33 @@ export async function selectAccount(
   database: Queryable,
   session: Session
 ): Promise<AccountRow | undefined> {
-  const { rows } = await database.query<AccountRow>(
-    `SELECT email, profile_type AS "profileType", has_cpf_pix_key AS "hasCpfPixKey",
-            json_build_object('billReminders', bill_reminders_enabled,
-                              'paymentUpdates', payment_updates_enabled) AS notifications,
-            (SELECT json_build_object(
-               'id', employment.id, 'employeeName', employment.name, 'status', employment.status,
-               'pixKey', employment.pix_key, 'bankAccount', employment.bank_account,
-               'agreement', ${AGREEMENT_JSON})
-             FROM employments employment
-             JOIN employers employer ON employer.id = employment.employer_id
-             WHERE employment.id = $2) AS employment
-     FROM accounts WHERE id = $1`,
-    [session.accountId, session.employment?.id]
-  );
+  const { rows } = await database.query<AccountRow>({
+    name: 'select-account',
+    text: `
+      SELECT email, profile_type AS "profileType", has_cpf_pix_key AS "hasCpfPixKey",
+             json_build_object('billReminders', bill_reminders_enabled,
+                               'paymentUpdates', payment_updates_enabled) AS notifications,
+             linked_employment_id IS NOT NULL OR EXISTS (
+               SELECT FROM employments
+               WHERE cpf = account.cpf AND phone_before_hold = account.phone
+                 AND phone IS DISTINCT FROM account.phone
+             ) AS "hasEverLinked",
+             (SELECT coalesce(sum(amount_cents), 0)
+              FROM account_employments JOIN withdrawals USING (employment_id)
+              WHERE account_id = $1 AND status = 'paid') AS "outstandingCents",
+             (SELECT coalesce(sum(amount_cents), 0)
+              FROM account_employments JOIN withdrawals USING (employment_id)
+              WHERE account_id = $1 AND settled_at IS NULL) AS "processingCents",
+             (SELECT json_build_object(
+                'id', employment.id, 'employeeName', employment.name, 'status', employment.status,
+                'pixKey', employment.pix_key, 'bankAccount', employment.bank_account,
+                'agreement', ${AGREEMENT_JSON})
+              FROM employments employment
+              JOIN employers employer ON employer.id = employment.employer_id
+              WHERE employment.id = $2) AS employment
+      FROM accounts account WHERE id = $1`,
+    values: [session.accountId, session.employment?.id],
+  });
   return rows[0];
 }
 
@@ -77,24 +96,28 @@ export async function updateNotificationSettings(
   );
 }
 
-/** The foreign keys delete the account's sessions and detach its bills that have a payment. */
-export async function deleteAccount(
+export async function deleteCredentials(
+  database: Queryable,
+  accountId: string
+): Promise<void> {
+  await database.query(
+    `UPDATE accounts
+     SET email = NULL, password_salt = NULL, password_hash = NULL, credentials_set_at = NULL,
+         has_inherited_credentials = false
+     WHERE id = $1`,
+    [accountId]
+  );
+}
+
+/** Waits for the account's payments and new bills, in the order in which a settlement locks. */
+export async function lockAccountForDeletion(
   client: PoolClient,
   accountId: string
 ): Promise<void> {
-  // These wait for payments and new bills in progress, in the order in which a settlement locks.
   await client.query('SELECT FROM bills WHERE account_id = $1 FOR UPDATE', [
     accountId,
   ]);
   await client.query('SELECT FROM accounts WHERE id = $1 FOR UPDATE', [
     accountId,
   ]);
-
-  await client.query(
-    `DELETE FROM bills
-     WHERE account_id = $1
-       AND NOT EXISTS (SELECT FROM withdrawals WHERE bill_id = bills.id AND status <> 'failed')`,
-    [accountId]
-  );
-  await client.query('DELETE FROM accounts WHERE id = $1', [accountId]);
 }

@@ -1,6 +1,9 @@
-import { employeeEndpoints, type Account } from '@folego/core';
+import {
+  employeeEndpoints,
+  type Account,
+  type SecurityHold,
+} from '@folego/core';
 import type { ServerContext } from '../context';
-import { runInTransaction } from '../database/pool';
 import {
   listDestinations,
   maskDestination,
@@ -8,24 +11,30 @@ import {
 import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
 import type { Session } from '../sessions/session';
+import { deleteAccount } from './deletion';
 import {
-  deleteAccount,
   enableCpfPixKey,
   selectAccount,
   updateNotificationSettings,
   type AccountRow,
 } from './repository';
+import { selectSecurityHold } from './securityHold';
 
 export function registerAccountRoutes(
   routes: RouteRegistry,
   context: ServerContext
 ): void {
-  const { pool } = context;
+  const { pool, clock } = context;
 
   routes.addEmployeeRoute(employeeEndpoints.getAccount, async ({ session }) => {
     const row = await selectAccount(pool, session);
     if (!row) throw new ApiError('UNAUTHENTICATED', 'The account was deleted');
-    return serializeAccount(row, session);
+    const securityHold = await selectSecurityHold(
+      pool,
+      session.accountId,
+      clock.getTime()
+    );
+    return serializeAccount(row, session, securityHold);
   });
 
   routes.addEmployeeRoute(employeeEndpoints.registerCpfPixKey, ({ session }) =>
@@ -39,21 +48,22 @@ export function registerAccountRoutes(
   );
 
   routes.addEmployeeRoute(employeeEndpoints.deleteAccount, ({ session }) =>
-    runInTransaction(pool, (client) => deleteAccount(client, session.accountId))
+    deleteAccount(context, session)
   );
 }
 
 function serializeAccount(
-  { email, profileType, hasCpfPixKey, notifications, employment }: AccountRow,
-  session: Session
+  { hasCpfPixKey, hasEverLinked, employment, ...fields }: AccountRow,
+  session: Session,
+  securityHold: SecurityHold | null
 ): Account {
   return {
     id: session.accountId,
     cpf: session.cpf,
     phone: session.phone,
-    email,
-    profileType,
-    notifications,
+    ...fields,
+    hasLostEmployment: hasEverLinked && !employment,
+    securityHold,
     currency: 'BRL',
     employment: employment && {
       id: employment.id,

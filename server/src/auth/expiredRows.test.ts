@@ -7,7 +7,7 @@ const MINUTE_MS = 60 * 1000;
 const server = setUpTestServer();
 
 beforeEach(() =>
-  server.pool.query('TRUNCATE sms_codes, sessions, rate_limits')
+  server.pool.query('TRUNCATE sms_codes, sessions, ended_sessions, rate_limits')
 );
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,21 +22,25 @@ async function runCleanupAfter(elapsedMinutes) {
 }
 
 test.each([
-  [4, { codes: 1, limits: 2, sessions: 1 }],
-  [6, { codes: 0, limits: 2, sessions: 1 }],
-  [61, { codes: 0, limits: 0, sessions: 1 }],
-  [61 * 24 * 60, { codes: 0, limits: 0, sessions: 0 }],
+  [4, { codes: 1, limits: 4, sessions: 1, endedSessions: 1 }],
+  [6, { codes: 0, limits: 4, sessions: 1, endedSessions: 1 }],
+  [61, { codes: 0, limits: 1, sessions: 1, endedSessions: 1 }],
+  [61 * 24 * 60, { codes: 0, limits: 0, sessions: 0, endedSessions: 0 }],
 ])(
-  'a cleanup %i minutes after a sign-in leaves %j',
+  'a cleanup %i minutes after two sign-ins to one account leaves %j',
   async (elapsedMinutes, expectedCounts) => {
-    await createAuthClient(server).signInBySms(generateIdentity());
+    const auth = createAuthClient(server);
+    const identity = generateIdentity();
+    await auth.signInBySms(identity);
+    await auth.signInBySms(identity);
 
     await runCleanupAfter(elapsedMinutes);
 
     const { rows } = await server.pool.query(
       `SELECT (SELECT count(*) FROM sms_codes) AS codes,
             (SELECT count(*) FROM rate_limits) AS limits,
-            (SELECT count(*) FROM sessions) AS sessions`
+            (SELECT count(*) FROM sessions) AS sessions,
+            (SELECT count(*) FROM ended_sessions) AS "endedSessions"`
     );
     expect(rows).toEqual([expectedCounts]);
   }

@@ -11,6 +11,7 @@ async function deleteExpiredRows({
   await pool.query('DELETE FROM sessions WHERE refresh_expires_at <= $1', [
     now,
   ]);
+  await pool.query('DELETE FROM ended_sessions WHERE expires_at <= $1', [now]);
   // The rate limiter reads the system clock.
   await pool.query('DELETE FROM rate_limits WHERE expire <= $1', [Date.now()]);
 }

@@ -1,17 +1,20 @@
 import { employeeEndpoints } from '@folego/core';
 import type { ServerContext } from '../context';
 import type { RouteRegistry } from '../http/routeRegistry';
-import { refreshSession, revokeSession } from '../sessions/tokens';
+import { revokeSession } from '../sessions/revocation';
+import { refreshSession } from '../sessions/tokens';
+import { runInHashingQueue } from './passwordHashing';
 import { setCredentials, signInWithPassword } from './passwords';
 import { getClientNetwork } from './rateLimits';
-import { sendSmsCode, signInWithSmsCode } from './smsSignIn';
+import { requestSmsCode } from './smsCodes';
+import { signInWithSmsCode, stepUpSession } from './smsSignIn';
 
 export function registerAuthRoutes(
   routes: RouteRegistry,
   context: ServerContext
 ): void {
   routes.addPublicRoute(employeeEndpoints.requestSmsCode, ({ body, request }) =>
-    sendSmsCode(context, body, getClientNetwork(request.ip))
+    requestSmsCode(context, body, getClientNetwork(request.ip))
   );
 
   routes.addPublicRoute(
@@ -20,15 +23,26 @@ export function registerAuthRoutes(
       signInWithSmsCode(context, identity, code)
   );
 
+  routes.addEmployeeRoute(
+    employeeEndpoints.stepUpSession,
+    ({ session, body }) => stepUpSession(context, session, body.code)
+  );
+
   routes.addPublicRoute(
     employeeEndpoints.signInWithPassword,
-    ({ body, request }) =>
-      signInWithPassword(context, body, getClientNetwork(request.ip))
+    ({ body, request }) => {
+      // Read before waiting: a closed socket has no address.
+      const clientNetwork = getClientNetwork(request.ip);
+      return runInHashingQueue(() =>
+        signInWithPassword(context, body, clientNetwork)
+      );
+    }
   );
 
   routes.addEmployeeRoute(
     employeeEndpoints.setCredentials,
-    ({ session, body }) => setCredentials(context, session, body)
+    ({ session, body }) =>
+      runInHashingQueue(() => setCredentials(context, session, body))
   );
 
   routes.addPublicRoute(employeeEndpoints.refreshTokens, ({ body }) =>

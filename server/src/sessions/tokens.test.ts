@@ -29,10 +29,15 @@ test.each([
   }
 );
 
-test('a refresh replaces the access token and keeps the refresh token', async () => {
+test('a refresh keeps the refresh token', async () => {
   const { body: newTokens } = await auth.refreshTokens(tokens);
 
   expect(newTokens.refreshToken).toBe(tokens.refreshToken);
+});
+
+test('a refresh replaces the access token', async () => {
+  const { body: newTokens } = await auth.refreshTokens(tokens);
+
   expect((await auth.requestAccount(newTokens)).status).toBe(200);
   expect((await auth.requestAccount(tokens)).status).toBe(401);
 });
@@ -47,7 +52,7 @@ test("a delayed refresh leaves its retry's access token valid", async () => {
   expect((await auth.requestAccount(retryTokens)).status).toBe(200);
 });
 
-test('a later refresh does not revive an expired access token', async () => {
+test('an expired access token stays invalid after a later refresh', async () => {
   const { body: expiredTokens } = await auth.refreshTokens(tokens);
   server.clock.setTime('2027-09-10T09:57:00-03:00');
 
@@ -91,7 +96,11 @@ test('a refreshed password session still needs SMS verification', async () => {
 });
 
 test('signing out revokes both tokens of that session only', async () => {
-  const otherTokens = await auth.signInBySms(identity);
+  const { tokens: otherTokens } = await createAccount(
+    server,
+    identity,
+    'password'
+  );
 
   await auth.signOut(tokens);
 
