@@ -60,7 +60,7 @@ test('a lost refresh response does not sign the user out', async () => {
   await expectText('R$ 400,00');
 });
 
-test('a revoked refresh token signs out and says why', async () => {
+test('a revoked refresh token signs out as an expired session', async () => {
   const { app, employee } = await launchAsNewEmployee(server);
   await expectText('R$ 500,00');
   await employee.http.post('/auth/logout', {
@@ -83,7 +83,7 @@ test('signing out revokes the tokens on the server', async () => {
   );
 });
 
-test('signing out offline clears the device, and no throttled cache write follows', async () => {
+test('5 s after an offline sign-out, the device holds no data', async () => {
   const { app } = await launchWithReminders(server);
   await app.waitForPersistedQuery('home');
   await app.setOnline(false);
@@ -113,7 +113,7 @@ test("the next user of the phone never sees the previous user's Home", async () 
   await expectText('Olá, Bruno');
 });
 
-test('an offline cold start draws Profile from the cache', async () => {
+test('an offline cold start renders Profile from the cache', async () => {
   const { app } = await launchAsNewEmployee(server);
   await app.waitForPersistedQuery('account');
   await app.setOnline(false);

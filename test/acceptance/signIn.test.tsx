@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { createAuthClient, getWrongCode } from '../support/authClient';
 import { createEmployee, generateIdentity } from '../support/factories';
 import { advanceTime, enableFakeTimers } from '../support/fakeTimers';
 import { renderApp, SUPPORT_URL } from '../support/renderApp';
@@ -24,8 +25,7 @@ async function launchAtCodeStep() {
   const app = await renderApp(server);
   await openCodeStep(employee);
   const code = await readSmsCode(server, employee.phone);
-  const wrongCode = code === '000000' ? '111111' : '000000';
-  return { app, employee, code, wrongCode };
+  return { app, employee, code, wrongCode: getWrongCode(code) };
 }
 
 test('a first SMS sign-in leads through Employer Link to Home', async () => {
@@ -87,12 +87,12 @@ describe('the CPF and phone step', () => {
     }
   );
 
-  test('a failed request shows the reason, and a second press succeeds', async () => {
+  test('after a request fails, a second press succeeds', async () => {
     const app = await renderApp(server);
     app.network.dropNextRequest('requestSmsCode');
-
     await submitIdentity(generateIdentity());
     await expectText(/Não foi possível conectar/);
+
     await pressButton('Receber código');
 
     await expectText('Enviamos um SMS para');
@@ -128,13 +128,32 @@ describe('the code step', () => {
     await expectText('Olá, Ana');
   });
 
-  test('an expired code gets an inline error, and a resent code signs in', async () => {
-    enableFakeTimers();
-    const { employee, code } = await launchAtCodeStep();
-    await advanceTime(301_000);
+  test('an expired code gets an inline error', async () => {
+    const { code } = await launchAtCodeStep();
+    server.clock.setTime('2027-09-10T09:47:00-03:00');
 
     await fillField(CODE_LABEL, code);
+
     await expectText('Esse código não vale mais. Peça um novo.');
+  });
+
+  test("a code after the day's 20 wrong ones says how long to wait", async () => {
+    const identity = generateIdentity();
+    const auth = createAuthClient(server);
+    for (let codeCount = 0; codeCount < 4; codeCount++)
+      await auth.submitWrongCodes(identity, 5);
+    await renderApp(server);
+
+    await signInWithSms(server, identity);
+
+    await expectText(/Espere até 24 horas ou fale com o suporte/);
+  });
+
+  test('a resent code signs in', async () => {
+    enableFakeTimers();
+    const { employee } = await launchAtCodeStep();
+    await advanceTime(31_000);
+
     await pressLink('Reenviar código');
     await expectText(/Código enviado/);
     await fillField(CODE_LABEL, await readSmsCode(server, employee.phone));
@@ -182,6 +201,19 @@ describe('e-mail and password', () => {
     await expectText(/E-mail ou senha incorretos/);
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
     expect(screen.getByLabelText('Senha')).toHaveDisplayValue('senha errada');
+  });
+
+  test('credentials that two employees saved ask for an SMS sign-in', async () => {
+    const credentials = await createCredentials(await createEmployee(server));
+    const { http } = await createEmployee(server);
+    await http.put('/account/credentials', credentials);
+    await renderApp(server);
+
+    await signInWithPassword(credentials);
+
+    await expectText(
+      'Esse e-mail e essa senha estão em mais de um cadastro. Entre com um código por SMS.'
+    );
   });
 });
 

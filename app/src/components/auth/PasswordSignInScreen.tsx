@@ -31,6 +31,7 @@ export function PasswordSignInScreen({
     validators: { email: validateEmail, password: validatePassword },
     onSubmit: (body) =>
       api.callEndpoint('signInWithPassword', { body }).then(signIn),
+    errorTexts: { SMS_VERIFICATION_REQUIRED: t('password.ambiguous') },
   });
 
   return (

@@ -1,6 +1,7 @@
 import { formatPhone } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useApi } from '../../hooks/useApi';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { AppText, Button, OfflineBanner, Screen, TextLink } from '../ui';
 import { SmsCodeField } from './components/SmsCodeField';
@@ -13,8 +14,13 @@ export function SmsCodeScreen({
   route,
 }: AuthScreenProps<'SmsCode'>) {
   const { t } = useTranslation('auth');
+  const api = useApi();
   const { signIn } = useSignIn();
-  const form = useSmsCodeForm(route.params, signIn);
+  const form = useSmsCodeForm(route.params, (code) =>
+    api
+      .callEndpoint('verifySmsCode', { body: { ...route.params, code } })
+      .then(signIn)
+  );
 
   return (
     <Screen

@@ -6,7 +6,7 @@ import { SmsVerificationForm } from './components/SmsVerificationForm';
 
 interface SmsVerificationModalProps {
   visible: boolean;
-  /** Called once the session has SMS-verified tokens. The caller closes the modal. */
+  /** Called once the session has the rights of an SMS sign-in. The caller closes the modal. */
   onVerified: () => void;
   onCancel: () => void;
 }

@@ -18,7 +18,7 @@ const FEATURES = [
 ] as const;
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
-  const { t } = useTranslation(['auth', 'errors']);
+  const { t } = useTranslation('auth');
   const { signOutReason } = useSignIn();
 
   return (
@@ -38,11 +38,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         </>
       }
     >
-      {signOutReason === 'expired' && (
-        <Banner tone="warning" message={t('errors:UNAUTHENTICATED')} />
-      )}
-      {signOutReason === 'accountDeleted' && (
-        <Banner tone="success" message={t('welcome.accountDeleted')} />
+      {signOutReason && signOutReason !== 'requested' && (
+        <Banner
+          tone={signOutReason === 'accountDeleted' ? 'success' : 'warning'}
+          message={t(`welcome.signOutReasons.${signOutReason}`)}
+        />
       )}
       <View style={styles.introduction}>
         <Logo large />

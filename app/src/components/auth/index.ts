@@ -4,6 +4,7 @@ export { Logo } from './components/Logo';
 export { PasswordField } from './components/PasswordField';
 export { SignOutLink } from './components/SignOutLink';
 export { SignOutModal } from './components/SignOutModal';
+export { SmsVerificationForm } from './components/SmsVerificationForm';
 export { SupportLink } from './components/SupportLink';
 export { SignInContext, type SignInContextValue } from './hooks/useSignIn';
 export { useValidatedForm } from './hooks/useValidatedForm';

@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import { Logo, SignOutLink, SupportLink } from '../auth';
 import {
   AppText,
+  Banner,
   Button,
   QueryPlaceholder,
   Screen,
@@ -15,6 +16,7 @@ import {
 } from '../ui';
 import { EmploymentList } from './components/EmploymentList';
 import { LinkEmploymentButton } from './components/LinkEmploymentButton';
+import { NewPhoneCard } from './components/NewPhoneCard';
 import { PayrollIdentityCard } from './components/PayrollIdentityCard';
 import { useEmploymentSelection } from './hooks/useEmploymentSelection';
 
@@ -24,8 +26,10 @@ export function EmployerLinkScreen({
   const { t } = useTranslation(['employment', 'profile']);
   const { signOut } = useSession();
   const selection = useEmploymentSelection();
-  const { matchQuery, employments } = selection;
+  const { account, matchQuery, employments } = selection;
   const hasMatch = employments.length > 0;
+  const hasLostEmployment = account?.hasLostEmployment;
+  const noMatchReason = hasLostEmployment ? 'lost' : 'notPartner';
 
   return (
     <Screen
@@ -42,6 +46,7 @@ export function EmployerLinkScreen({
             <Button
               label={t('notPartner.openGuidance')}
               icon={Lightbulb}
+              variant={hasLostEmployment ? 'secondary' : 'primary'}
               onPress={() => navigation.navigate('MainTabs')}
             />
           )
@@ -56,6 +61,9 @@ export function EmployerLinkScreen({
       {hasMatch && (
         <>
           <ScreenTitle title={t('link.title')} />
+          {hasLostEmployment && (
+            <Banner tone="warning" message={t('lost.otherEmployer')} />
+          )}
           <AppText color="secondaryText">
             {t(
               employments.length === 1 ? 'link.oneMatch' : 'link.severalMatches'
@@ -66,10 +74,13 @@ export function EmployerLinkScreen({
       )}
       {matchQuery.data && !hasMatch && (
         <>
-          <ScreenTitle title={t('notPartner.title')} />
-          <AppText color="secondaryText">{t('notPartner.message')}</AppText>
+          <ScreenTitle title={t(`${noMatchReason}.title`)} />
+          <AppText color="secondaryText">
+            {t(`${noMatchReason}.message`)}
+          </AppText>
+          {hasLostEmployment && <NewPhoneCard />}
           <PayrollIdentityCard
-            title={t('notPartner.identityTitle')}
+            title={t(`${noMatchReason}.identityTitle`)}
             selection={selection}
           />
         </>

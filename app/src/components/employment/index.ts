@@ -1,3 +1,4 @@
+export { ActiveEmploymentOffer } from './components/ActiveEmploymentOffer';
 export { EmployerLinkScreen } from './EmployerLinkScreen';
 export { EmploymentSwitchScreen } from './EmploymentSwitchScreen';
 export { ReminderCleanup } from './ReminderCleanup';

@@ -1,34 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorTranslator } from '../../hooks/useErrorTranslator';
+import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSession } from '../../hooks/useSession';
 import { SupportLink } from '../auth';
 import {
   AppText,
   Button,
   Card,
-  ConfirmationModal,
   OfflineBanner,
+  RefreshFailedBanner,
   Screen,
 } from '../ui';
+import { AmountOwedCard } from './components/AmountOwedCard';
+import { DeletionModal } from './components/DeletionModal';
+import { SecurityHoldBanner } from './components/SecurityHoldBanner';
 
 export function AccountDeletionScreen() {
   const { t } = useTranslation('profile');
-  const { api, signOut } = useSession();
-  const translateError = useErrorTranslator();
+  const query = useAccount();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => api.callEndpoint('deleteAccount'),
-    onSuccess: () => signOut('accountDeleted'),
-  });
 
-  function openConfirmation() {
-    deletion.reset();
-    setIsConfirming(true);
-  }
+  const account = query.data;
+  if (!account) return null;
+  // The cached amount owed can lack the latest withdrawal.
+  const isAmountCurrent = query.isFetchedAfterMount && !query.isError;
 
   return (
     <Screen
@@ -36,12 +32,19 @@ export function AccountDeletionScreen() {
         <Button
           label={t('deletion.action')}
           variant="destructive"
-          disabled={!isOnline}
-          onPress={openConfirmation}
+          disabled={
+            !isOnline || !isAmountCurrent || account.securityHold !== null
+          }
+          onPress={() => setIsConfirming(true)}
         />
       }
     >
       <OfflineBanner message={t('deletion.offline')} />
+      <RefreshFailedBanner query={query} />
+      {account.securityHold && (
+        <SecurityHoldBanner hold={account.securityHold} />
+      )}
+      <AmountOwedCard account={account} />
       <Card title={t('deletion.erasedTitle')}>
         <AppText color="secondaryText">{t('deletion.erasedMessage')}</AppText>
       </Card>
@@ -49,15 +52,9 @@ export function AccountDeletionScreen() {
         <AppText color="secondaryText">{t('deletion.keptMessage')}</AppText>
       </Card>
       <SupportLink />
-      <ConfirmationModal
+      <DeletionModal
         visible={isConfirming}
-        title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage')}
-        confirmLabel={t('deletion.confirm')}
-        destructive
-        busy={deletion.isPending}
-        error={deletion.error && translateError(deletion.error)}
-        onConfirm={deletion.mutate}
+        account={account}
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>

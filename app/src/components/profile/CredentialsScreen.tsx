@@ -13,6 +13,7 @@ import {
   OfflineBanner,
   Screen,
 } from '../ui';
+import { SecurityHoldBanner } from './components/SecurityHoldBanner';
 import { useCredentialsForm } from './hooks/useCredentialsForm';
 
 export function CredentialsScreen({
@@ -46,12 +47,14 @@ export function CredentialsScreen({
           <Button
             label={t('credentials.submit')}
             busy={form.isSubmitting}
+            disabled={Boolean(form.securityHold)}
             onPress={form.submitForm}
           />
         </>
       }
     >
       <OfflineBanner message={t('offline')} />
+      {form.securityHold && <SecurityHoldBanner hold={form.securityHold} />}
       <AppText color="secondaryText">{t('credentials.message')}</AppText>
       <EmailField
         {...form.getFieldProps('email')}

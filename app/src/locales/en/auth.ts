@@ -3,6 +3,8 @@ import type { auth as portuguese } from '../pt-BR/auth';
 export const auth: typeof portuguese = {
   signIn: 'Sign in',
   offline: 'Connect to sign in.',
+  securityHold:
+    'Your employer changed the phone number on your record. For your safety, this is blocked until {{time}}.',
   welcome: {
     headline: 'You have earned it.\nGet it when you need it.',
     summary:
@@ -23,7 +25,18 @@ export const auth: typeof portuguese = {
     },
     signInWithSms: 'Sign in with CPF and phone',
     signInWithPassword: 'Sign in with password',
-    accountDeleted: 'Your account was deleted.',
+    signOutReasons: {
+      expired: 'Your session has expired. Sign in again to continue.',
+      accountDeleted: 'Your account was deleted.',
+      signedInElsewhere:
+        'Your account was opened on another phone. If that was not you, contact support now.',
+      passwordChanged:
+        'Your password was changed on another phone. If that was not you, contact support now.',
+      phoneChanged:
+        'Your account moved to the new number that your employer reported. Sign in with it. If you did not change numbers, contact HR or support now.',
+      blocked:
+        'Support ended your session for your safety. Sign in again with your CPF and phone.',
+    },
   },
   fields: {
     cpf: 'CPF',
@@ -55,6 +68,8 @@ export const auth: typeof portuguese = {
     label: '6-digit code',
     hint: 'The code lasts 5 minutes. Do not share it with anyone.',
     sentHint: 'Code sent. It lasts 5 minutes.',
+    dailyLimitReached:
+      'Too many wrong codes. Wait up to 24 hours, or contact support.',
     resend: 'Resend code',
     resendDelay: 'Resend code in {{seconds}} s',
   },
@@ -62,6 +77,8 @@ export const auth: typeof portuguese = {
     forgottenTitle: 'Forgot your password, or have none yet?',
     forgottenMessage:
       'Sign in with an SMS code, then set a new password in Profile.',
+    ambiguous:
+      'More than one account has this e-mail and password. Sign in with an SMS code.',
     useSms: 'Sign in with an SMS code',
   },
   verification: {

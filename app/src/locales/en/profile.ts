@@ -56,12 +56,12 @@ export const profile: typeof portuguese = {
       financial: {
         label: 'Financial',
         description:
-          'Salary, days worked, commissions, bills, requests and your destination account. They are used to calculate balances and make payments.',
+          'Salary, days worked, commissions, bills, requests, deduction authorisations, your limit and your destination account. They are used to calculate balances, make payments and give you support.',
       },
       contact: {
         label: 'Contact',
         description:
-          'Name, phone and e-mail. They are used to sign you in and send alerts.',
+          'Name, e-mail, phone and your previous number, if it changed. They are used to sign you in, send alerts and protect your account.',
       },
       identifiers: {
         label: 'Identifiers',
@@ -76,7 +76,7 @@ export const profile: typeof portuguese = {
       diagnostics: {
         label: 'Diagnostics',
         description:
-          'Records of sign-ins and failures. They are used to stop abuse and fix errors.',
+          'Records of sign-ins, blocks and failures. They are used to stop abuse and fix errors.',
       },
     },
     employerTitle: 'What your employer sees',
@@ -86,15 +86,24 @@ export const profile: typeof portuguese = {
   deletion: {
     action: 'Delete my account',
     offline: 'Connect to delete your account.',
+    owedTitle: 'Deleting does not clear what you owe',
+    outstanding: 'You still owe',
+    processing: 'Processing',
+    owedMessage:
+      'It is deducted from your next payments or your severance. You settle any remainder with support.',
+    processingMessage:
+      'A request that is processing is not cancelled. If the bank pays it, it is deducted too.',
     erasedTitle: 'What is erased',
     erasedMessage:
       'Your e-mail and password, your alerts, your financial profile, the articles you read and the bills that you did not pay through Fôlego.',
     keptTitle: 'What stays',
     keptMessage:
-      'Advances and paid boletos stay on record, and payroll still deducts what is outstanding. Signing up again resets no balance or limit.',
+      'The data that your employer sends, advances and paid boletos stay on record, and payroll still deducts what is outstanding. Signing up again resets no balance or limit.',
     confirmTitle: 'Delete your account?',
     confirmMessage:
       'This cannot be undone. You will be signed out on every phone.',
+    confirmOwed: 'You will still owe {{amount}}.',
     confirm: 'Delete permanently',
+    unconfirmed: 'We could not connect to confirm the deletion. Try again.',
   },
 };

@@ -1,6 +1,8 @@
 export const auth = {
   signIn: 'Entrar',
   offline: 'Conecte-se para entrar.',
+  securityHold:
+    'Sua empresa mudou o celular do seu cadastro. Por segurança, essa ação fica bloqueada até {{time}}.',
   welcome: {
     headline: 'Você já trabalhou.\nReceba quando precisar.',
     summary:
@@ -21,7 +23,18 @@ export const auth = {
     },
     signInWithSms: 'Entrar com CPF e celular',
     signInWithPassword: 'Entrar com e-mail e senha',
-    accountDeleted: 'Seu cadastro foi excluído.',
+    signOutReasons: {
+      expired: 'Seu acesso expirou. Entre de novo para continuar.',
+      accountDeleted: 'Seu cadastro foi excluído.',
+      signedInElsewhere:
+        'Seu cadastro foi aberto em outro celular. Se não foi você, fale agora com o suporte.',
+      passwordChanged:
+        'Sua senha foi alterada em outro celular. Se não foi você, fale agora com o suporte.',
+      phoneChanged:
+        'Seu cadastro passou para o novo número que sua empresa informou. Entre com ele. Se você não trocou de número, fale agora com o RH ou com o suporte.',
+      blocked:
+        'O suporte encerrou seu acesso por segurança. Entre de novo com CPF e celular.',
+    },
   },
   fields: {
     cpf: 'CPF',
@@ -53,6 +66,8 @@ export const auth = {
     label: 'Código de 6 números',
     hint: 'O código vale por 5 minutos. Não passe para ninguém.',
     sentHint: 'Código enviado. Ele vale por 5 minutos.',
+    dailyLimitReached:
+      'Foram muitos códigos errados. Espere até 24 horas ou fale com o suporte.',
     resend: 'Reenviar código',
     resendDelay: 'Reenviar código em {{seconds}} s',
   },
@@ -60,6 +75,8 @@ export const auth = {
     forgottenTitle: 'Esqueceu ou ainda não tem senha?',
     forgottenMessage:
       'Entre com um código por SMS e crie uma senha nova no Perfil.',
+    ambiguous:
+      'Esse e-mail e essa senha estão em mais de um cadastro. Entre com um código por SMS.',
     useSms: 'Entrar com código por SMS',
   },
   verification: {

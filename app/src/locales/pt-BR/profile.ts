@@ -55,12 +55,12 @@ export const profile = {
       financial: {
         label: 'Financeiros',
         description:
-          'Salário, dias trabalhados, comissões, contas, pedidos e onde você recebe. Servem para calcular seus saldos e fazer os pagamentos.',
+          'Salário, dias trabalhados, comissões, contas, pedidos, autorizações de desconto, seu limite e onde você recebe. Servem para calcular seus saldos, fazer os pagamentos e atender você no suporte.',
       },
       contact: {
         label: 'Contato',
         description:
-          'Nome, celular e e-mail. Servem para você entrar e receber avisos.',
+          'Nome, e-mail, celular e o número anterior, se ele mudou. Servem para você entrar, receber avisos e proteger seu cadastro.',
       },
       identifiers: {
         label: 'Identificação',
@@ -75,7 +75,7 @@ export const profile = {
       diagnostics: {
         label: 'Diagnóstico',
         description:
-          'Registros de acessos e de falhas. Servem para barrar abusos e corrigir erros.',
+          'Registros de acessos, de bloqueios e de falhas. Servem para barrar abusos e corrigir erros.',
       },
     },
     employerTitle: 'O que sua empresa vê',
@@ -85,15 +85,25 @@ export const profile = {
   deletion: {
     action: 'Excluir meu cadastro',
     offline: 'Conecte-se para excluir o cadastro.',
+    owedTitle: 'Excluir não apaga o que você deve',
+    outstanding: 'Você ainda deve',
+    processing: 'Em processamento',
+    owedMessage:
+      'O valor sai dos seus próximos pagamentos ou da rescisão. O que não couber, você acerta com o suporte.',
+    processingMessage:
+      'Um pedido em processamento não é cancelado. Se o banco pagar, ele também é descontado.',
     erasedTitle: 'O que é apagado',
     erasedMessage:
       'Seu e-mail e senha, seus avisos, seu perfil financeiro, as dicas lidas e as contas que você não pagou pelo Fôlego.',
     keptTitle: 'O que continua',
     keptMessage:
-      'As antecipações e os boletos já pagos ficam registrados. O que falta descontar ainda sai do seu pagamento. Um novo cadastro não zera saldos nem limites.',
+      'Os dados que sua empresa envia, as antecipações e os boletos já pagos ficam registrados. O que falta descontar ainda sai do seu pagamento. Um novo cadastro não zera saldos nem limites.',
     confirmTitle: 'Excluir seu cadastro?',
     confirmMessage:
       'Não dá para desfazer. Você sai do Fôlego em todos os celulares.',
+    confirmOwed: 'Você continua devendo {{amount}}.',
     confirm: 'Excluir de vez',
+    unconfirmed:
+      'Não foi possível conectar para confirmar a exclusão. Tente de novo.',
   },
 };

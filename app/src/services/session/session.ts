@@ -1,4 +1,4 @@
-import type { Tokens } from '@folego/core';
+import type { SessionEndReason, Tokens } from '@folego/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../apiClient';
 import type { DeviceServices } from '../deviceServices';
@@ -7,14 +7,13 @@ import { createRevocableServices } from './revocableServices';
 import { clearStoredSession } from './sessionStorage';
 import { createTokenManager } from './tokenManager';
 
-export type SignOutReason = 'requested' | 'expired' | 'accountDeleted';
+export type SignOutReason = 'requested' | 'expired' | SessionEndReason;
 
 /** Everything that lives from one sign-in to its sign-out. Nothing is shared between sessions. */
 export interface Session {
   api: ApiClient;
   services: DeviceServices;
   queryClient: QueryClient;
-  replaceTokens(tokens: Tokens): Promise<void>;
   /** Erases the session from the device. It needs no connection. */
   signOut(reason: SignOutReason): Promise<void>;
 }
@@ -38,7 +37,7 @@ export function createSession({
     initialTokens: tokens,
     publicApi: createApiClient(apiUrl),
     tokenStore: services.tokenStore,
-    onExpire: () => void signOut('expired'),
+    onExpire: (reason) => void signOut(reason ?? 'expired'),
   });
   let isSignedOut = false;
 
@@ -56,7 +55,6 @@ export function createSession({
     api: createApiClient(apiUrl, tokenManager.authorizeRequest),
     services,
     queryClient,
-    replaceTokens: tokenManager.replaceTokens,
     signOut,
   };
 }

@@ -1,4 +1,4 @@
-import type { Tokens } from '@folego/core';
+import type { SessionEndReason, Tokens } from '@folego/core';
 import type { ApiClient, RequestAuthorizer } from '../apiClient';
 import type { SecureTokenStore } from '../deviceServices';
 import { hasErrorCode, RequestError } from '../requestError';
@@ -7,14 +7,12 @@ interface TokenManagerOptions {
   initialTokens: Tokens;
   publicApi: ApiClient;
   tokenStore: SecureTokenStore;
-  /** Called when the server has rejected the current tokens. */
-  onExpire: () => void;
+  /** Called when the server has rejected the current tokens, with the reason if it gave one. */
+  onExpire: (reason?: SessionEndReason) => void;
 }
 
 export interface TokenManager {
   authorizeRequest: RequestAuthorizer;
-  /** Switches to the `tokens` of a new sign-in, and revokes the previous ones. */
-  replaceTokens(tokens: Tokens): Promise<void>;
   /** Makes every later request fail locally, and asks the server to revoke the tokens. */
   revokeTokens(): void;
 }
@@ -31,11 +29,6 @@ export function createTokenManager({
   function requireTokens(): Tokens {
     if (!currentTokens) throw new RequestError('UNAUTHENTICATED', 401);
     return currentTokens;
-  }
-
-  function saveTokens(tokens: Tokens) {
-    currentTokens = tokens;
-    return tokenStore.writeTokens(tokens);
   }
 
   function revokeTokens() {
@@ -56,7 +49,7 @@ export function createTokenManager({
       return await sendRequest(tokens);
     } catch (error) {
       if (hasErrorCode(error, 'UNAUTHENTICATED') && tokens === currentTokens) {
-        onExpire();
+        onExpire((error as RequestError).details.sessionEndReason);
       }
       throw error;
     }
@@ -67,7 +60,9 @@ export function createTokenManager({
       const refreshedTokens = await publicApi.callEndpoint('refreshTokens', {
         body: { refreshToken: tokens.refreshToken },
       });
-      if (tokens === currentTokens) await saveTokens(refreshedTokens);
+      if (tokens !== currentTokens) return;
+      currentTokens = refreshedTokens;
+      await tokenStore.writeTokens(refreshedTokens);
     }).finally(() => {
       pendingRefresh = null;
     });
@@ -85,10 +80,6 @@ export function createTokenManager({
       // If the tokens differ, an overlapping request has refreshed them already.
       if (tokens === currentTokens) await refreshTokens();
       return sendFinalAttempt(({ accessToken }) => sendRequest(accessToken));
-    },
-    async replaceTokens(tokens) {
-      revokeTokens();
-      await saveTokens(tokens);
     },
     revokeTokens,
   };

@@ -1,7 +1,7 @@
 import { formatPhone, type Account } from '@folego/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../hooks/useSession';
+import { useApi } from '../../../hooks/useApi';
 import { AppText, Button } from '../../ui';
 import { useSmsCodeForm } from '../hooks/useSmsCodeForm';
 import { SmsCodeField } from './SmsCodeField';
@@ -16,8 +16,10 @@ export function SmsVerificationForm({
   onVerified,
 }: SmsVerificationFormProps) {
   const { t } = useTranslation('auth');
-  const { replaceTokens } = useSession();
-  const form = useSmsCodeForm(account, replaceTokens);
+  const api = useApi();
+  const form = useSmsCodeForm(account, (code) =>
+    api.callEndpoint('stepUpSession', { body: { code } })
+  );
   const { requestCode, isVerified } = form;
 
   useEffect(() => requestCode(), [requestCode]);

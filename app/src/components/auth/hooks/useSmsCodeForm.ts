@@ -1,19 +1,20 @@
-import { SMS_CODE_LENGTH, type Tokens } from '@folego/core';
+import { SMS_CODE_LENGTH } from '@folego/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../hooks/useApi';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
+import { hasErrorCode } from '../../../services/requestError';
 import { useCountdown } from './useCountdown';
 
-// A phone gets 5 codes an hour, which repeated taps would use up before the first arrives.
+// A CPF and phone get 5 codes an hour, which repeated taps would use up before the first arrives.
 const RESEND_DELAY_SECONDS = 30;
 
 export type SmsCodeForm = ReturnType<typeof useSmsCodeForm>;
 
 export function useSmsCodeForm(
   { cpf, phone }: { cpf: string; phone: string },
-  saveTokens: (tokens: Tokens) => Promise<void>
+  verifyCode: (code: string) => Promise<void>
 ) {
   const { t } = useTranslation('auth');
   const api = useApi();
@@ -23,23 +24,21 @@ export function useSmsCodeForm(
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const errorCallbacks = {
-    onMutate: () => setErrorMessage(null),
-    onError: (error: unknown) => setErrorMessage(translateError(error)),
-  };
   const verification = useMutation({
-    ...errorCallbacks,
-    mutationFn: (enteredCode: string) =>
-      api
-        .callEndpoint('verifySmsCode', {
-          body: { cpf, phone, code: enteredCode },
-        })
-        .then(saveTokens),
+    mutationFn: verifyCode,
+    onMutate: () => setErrorMessage(null),
+    onError: (error) =>
+      setErrorMessage(
+        hasErrorCode(error, 'RATE_LIMITED')
+          ? t('code.dailyLimitReached')
+          : translateError(error)
+      ),
   });
   const codeRequest = useMutation({
-    ...errorCallbacks,
     mutationFn: () =>
       api.callEndpoint('requestSmsCode', { body: { cpf, phone } }),
+    onMutate: () => setErrorMessage(null),
+    onError: (error) => setErrorMessage(translateError(error)),
     onSuccess: restartCountdown,
   });
 

@@ -1,6 +1,10 @@
 import { useFormik, type FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
+import type {
+  RequestError,
+  RequestErrorCode,
+} from '../../../services/requestError';
 import type { FieldValidator } from '../utils/validators';
 
 interface FormOptions<Field extends string> {
@@ -8,6 +12,8 @@ interface FormOptions<Field extends string> {
   validators: Record<Field, FieldValidator>;
   /** A rejection becomes `submitError`. */
   onSubmit: (values: Record<Field, string>) => Promise<unknown>;
+  /** Replaces the general text of these codes in `submitError`. */
+  errorTexts?: Partial<Record<RequestErrorCode, string>>;
 }
 
 /** A form of text fields. A field shows its error after a submission, or once left with text. */
@@ -15,6 +21,7 @@ export function useValidatedForm<Field extends string>({
   initialValues,
   validators,
   onSubmit,
+  errorTexts = {},
 }: FormOptions<Field>) {
   const { t } = useTranslation('auth');
   const translateError = useErrorTranslator();
@@ -30,7 +37,9 @@ export function useValidatedForm<Field extends string>({
       ) as FormikErrors<Record<Field, string>>,
     onSubmit: async (values, { setStatus }) => {
       setStatus(undefined);
-      await onSubmit(values).catch((error) => setStatus(translateError(error)));
+      await onSubmit(values).catch((error: RequestError) =>
+        setStatus(errorTexts[error.code] ?? translateError(error))
+      );
     },
   });
 

@@ -2,6 +2,7 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../../../hooks/useAccount';
 import { useApi } from '../../../hooks/useApi';
+import { useRefetchOnScreenFocus } from '../../../hooks/useRefetchOnScreenFocus';
 import { queryKeys } from '../../../services/queryKeys';
 
 export type EmploymentSelection = ReturnType<typeof useEmploymentSelection>;
@@ -19,6 +20,7 @@ export function useEmploymentSelection() {
           api.callEndpoint('matchEmployments', { body: { cpf: account.cpf } })
       : skipToken,
   });
+  useRefetchOnScreenFocus(matchQuery.refetch);
 
   const linkMutation = useMutation({
     mutationFn: async (employmentId: string) => {

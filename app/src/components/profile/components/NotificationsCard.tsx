@@ -16,7 +16,9 @@ export function NotificationsCard({ settings }: NotificationsCardProps) {
   const translateError = useErrorTranslator();
   const isOnline = useIsOnline();
   const mutation = useNotificationSettingsMutation();
-  const shownSettings = mutation.isPending ? mutation.variables : settings;
+  const shownSettings = mutation.isPending
+    ? { ...settings, ...mutation.variables }
+    : settings;
 
   return (
     <Card title={t('notifications.title')}>
@@ -27,9 +29,7 @@ export function NotificationsCard({ settings }: NotificationsCardProps) {
           description={t(`notifications.${name}.description`)}
           value={shownSettings[name]}
           disabled={!isOnline || mutation.isPending}
-          onValueChange={(value) =>
-            mutation.mutate({ ...settings, [name]: value })
-          }
+          onValueChange={(value) => mutation.mutate({ [name]: value })}
         />
       ))}
       {mutation.error && (

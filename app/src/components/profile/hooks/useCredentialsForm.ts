@@ -39,5 +39,10 @@ export function useCredentialsForm() {
     },
   };
 
-  return { ...form, savedEmail, smsVerificationProps };
+  return {
+    ...form,
+    savedEmail,
+    smsVerificationProps,
+    securityHold: account?.securityHold,
+  };
 }

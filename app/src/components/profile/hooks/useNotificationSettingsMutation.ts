@@ -7,12 +7,16 @@ export function useNotificationSettingsMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: NotificationSettings) =>
+    mutationFn: (body: Partial<NotificationSettings>) =>
       api.callEndpoint('setNotificationSettings', { body }),
-    onSuccess: (_response, notifications) => {
+    onSuccess: (_response, changes) => {
       queryClient.setQueryData<Account>(
         queryKeys.account,
-        (account) => account && { ...account, notifications }
+        (account) =>
+          account && {
+            ...account,
+            notifications: { ...account.notifications, ...changes },
+          }
       );
       // This also cancels an account request that began before the change.
       void queryClient.invalidateQueries({ queryKey: queryKeys.account });

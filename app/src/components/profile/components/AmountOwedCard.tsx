@@ -1,0 +1,29 @@
+import type { Account } from '@folego/core';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, MoneyRow } from '../../ui';
+
+interface AmountOwedCardProps {
+  account: Account;
+}
+
+/** Renders nothing if the account owes nothing and has no request in progress. */
+export function AmountOwedCard({ account }: AmountOwedCardProps) {
+  const { t } = useTranslation('profile');
+  const { outstandingCents, processingCents } = account;
+  if (outstandingCents === 0 && processingCents === 0) return null;
+
+  return (
+    <Card title={t('deletion.owedTitle')}>
+      {outstandingCents > 0 && (
+        <MoneyRow label={t('deletion.outstanding')} cents={outstandingCents} />
+      )}
+      {processingCents > 0 && (
+        <MoneyRow label={t('deletion.processing')} cents={processingCents} />
+      )}
+      <AppText variant="detail">{t('deletion.owedMessage')}</AppText>
+      {processingCents > 0 && (
+        <AppText variant="detail">{t('deletion.processingMessage')}</AppText>
+      )}
+    </Card>
+  );
+}
