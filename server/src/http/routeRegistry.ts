@@ -65,7 +65,7 @@ export function createRouteRegistry(
       addRoute('employee-api', endpoint, async (request, response) => {
         const input = await readInput(endpoint, request, response);
         const result = await handler({ ...input, session: undefined });
-        sendResult(endpoint, response, result);
+        await sendResult(endpoint, response, result);
       });
     },
 
@@ -78,7 +78,7 @@ export function createRouteRegistry(
         const session = await authenticateAccessToken(context, token);
         const input = await readInput(endpoint, request, response);
         const result = await handler({ ...input, session });
-        sendResult(endpoint, response, result);
+        await sendResult(endpoint, response, result);
       });
     },
 
@@ -91,7 +91,7 @@ export function createRouteRegistry(
         await runInProviderQueue(request, async () => {
           const input = await readInput(endpoint, request, response);
           const result = await handler({ ...input, session: undefined });
-          sendResult(endpoint, response, result);
+          await sendResult(endpoint, response, result);
         });
       });
     },
@@ -120,11 +120,11 @@ async function readInput<E extends Endpoint>(
   } as Omit<RouteInput<E, unknown>, 'session'>;
 }
 
-function sendResult(
+async function sendResult(
   endpoint: Endpoint,
   response: Response,
   result: unknown
-): void {
+): Promise<void> {
   response.status(endpoint.status);
   if (result instanceof FileResponse)
     await pipeline(result.chunks, response.attachment(result.fileName));
