@@ -1,15 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { AlertSync } from '../components/alerts';
-import { BillDraftSync } from '../components/bills';
+import { BillDraftSync, usePendingDrafts } from '../components/bills';
 import { ReminderCleanup } from '../components/employment';
 import { AccountPlaceholderScreen } from '../components/profile';
-import { StoredRequestRecovery } from '../components/withdrawal';
+import { InterruptedRequestRedirect } from '../components/withdrawal';
 import { useAccount } from '../hooks/useAccount';
 import { AppStack } from './AppStack';
 import { navigationTheme } from './navigationTheme';
 
 export function AppNavigator() {
   const accountQuery = useAccount();
+  const billDrafts = usePendingDrafts();
   if (!accountQuery.data)
     return <AccountPlaceholderScreen query={accountQuery} />;
 
@@ -20,9 +21,9 @@ export function AppNavigator() {
       <AppStack isLinked={employment !== null} />
       {employment ? (
         <>
-          <StoredRequestRecovery />
+          <InterruptedRequestRedirect />
           <BillDraftSync />
-          <AlertSync />
+          <AlertSync billDrafts={billDrafts} />
         </>
       ) : (
         <ReminderCleanup />

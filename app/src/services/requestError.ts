@@ -1,7 +1,7 @@
 import type { ErrorCode, errorResponseSchema } from '@folego/core';
 import type { z } from 'zod';
 
-export type RequestErrorCode = ErrorCode | 'NETWORK_ERROR';
+export type RequestErrorCode = ErrorCode | 'NETWORK_ERROR' | 'INVALID_RESPONSE';
 
 type ErrorDetails = Omit<
   z.infer<typeof errorResponseSchema>,

@@ -2,10 +2,7 @@ export { UnresolvedRequestBanner } from './components/UnresolvedRequestBanner';
 export { useTrackedRequests } from './hooks/useRequestTracker';
 export { useWithdrawalSubmission } from './hooks/useWithdrawalSubmission';
 export { useWithdrawalTexts } from './hooks/useWithdrawalTexts';
-export {
-  InterruptedRequestRedirect,
-  InterruptedRequestRedirect as StoredRequestRecovery,
-} from './InterruptedRequestRedirect';
+export { InterruptedRequestRedirect } from './InterruptedRequestRedirect';
 export { ReceiptScreen } from './ReceiptScreen';
 export {
   RequestTrackerProvider,

@@ -56,5 +56,7 @@ export const errors: typeof portuguese = {
   PROVIDER_REJECTED:
     'The provider rejected the payment. Nothing will be deducted from your pay.',
   NETWORK_ERROR: 'We could not connect. Check your internet and try again.',
+  INVALID_RESPONSE:
+    "The app could not read Fôlego's answer. Check the store for an update, or try again later.",
   UNKNOWN_ERROR: 'Something went wrong. Try again.',
 };

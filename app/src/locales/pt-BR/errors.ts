@@ -63,6 +63,8 @@ export const errors = {
     'O banco recusou o pagamento. Nada será descontado de você.',
   NETWORK_ERROR:
     'Não foi possível conectar. Confira sua internet e tente de novo.',
+  INVALID_RESPONSE:
+    'O app não entendeu a resposta do Fôlego. Veja se há uma atualização na loja ou tente de novo mais tarde.',
   UNKNOWN_ERROR: 'Algo deu errado. Tente de novo.',
 } satisfies Record<
   RequestErrorCode | 'PROVIDER_REJECTED' | 'PAYOUT_RETURNED' | 'UNKNOWN_ERROR',
