@@ -61,7 +61,16 @@ export const withdrawal: typeof portuguese = {
     monthly: 'from the {{month}} payroll',
     thirteenthFirst: 'from the first instalment of the {{year}} 13th',
     thirteenthFinal: 'from the final instalment of the {{year}} 13th',
-    termination: 'from your termination pay',
+    termination: 'from your severance',
+  },
+  dueDates: {
+    payday: 'on {{date}}',
+    deadline: 'by {{date}}',
+    fifthBusinessDay: 'by the 5th business day of {{month}}',
+  },
+  authorization: {
+    text: 'By confirming, you authorise {{employer}} to deduct {{deductions}}. Anything left is deducted from later pay or from your severance.',
+    separator: ' and ',
   },
   destinationKinds: { pix: 'Pix', bankAccount: 'Bank account' },
   pixKeyTypes: {

@@ -62,6 +62,16 @@ export const withdrawal = {
     thirteenthFinal: 'na 2ª parcela do 13º de {{year}}',
     termination: 'na rescisão',
   },
+  dueDates: {
+    payday: 'em {{date}}',
+    deadline: 'até {{date}}',
+    fifthBusinessDay: 'até o 5º dia útil de {{month}}',
+  },
+  // A change of meaning needs a new AUTHORIZATION_VERSION.
+  authorization: {
+    text: 'Ao confirmar, você autoriza {{employer}} a descontar {{deductions}}. O que não for descontado fica para os próximos pagamentos ou para a rescisão.',
+    separator: ' e ',
+  },
   destinationKinds: { pix: 'Pix', bankAccount: 'Conta salário' },
   pixKeyTypes: {
     cpf: 'CPF',

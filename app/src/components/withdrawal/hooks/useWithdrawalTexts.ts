@@ -1,7 +1,10 @@
 import {
+  getDueDate,
   getYear,
+  shiftMonth,
   type MaskedDestination,
   type PayrollReference,
+  type PaySchedule,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
@@ -9,15 +12,46 @@ import { useDateFormatter } from '../../../hooks/useDateFormatter';
 /** Names for payrolls and destinations, shared by every screen that shows them. */
 export function useWithdrawalTexts() {
   const { t } = useTranslation('withdrawal');
-  const { formatMonth } = useDateFormatter();
+  const { formatDayAndMonth, formatMonth } = useDateFormatter();
+
+  /** "na folha de setembro", for use inside a sentence. */
+  function formatPayrollPhrase({ kind, month }: PayrollReference) {
+    return t(`payrollPhrases.${kind}`, {
+      month: formatMonth(month),
+      year: getYear(month),
+    });
+  }
+
+  /** "em 05/10", "até 30/11" or "até o 5º dia útil de outubro". Null for a severance. */
+  function formatDueDate(payroll: PayrollReference, schedule: PaySchedule) {
+    if (payroll.kind === 'termination') return null;
+    const dueDate = getDueDate(payroll, schedule);
+    if (dueDate === null) {
+      const month = formatMonth(shiftMonth(payroll.month, 1));
+      return t('dueDates.fifthBusinessDay', { month });
+    }
+    return t(
+      payroll.kind === 'monthly' ? 'dueDates.payday' : 'dueDates.deadline',
+      {
+        date: formatDayAndMonth(dueDate),
+      }
+    );
+  }
+
+  /** "na folha de setembro (em 05/10)", for every deduction that is still ahead. */
+  function formatDatedPayrollPhrase(
+    payroll: PayrollReference,
+    schedule: PaySchedule
+  ) {
+    const phrase = formatPayrollPhrase(payroll);
+    const dueDate = formatDueDate(payroll, schedule);
+    return dueDate ? `${phrase} (${dueDate})` : phrase;
+  }
 
   return {
-    /** "na folha de setembro", for use inside a sentence. */
-    formatPayrollPhrase: ({ kind, month }: PayrollReference) =>
-      t(`payrollPhrases.${kind}`, {
-        month: formatMonth(month),
-        year: getYear(month),
-      }),
+    formatPayrollPhrase,
+    formatDueDate,
+    formatDatedPayrollPhrase,
     formatDestinationKind: ({ kind }: MaskedDestination) =>
       t(`destinationKinds.${kind}`),
     formatDestination: (destination: MaskedDestination) =>
