@@ -33,6 +33,8 @@ export type AppStackRoutes = {
     amountCents: number;
     destination: DestinationKind;
   };
+  UpcomingPayments: undefined;
+  PersonalLimit: undefined;
   Receipt: { kind: 'advance' | 'billPayment'; id: string };
   BillEditor: { billId?: string } | undefined;
   PayBill: { billId: string };

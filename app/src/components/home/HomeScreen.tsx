@@ -1,6 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useHome } from '../../hooks/useHome';
-import { BenefitsPausedBanner, StaleBalancesBanner } from '../balance';
+import { queryKeys } from '../../services/queryKeys';
+import { BlockedBanner, StaleBalancesBanner } from '../balance';
 import { UpcomingBillsCard } from '../bills';
+import { ActiveEmploymentOffer } from '../employment';
 import { GuidanceCard } from '../guidance';
 import { QueryPlaceholder, Screen } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
@@ -9,20 +12,33 @@ import { HomeGreeting } from './components/HomeGreeting';
 
 export function HomeScreen() {
   const query = useHome();
+  const queryClient = useQueryClient();
   const home = query.data;
+
+  const refreshQueries = () =>
+    Promise.all([
+      query.refetch(),
+      queryClient.invalidateQueries({ queryKey: queryKeys.matchedEmployments }),
+    ]);
 
   if (!home) {
     return (
-      <Screen variant="tab" onRefresh={query.refetch}>
+      <Screen variant="tab" onRefresh={refreshQueries}>
+        <UnresolvedRequestBanner />
         <QueryPlaceholder query={query} />
       </Screen>
     );
   }
   return (
-    <Screen variant="tab" onRefresh={query.refetch}>
+    <Screen variant="tab" onRefresh={refreshQueries}>
       <HomeGreeting home={home} fetchedAt={query.dataUpdatedAt} />
       <StaleBalancesBanner query={query} />
-      {home.employment.status !== 'active' && <BenefitsPausedBanner />}
+      {home.employment.status !== 'active' && (
+        <>
+          <BlockedBanner home={home} type="salary" />
+          <ActiveEmploymentOffer />
+        </>
+      )}
       <UnresolvedRequestBanner />
       <BalanceList home={home} />
       <UpcomingBillsCard bills={home.nextBills} today={home.today} />

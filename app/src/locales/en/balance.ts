@@ -100,27 +100,43 @@ export const balance: typeof portuguese = {
     },
   },
   blockedTitles: {
+    BENEFITS_PAUSED: 'Benefits paused by your employer',
     SECURITY_HOLD: 'Security hold',
+    PAYROLL_CUTOFF: 'Payroll is closing',
     PAYROLL_DATA_STALE: 'Payroll data is late',
     PAYROLL_DATA_INVALID: 'Salary needs checking',
-    BENEFITS_PAUSED: 'Benefits paused by your employer',
-    PAYROLL_CUTOFF: 'Payroll is closing',
     LIMIT_REACHED: 'Monthly limit reached',
   },
   blockedMessages: {
-    SECURITY_HOLD: 'For your security, advances and payments are blocked.',
-    PAYROLL_DATA_STALE:
-      'Your employer has sent no payroll data for over 7 days.',
-    PAYROLL_DATA_INVALID:
-      'The salary that your employer reported looks wrong. Contact HR.',
-    BENEFITS_PAUSED:
+    suspended:
       'Advances and bill payments are not possible now. Your history stays in Activity. If in doubt, talk to HR.',
-    PAYROLL_CUTOFF: 'Advances are on hold until your employer closes payroll.',
+    terminated: 'Your contract has ended. Your history stays in Activity.',
+    phoneChanged:
+      'Your employer changed the phone number on your record. For your security, no money moves until {{time}}.',
+    blockedBySupport:
+      'Support has blocked your account, and no money moves meanwhile. Contact support to lift the block.',
+    advanceCutoff:
+      'Advances are on hold until your employer closes the {{month}} payroll.',
+    billCutoff:
+      'The {{month}} payroll has not closed yet. Bill payments are on hold until your employer closes it.',
+    thirteenthCutoff:
+      'Your employer is closing the 13th salary payroll. The 13th cannot be advanced meanwhile.',
+    firstInstalmentUnreported:
+      '13th salary advances are on hold until your employer reports what it paid in the first instalment.',
+    PAYROLL_DATA_STALE:
+      'Your employer has sent no payroll data for over {{dayCount}} days. Your balance is on hold until it does.',
+    PAYROLL_DATA_INVALID:
+      'The salary that your employer reported looks wrong. Your balance is on hold until it is corrected. Talk to HR.',
     LIMIT_REACHED_zero: 'Your employer allows no advances this month.',
     LIMIT_REACHED_one:
       "You have used this month's advance. The limit renews on {{renewalDate}}.",
     LIMIT_REACHED_other:
       "You have used this month's {{count}} advances. The limit renews on {{renewalDate}}.",
+  },
+  cutoffEnd: {
+    date: 'They should be back by {{date}}.',
+    businessDay: 'They should be back by the 5th business day of {{month}}.',
+    overdue: 'The closing is late. If in doubt, talk to HR.',
   },
   zeroTitles: {
     NO_FIXED_PAY: 'No fixed salary',

@@ -15,6 +15,8 @@ export const common: typeof portuguese = {
     BalanceDetail: 'Your balance',
     AdvanceRequest: 'Advance',
     AdvanceConfirm: 'Confirm',
+    UpcomingPayments: 'Upcoming payments',
+    PersonalLimit: 'My limit',
     Receipt: 'Receipt',
     BillEditor: 'Bill',
     PayBill: 'Pay bill',

@@ -26,7 +26,7 @@ export const errors: typeof portuguese = {
   BENEFIT_DISABLED: 'Your employer does not offer this benefit at the moment.',
   BENEFITS_PAUSED: 'Benefits paused by your employer',
   PAYROLL_CUTOFF:
-    'Payroll is being closed. Advances return as soon as it closes.',
+    'Payroll is closing. Try again once your employer has closed it.',
   LIMIT_REACHED: "Limit reached: you have used all of this month's advances.",
   AMOUNT_TOO_LOW: 'The amount must be at least R$ 20,00 and more than the fee.',
   INSUFFICIENT_BALANCE: 'Insufficient balance: the amount exceeds available.',

@@ -97,28 +97,44 @@ export const balance = {
     },
   },
   blockedTitles: {
-    SECURITY_HOLD: 'Bloqueio de segurança',
-    PAYROLL_DATA_STALE: 'Dados da folha atrasados',
-    PAYROLL_DATA_INVALID: 'Salário em conferência',
     BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
+    SECURITY_HOLD: 'Bloqueio de segurança',
     PAYROLL_CUTOFF: 'Folha em fechamento',
+    PAYROLL_DATA_STALE: 'Dados da folha atrasados',
+    PAYROLL_DATA_INVALID: 'Salário a conferir',
     LIMIT_REACHED: 'Limite do mês atingido',
   },
   blockedMessages: {
-    SECURITY_HOLD: 'Por segurança, antecipações e pagamentos estão bloqueados.',
-    PAYROLL_DATA_STALE:
-      'Sua empresa não envia os dados da folha há mais de 7 dias.',
-    PAYROLL_DATA_INVALID:
-      'O salário que sua empresa informou parece incorreto. Fale com o RH.',
-    BENEFITS_PAUSED:
+    suspended:
       'Não é possível antecipar nem pagar contas agora. Seu histórico continua no Extrato. Em caso de dúvida, fale com o RH.',
-    PAYROLL_CUTOFF:
-      'As antecipações ficam pausadas até sua empresa fechar a folha.',
+    terminated:
+      'Seu contrato foi encerrado. Seu histórico continua no Extrato.',
+    phoneChanged:
+      'Sua empresa mudou o celular do seu cadastro. Por segurança, nenhum dinheiro sai até {{time}}.',
+    blockedBySupport:
+      'O suporte bloqueou seu cadastro, e nenhum dinheiro sai enquanto isso. Fale com o suporte para liberar.',
+    advanceCutoff:
+      'As antecipações ficam pausadas até sua empresa fechar a folha de {{month}}.',
+    billCutoff:
+      'A folha de {{month}} ainda não fechou. O pagamento de contas fica pausado até sua empresa fechar.',
+    thirteenthCutoff:
+      'Sua empresa está fechando a folha do 13º. Enquanto isso, não é possível antecipar o 13º.',
+    firstInstalmentUnreported:
+      'A antecipação do 13º fica pausada até sua empresa informar quanto pagou na 1ª parcela.',
+    PAYROLL_DATA_STALE:
+      'Sua empresa não envia os dados da folha há mais de {{dayCount}} dias. Seu saldo fica pausado até ela enviar.',
+    PAYROLL_DATA_INVALID:
+      'O salário que sua empresa informou parece incorreto. Seu saldo fica pausado até ela corrigir. Fale com o RH.',
     LIMIT_REACHED_zero: 'Sua empresa não liberou antecipações neste mês.',
     LIMIT_REACHED_one:
       'Você já usou a antecipação deste mês. O limite renova em {{renewalDate}}.',
     LIMIT_REACHED_other:
       'Você já usou as {{count}} antecipações deste mês. O limite renova em {{renewalDate}}.',
+  },
+  cutoffEnd: {
+    date: 'Elas devem voltar até {{date}}.',
+    businessDay: 'Elas devem voltar até o 5º dia útil de {{month}}.',
+    overdue: 'O fechamento está atrasado. Em caso de dúvida, fale com o RH.',
   },
   zeroTitles: {
     NO_FIXED_PAY: 'Sem salário fixo',

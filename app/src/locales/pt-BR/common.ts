@@ -13,6 +13,8 @@ export const common = {
     BalanceDetail: 'Seu saldo',
     AdvanceRequest: 'Antecipar',
     AdvanceConfirm: 'Confirmar',
+    UpcomingPayments: 'Próximos pagamentos',
+    PersonalLimit: 'Meu limite',
     Receipt: 'Comprovante',
     BillEditor: 'Conta',
     PayBill: 'Pagar conta',

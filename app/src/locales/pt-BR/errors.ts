@@ -29,7 +29,7 @@ export const errors = {
   BENEFIT_DISABLED: 'Sua empresa não oferece esse benefício no momento.',
   BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
   PAYROLL_CUTOFF:
-    'A folha está em fechamento. As antecipações voltam assim que ela fechar.',
+    'A folha está em fechamento. Tente de novo depois que sua empresa fechar.',
   LIMIT_REACHED:
     'Limite atingido: você já usou todas as antecipações deste mês.',
   AMOUNT_TOO_LOW:
@@ -67,6 +67,10 @@ export const errors = {
     'O app não entendeu a resposta do Fôlego. Veja se há uma atualização na loja ou tente de novo mais tarde.',
   UNKNOWN_ERROR: 'Algo deu errado. Tente de novo.',
 } satisfies Record<
-  RequestErrorCode | 'PROVIDER_REJECTED' | 'PAYOUT_RETURNED' | 'UNKNOWN_ERROR',
+  | RequestErrorCode
+  | 'PROVIDER_REJECTED'
+  | 'PAYOUT_RETURNED'
+  | 'INVALID_RESPONSE'
+  | 'UNKNOWN_ERROR',
   string
 >;

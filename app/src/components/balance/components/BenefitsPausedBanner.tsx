@@ -9,7 +9,7 @@ export function BenefitsPausedBanner() {
       tone="warning"
       icon={CirclePause}
       title={t('blockedTitles.BENEFITS_PAUSED')}
-      message={t('blockedMessages.BENEFITS_PAUSED')}
+      message={t('blockedMessages.suspended')}
     />
   );
 }

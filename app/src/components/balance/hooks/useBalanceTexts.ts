@@ -14,6 +14,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { Tone } from '../../ui';
+import { useBlockDescriber } from './useBlockDescriber';
 
 /** Why nothing can be drawn from a balance, and when that ends if it is known. */
 interface Restriction {
@@ -30,7 +31,11 @@ export function useBalanceTexts(
   const { t } = useTranslation('balance');
   const { formatDayAndMonth, formatMonth, formatMonthAndYear } =
     useDateFormatter();
+  const describeBlock = useBlockDescriber(home);
   const { today, agreement } = home;
+  const withdrawalType = agreement.benefits.includes(type)
+    ? type
+    : 'billPayment';
   const values = {
     month: formatMonth(today),
     year: getYear(today),
@@ -60,10 +65,7 @@ export function useBalanceTexts(
 
   function describeRestriction(): Restriction | null {
     if (blockedReason) {
-      const blockedMessage = t(`blockedMessages.${blockedReason}`, {
-        ...values,
-        count: agreement.monthlyAdvanceLimit,
-      });
+      const blockedMessage = describeBlock(blockedReason, withdrawalType);
       return {
         title: t(`blockedTitles.${blockedReason}`),
         message: [blockedMessage, ...listZeroBalanceSentences()].join(' '),
