@@ -45,10 +45,9 @@ async function requestLinePayment(payer, boletoLine) {
   return body.code ?? status;
 }
 
-/** Also sends a batch, so that the employer's payroll data is not stale. */
 async function setTime(time) {
   server.clock.setTime(time);
-  await employee.updateEmployment({});
+  await employee.employer.reportNoChanges();
 }
 
 describe.each([

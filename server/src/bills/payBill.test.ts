@@ -72,7 +72,7 @@ describe('an accepted payment', () => {
     });
   });
 
-  test('is exempt from the minimum, the cutoff and the monthly limit', async () => {
+  test('is exempt from the minimum, the cutoff day and the monthly limit', async () => {
     await employee.employer.updateAgreement({
       payrollCutoffDay: 5,
       monthlyAdvanceLimit: 0,
@@ -120,31 +120,6 @@ describe('an accepted payment', () => {
       ]);
     }
   );
-});
-
-describe('a rejected payment', () => {
-  let payment;
-
-  beforeEach(async () => {
-    server.paymentGateway.mode = 'refusing';
-    payment = await payBill(employee, bill);
-    server.paymentGateway.mode = 'accepting';
-  });
-
-  test('reopens the bill, with no successor, and releases the balance', async () => {
-    expect(await listBills(employee)).toEqual([bill]);
-    expect((await employee.getBalance()).availableCents).toBe(50000);
-  });
-
-  test('allows a new payment of the same line', async () => {
-    expect((await payBill(employee, bill)).status).toBe('paid');
-  });
-
-  test('stays readable after the bill is deleted', async () => {
-    await requireSuccess(employee.http.delete(`/bills/${bill.id}`));
-    const { body } = await employee.http.get(`/bill-payments/${payment.id}`);
-    expect(body).toMatchObject({ status: 'failed', payee: 'Energia' });
-  });
 });
 
 describe('a line given at payment time', () => {

@@ -4,7 +4,7 @@ import type { PoolClient } from 'pg';
 import {
   insertBill,
   selectBillForUpdate,
-  selectPaymentTime,
+  selectCurrentPayment,
   updateBill,
   type BillRow,
 } from './repository';
@@ -17,18 +17,17 @@ export async function applyPaymentOutcome(
 ): Promise<void> {
   // The constraint fields_match_type prevents the deletion of a bill that is being paid.
   const bill = (await selectBillForUpdate(client, billId))!;
-  if (outcome === 'paid') {
-    const paidAt = await selectPaymentTime(client, billId);
-    await recordBillPaid(client, { ...bill, paidAt });
-  } else {
-    await reopenBill(client, bill);
-  }
+  const payment = await selectCurrentPayment(client, billId);
+  if (outcome === 'paid')
+    return recordBillPaid(client, { ...bill, paidAt: payment!.settledAt });
+  // When a corrected payment is returned, the bill may since have a mark or another payment.
+  if (!payment && !bill.isMarkedPaid) await reopenBill(client, bill);
 }
 
-/** Sets the locked `bill` to paid. A monthly bill creates its successor the first time only. */
+/** Sets the locked `bill`, which has `paidAt`, to paid. A monthly bill creates its successor once. */
 export async function recordBillPaid(
   client: PoolClient,
-  bill: BillRow & { paidAt: Date }
+  bill: BillRow
 ): Promise<void> {
   const needsSuccessor =
     bill.recurrence === 'monthly' &&

@@ -147,16 +147,17 @@ export async function countUnpaidBills(
   return rows[0].count;
 }
 
-/** Returns when the bill's latest payment settled. The bill must have one. */
-export async function selectPaymentTime(
+/** Selects the payment that makes the bill paying or paid. `bill_is_paid_once` allows one. */
+export async function selectCurrentPayment(
   database: Queryable,
   billId: string
-): Promise<Date> {
+): Promise<{ settledAt: Date | null } | undefined> {
   const { rows } = await database.query(
-    'SELECT max(settled_at) AS "settledAt" FROM withdrawals WHERE bill_id = $1',
+    `SELECT settled_at AS "settledAt" FROM withdrawals
+     WHERE bill_id = $1 AND status <> 'failed' AND NOT is_paid_once_exempt`,
     [billId]
   );
-  return rows[0].settledAt;
+  return rows[0];
 }
 
 /** Holds an advisory lock on `key` until commit. To avoid deadlocks, take it after every row lock. */
