@@ -138,7 +138,6 @@ export const bills: typeof portuguese = {
     available: 'Available salary',
     fee: 'Fee',
     noFee: 'No fee',
-    deduction: '{{amount}} will be deducted {{payroll}}.',
     confirm: 'Confirm payment',
     exceedsAvailable: 'The amount exceeds available salary ({{available}})',
     amountDiffers:

@@ -139,7 +139,6 @@ export const bills = {
     available: 'Salário disponível',
     fee: 'Tarifa',
     noFee: 'Sem tarifa',
-    deduction: '{{amount}} serão descontados {{payroll}}.',
     confirm: 'Confirmar pagamento',
     exceedsAvailable: 'O valor excede o salário disponível ({{available}})',
     amountDiffers:

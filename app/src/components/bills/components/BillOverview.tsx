@@ -41,7 +41,9 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   useHeaderTitle(t(hasBillPay ? 'payment.title' : 'payment.detailsTitle'));
 
   return (
-    <Screen footer={offersPayment && <PaymentFooter payment={payment} />}>
+    <Screen
+      footer={offersPayment && <PaymentFooter home={home} payment={payment} />}
+    >
       {offersPayment && <StaleBalancesBanner query={homeQuery} />}
       {offersPayment && <UnresolvedRequestBanner />}
       <BillHeadline
@@ -69,7 +71,7 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
         />
       )}
       {offersPayment && (
-        <PaymentFields bill={bill} home={home} payment={payment} />
+        <PaymentFields bill={bill} today={today} payment={payment} />
       )}
       {bill.boletoLine !== null && <BoletoCard line={bill.boletoLine} />}
       {!isProcessing && !payment.isSubmitting && (

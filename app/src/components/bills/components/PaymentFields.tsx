@@ -1,4 +1,4 @@
-import type { Bill, Home } from '@folego/core';
+import type { Bill } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import type { BillPaymentState } from '../hooks/useBillPayment';
 import { BoletoField } from './BoletoField';
@@ -7,13 +7,12 @@ import { PaymentWarnings } from './PaymentWarnings';
 
 interface PaymentFieldsProps {
   bill: Bill;
-  home: Home;
+  today: string;
   payment: BillPaymentState;
 }
 
-export function PaymentFields({ bill, home, payment }: PaymentFieldsProps) {
+export function PaymentFields({ bill, today, payment }: PaymentFieldsProps) {
   const { t } = useTranslation('bills');
-  const { today } = home;
   return (
     <>
       {payment.boleto && (
@@ -27,7 +26,7 @@ export function PaymentFields({ bill, home, payment }: PaymentFieldsProps) {
           onChange={payment.setBoletoDigits}
         />
       )}
-      <PaymentSourceCard home={home} payment={payment} />
+      <PaymentSourceCard availableCents={payment.availableCents} />
     </>
   );
 }

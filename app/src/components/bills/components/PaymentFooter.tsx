@@ -1,14 +1,16 @@
-import { formatMoney } from '@folego/core';
+import { formatMoney, planDeductions, type Home } from '@folego/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, Button } from '../../ui';
+import { AuthorizationNotice } from '../../withdrawal';
 import type { BillPaymentState } from '../hooks/useBillPayment';
 
 interface PaymentFooterProps {
+  home: Home;
   payment: BillPaymentState;
 }
 
-export function PaymentFooter({ payment }: PaymentFooterProps) {
+export function PaymentFooter({ home, payment }: PaymentFooterProps) {
   const { t } = useTranslation(['bills', 'advance']);
   const available = formatMoney(payment.availableCents);
   const errorMessage =
@@ -19,6 +21,12 @@ export function PaymentFooter({ payment }: PaymentFooterProps) {
   return (
     <>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      {payment.canConfirm && (
+        <AuthorizationNotice
+          deductions={planDeductions(home, 'billPayment', payment.amountCents)}
+          agreement={home.agreement}
+        />
+      )}
       <Button
         label={t('payment.confirm')}
         icon={Lock}

@@ -1,12 +1,16 @@
 import {
   checkEligibility,
+  computeBalanceAmount,
   parseBoletoLine,
   type Bill,
   type Home,
 } from '@folego/core';
 import { useState } from 'react';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useWithdrawalSubmission } from '../../withdrawal';
+import {
+  AUTHORIZATION_VERSION,
+  useWithdrawalSubmission,
+} from '../../withdrawal';
 import { usePendingDrafts } from './useBillDrafts';
 
 export type BillPaymentState = ReturnType<typeof useBillPayment>;
@@ -48,6 +52,7 @@ export function useBillPayment(bill: Bill, home: Home) {
         employmentId,
         expectedAmountCents: amountCents,
         boletoLine: boleto?.line,
+        authorizationVersion: AUTHORIZATION_VERSION,
       },
     });
     if (serverRefusalCode === 'SMS_VERIFICATION_REQUIRED')
@@ -61,8 +66,7 @@ export function useBillPayment(bill: Bill, home: Home) {
       bill.boletoLine === null && boletoDigits !== '' && !isSubmitting,
     boleto,
     amountCents,
-    availableCents:
-      home.balances.find(({ type }) => type === 'salary')?.availableCents ?? 0,
+    availableCents: computeBalanceAmount(home, 'billPayment').availableCents,
     refusalCode,
     hasPendingEdit,
     canConfirm:
