@@ -86,6 +86,7 @@ test('a bill whose save got a 426 is sent after the update', async () => {
 test('an unacknowledged advance whose poll got a 426 shows its outcome after the update', async () => {
   server.endpointModes.createAdvance = 'unreachable';
   const app = await launchWithRefusedEndpoint('getAdvance');
+  await app.waitForPersistedQuery('account');
   await confirmAdvance();
 
   await installUpdate(app);

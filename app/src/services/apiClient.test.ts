@@ -90,10 +90,10 @@ test("an error body's holdUntil is in the error's details", async () => {
 
 test.each([
   [200, '<html>Wi-Fi login</html>', 'NETWORK_ERROR'],
-  [200, { id: 'incomplete' }, 'NETWORK_ERROR'],
+  [200, { id: 'incomplete' }, 'INVALID_RESPONSE'],
   [401, '<html>Proxy login</html>', 'NETWORK_ERROR'],
   [404, '<html>Not found</html>', 'NETWORK_ERROR'],
-  [422, { code: 'ADDED_IN_LATER_VERSION', message: '' }, 'NETWORK_ERROR'],
+  [422, { code: 'ADDED_IN_LATER_VERSION', message: '' }, 'INVALID_RESPONSE'],
   [426, { code: 'APP_UPDATE_REQUIRED', message: '' }, 'APP_UPDATE_REQUIRED'],
   [500, { code: 'INTERNAL_ERROR', message: '' }, 'INTERNAL_ERROR'],
   [502, '<html>Bad gateway</html>', 'SERVICE_UNAVAILABLE'],
@@ -107,6 +107,16 @@ test.each([
     expect(isRefusal(error)).toBe(false);
   }
 );
+
+test('a money response with an unknown enum value is not a refusal', async () => {
+  respondWith(201, { ...PAID_ADVANCE, status: 'addedInLaterVersion' });
+  const error = await api
+    .callEndpoint('createAdvance', { idempotencyKey: 'key-1', body: {} })
+    .catch((reason) => reason);
+
+  expect(error.code).toBe('INVALID_RESPONSE');
+  expect(isRefusal(error)).toBe(false);
+});
 
 test('an HTML 200 is not a success for an endpoint that answers 204', async () => {
   respondWith(200, '<html>Wi-Fi login</html>');

@@ -65,6 +65,9 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse) {
     throw new RequestError(code, status, details);
   }
   if (status >= 500) throw new RequestError('SERVICE_UNAVAILABLE', status);
+  // JSON that fails its schema, such as an enum value that a newer server added.
+  if (typeof data === 'object')
+    throw new RequestError('INVALID_RESPONSE', null);
   // A proxy or a captive portal answered, so `status` says nothing about the API's decision.
   throw new RequestError('NETWORK_ERROR', null);
 }
