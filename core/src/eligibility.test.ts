@@ -1,4 +1,7 @@
-import { buildSummary } from '../../test/support/summaryFactory';
+import {
+  buildSummary,
+  buildWithdrawalState,
+} from '../../test/support/summaryFactory';
 import { checkEligibility, listBalances } from './eligibility';
 
 function checkRequest(summaryOverrides, requestOverrides) {
@@ -12,6 +15,9 @@ function checkRequest(summaryOverrides, requestOverrides) {
   });
 }
 
+const THREE_ADVANCES = Array(3).fill(buildWithdrawalState('thirteenth', 2000));
+const PAUSED_LIMIT = { personalLimit: { monthlyLimitCents: 0 } };
+
 const VIOLATIONS = [
   { code: 'EMPLOYMENT_NOT_LINKED', request: { employmentId: 'employment-2' } },
   {
@@ -19,11 +25,25 @@ const VIOLATIONS = [
     summary: { agreement: { benefits: ['billPay'] } },
   },
   { code: 'BENEFITS_PAUSED', summary: { employment: { status: 'suspended' } } },
+  { code: 'SECURITY_HOLD', summary: { securityHold: { holdUntil: null } } },
   { code: 'PAYROLL_CUTOFF', summary: { today: '2027-09-25' } },
-  { code: 'LIMIT_REACHED', summary: { withdrawals: { advanceCount: 3 } } },
+  { code: 'PAYROLL_DATA_STALE', summary: { isPayrollDataStale: true } },
+  { code: 'PAYROLL_DATA_INVALID', summary: { isPayrollDataInvalid: true } },
+  { code: 'LIMIT_REACHED', summary: { history: THREE_ADVANCES } },
   { code: 'AMOUNT_TOO_LOW', request: { amountCents: 1999 } },
   { code: 'INSUFFICIENT_BALANCE', summary: { workDays: { daysWorked: 0 } } },
+  { code: 'PERSONAL_LIMIT_REACHED', summary: PAUSED_LIMIT },
   { code: 'DESTINATION_MISSING', request: { destination: 'bankAccount' } },
+  {
+    code: 'DESTINATION_CHANGED',
+    request: {
+      expectedDestination: {
+        kind: 'pix',
+        keyType: 'phone',
+        maskedKey: '••••4321',
+      },
+    },
+  },
   { code: 'FEE_CHANGED', request: { expectedFeeCents: 400 } },
 ];
 
@@ -82,6 +102,22 @@ test('an open 13th run blocks only the 13th balance', () => {
   ]);
 });
 
+test.each([
+  ['2027-11-30', false, null],
+  ['2027-12-01', false, 'PAYROLL_CUTOFF'],
+  ['2027-12-01', true, null],
+])(
+  'a 13th advance on %s with hasThirteenthFirstRun %s gives %s',
+  (today, hasThirteenthFirstRun, expectedCode) => {
+    expect(
+      checkRequest(
+        { today, payroll: { hasThirteenthFirstRun } },
+        { type: 'thirteenth' }
+      )
+    ).toBe(expectedCode);
+  }
+);
+
 test('a blocked balance keeps its available amount', () => {
   expect(listBalances(buildSummary({ today: '2027-09-25' }))[0]).toMatchObject({
     availableCents: 50000,
@@ -92,10 +128,11 @@ test('a blocked balance keeps its available amount', () => {
 describe('a bill payment', () => {
   const request = { type: 'billPayment', amountCents: 1 };
 
-  test('has no cutoff, monthly limit, minimum or destination', () => {
+  test('has no cutoff, monthly limit, personal limit, minimum or destination', () => {
     const summary = {
+      ...PAUSED_LIMIT,
       today: '2027-09-25',
-      withdrawals: { advanceCount: 3 },
+      history: THREE_ADVANCES,
       destinations: [],
     };
     expect(checkRequest(summary, request)).toBeNull();
@@ -104,9 +141,25 @@ describe('a bill payment', () => {
   test.each([
     ['BENEFIT_DISABLED', { agreement: { benefits: ['salary'] } }],
     ['BENEFITS_PAUSED', { employment: { status: 'suspended' } }],
+    ['SECURITY_HOLD', { securityHold: { holdUntil: null } }],
+    ['PAYROLL_DATA_STALE', { isPayrollDataStale: true }],
+    ['PAYROLL_DATA_INVALID', { isPayrollDataInvalid: true }],
     ['INSUFFICIENT_BALANCE', { workDays: { daysWorked: 0 } }],
   ])('is refused with %s', (expectedCode, summary) => {
     expect(checkRequest(summary, request)).toBe(expectedCode);
+  });
+
+  test.each([
+    ['2027-09-14', null],
+    ['2027-09-15', 'PAYROLL_CUTOFF'],
+    ['2027-10-10', 'PAYROLL_CUTOFF'],
+  ])('with August unclosed, on %s gives %s', (today, expectedCode) => {
+    expect(
+      checkRequest(
+        { today, payroll: { oldestUnclosedMonth: '2027-08' } },
+        request
+      )
+    ).toBe(expectedCode);
   });
 
   test('leaves a bills-only salary balance unblocked after the cutoff', () => {

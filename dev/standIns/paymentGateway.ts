@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Clock } from '../../server/src/context';
 import type {
   PaymentGateway,
   PaymentOrder,
@@ -15,9 +16,13 @@ export interface PaymentGatewayStandIn extends PaymentGateway {
   payments: PaymentOrder[];
 }
 
-/** An idempotent gateway: an id keeps its first final outcome, whatever the mode becomes. */
+/**
+ * An idempotent gateway: an id keeps its first final outcome, whatever the mode becomes. With a
+ * `clock`, it rejects an order that it first receives after `expiresAt`.
+ */
 export function createPaymentGatewayStandIn(
-  latencyMs = 0
+  latencyMs = 0,
+  clock?: Clock
 ): PaymentGatewayStandIn {
   const outcomes = new Map<string, PaymentOutcome>();
   const firstSubmissionTimes = new Map<string, number>();
@@ -38,6 +43,12 @@ export function createPaymentGatewayStandIn(
     order: PaymentOrder,
     mode: PaymentMode
   ): PaymentOutcome {
+    const isExpired = clock && clock.getTime() >= new Date(order.expiresAt);
+    if (isExpired && !firstSubmissionTimes.has(order.id)) {
+      outcomes.set(order.id, { status: 'rejected' });
+      return { status: 'rejected' };
+    }
+
     const firstSubmissionTime =
       firstSubmissionTimes.get(order.id) ?? Date.now();
     firstSubmissionTimes.set(order.id, firstSubmissionTime);

@@ -122,6 +122,10 @@ ALTER TABLE withdrawals
   -- The opposite of the sum of its writeOff entries.
   ADD COLUMN written_off_cents cents NOT NULL DEFAULT 0,
   ADD COLUMN failure_code failure_code,
+  -- When a reversal or a correction last changed its outcome.
+  ADD COLUMN revised_at timestamptz,
+  -- When an entry last put it in credit, or further in credit.
+  ADD COLUMN credited_at timestamptz,
   -- Set when a failed payment turns out to be paid, since its bill may have been paid again.
   ADD COLUMN is_paid_once_exempt boolean NOT NULL DEFAULT false,
   -- [{month, amountCents}], earliest first: what each paycheck is scheduled to deduct.
@@ -180,6 +184,8 @@ CREATE INDEX withdrawals_with_total ON withdrawals (employer_id, employment_id)
   WHERE ledger_total_cents <> 0;
 CREATE INDEX withdrawals_unsettled ON withdrawals (employer_id, employment_id)
   WHERE settled_at IS NULL;
+CREATE INDEX withdrawals_revised ON withdrawals (employment_id, revised_at)
+  WHERE revised_at IS NOT NULL;
 CREATE INDEX advances_queued ON withdrawals (next_attempt_at)
   WHERE next_attempt_at IS NOT NULL AND type <> 'billPayment';
 CREATE INDEX boletos_queued ON withdrawals (next_attempt_at)

@@ -30,6 +30,10 @@ export function generateIdentity() {
   return { cpf, phone: `+55119${cpf.slice(0, 8)}` };
 }
 
+export function createProviderClient(server) {
+  return createHttpClient(`${server.url}/provider`, PROVIDER_API_KEY);
+}
+
 /** Creates an employer with every benefit, cap 50, fee R$ 5, limit 3 and cutoff 25, starting this month. */
 export async function createEmployer(server, agreementOverrides = {}) {
   const id = randomUUID();
@@ -85,6 +89,11 @@ export async function createEmployer(server, agreementOverrides = {}) {
       requireSuccess(employer.requestReversal(withdrawal)),
     resolveWithdrawal: (withdrawal, status) =>
       requireSuccess(employer.requestResolution(withdrawal, { status })),
+    /** Returns the kind and amount of each ledger entry, oldest first. */
+    async listEntries() {
+      const { entries } = await employer.getLedger();
+      return entries.map(({ kind, amountCents }) => [kind, amountCents]);
+    },
     /** Sends an empty batch, so that the data is not stale after the clock has moved. */
     reportNoChanges: () => requireSuccess(employer.putWorkDays([])),
 
@@ -276,6 +285,7 @@ function createPayrollActions(server, employer, employment) {
 function createEmployeeActions(http, employmentId) {
   const actions = {
     getHome: () => requireSuccess(http.get('/home')),
+    getDebt: async () => (await actions.getHome()).debt,
     getAdvance: (id) => requireSuccess(http.get(`/advances/${id}`)),
 
     async getBalance(type = 'salary') {

@@ -1,150 +1,173 @@
 import {
   buildSummary,
-  buildWithdrawalEntry,
+  buildWithdrawalState,
 } from '../../../test/support/summaryFactory';
-import {
-  allocateDeduction,
-  getCarriedOverCents,
-  listUpcomingDeductions,
-} from './deductions';
 
-const openRun = { kind: 'monthly', month: '2027-09', amountCents: 20000 };
-const thirteenth = { type: 'thirteenth' };
-const septemberOpen = { payroll: { isMonthlyRunOpen: true } };
+const SEPTEMBER_OPEN = { payroll: { isMonthlyRunOpen: true } };
+const SPLIT = {
+  paycheckParts: [
+    { month: '2027-09', amountCents: 40000 },
+    { month: '2027-10', amountCents: 60000 },
+  ],
+};
 
-describe.each([
-  ["this month's advance", {}, {}, 0, 'monthly', '2027-09'],
+const buildOpenRun = (frozenCents) => ({
+  kind: 'monthly',
+  month: '2027-09',
+  frozenCents,
+  deductedCents: null,
+});
+
+function listDeductions(withdrawal, summaryOverrides) {
+  const summary = buildSummary({ ...summaryOverrides, history: [withdrawal] });
+  return summary.withdrawals.upcomingDeductions.map(
+    ({ kind, month, source, amountCents }) => [kind, month, source, amountCents]
+  );
+}
+
+test.each([
+  ['of this month', '2027-09', 'salary', {}, {}],
   [
-    'an advance of a closed month',
+    'of a closed month',
+    '2027-09',
+    'carriedOver',
     { requestMonth: '2027-08' },
     {},
-    20000,
-    'monthly',
-    '2027-09',
   ],
   [
-    'an advance of an unopened past month',
+    'of an unopened past month',
+    '2027-08',
+    'salary',
     { requestMonth: '2027-08' },
     { payroll: { oldestUnclosedMonth: '2027-08' } },
-    0,
-    'monthly',
-    '2027-08',
   ],
   [
-    "an advance in its month's open run",
-    { openRun },
-    septemberOpen,
-    0,
-    'monthly',
+    "in its month's open run",
     '2027-09',
+    'salary',
+    { runs: [buildOpenRun(20000)] },
+    SEPTEMBER_OPEN,
   ],
   [
-    "an advance omitted from its month's open run",
-    {},
-    septemberOpen,
-    20000,
-    'monthly',
+    "omitted from its month's open run",
     '2027-10',
-  ],
-  [
-    'a 13th advance before any instalment',
-    thirteenth,
+    'carriedOver',
     {},
-    0,
-    'thirteenthFirst',
-    '2027-11',
+    SEPTEMBER_OPEN,
   ],
   [
-    'a 13th advance after the first run',
-    thirteenth,
-    { payroll: { hasThirteenthFirstRun: true } },
-    0,
-    'thirteenthFinal',
-    '2027-12',
+    'that is processing',
+    '2027-09',
+    'salary',
+    { status: 'processing', ledgerTotalCents: 0 },
+    {},
   ],
   [
-    'a 13th advance in December',
-    thirteenth,
-    { today: '2027-12-01' },
-    0,
-    'thirteenthFinal',
-    '2027-12',
-  ],
-  [
-    'a 13th advance omitted from the final run',
-    thirteenth,
-    { today: '2027-12-15', payroll: { hasThirteenthFinalRun: true } },
-    20000,
-    'monthly',
-    '2027-12',
-  ],
-  [
-    "last year's 13th advance",
-    thirteenth,
-    { today: '2028-01-05' },
-    20000,
-    'monthly',
-    '2028-01',
+    'returned after its run opened',
+    '2027-09',
+    'salary',
+    { status: 'failed', ledgerTotalCents: 0, runs: [buildOpenRun(20000)] },
+    SEPTEMBER_OPEN,
   ],
 ])(
-  '%s',
-  (
-    _condition,
-    withdrawalOverrides,
-    summaryOverrides,
-    expectedCarriedOverCents,
-    kind,
-    month
-  ) => {
-    const withdrawal = buildWithdrawalEntry(withdrawalOverrides);
-    const summary = buildSummary(summaryOverrides);
+  'a salary advance %s is deducted in %s as %s',
+  (_condition, month, source, overrides, summaryOverrides) => {
+    expect(
+      listDeductions(
+        buildWithdrawalState('salary', 20000, overrides),
+        summaryOverrides
+      )
+    ).toEqual([['monthly', month, source, 20000]]);
+  }
+);
 
-    test(`has ${expectedCarriedOverCents} cents carried over`, () => {
-      expect(getCarriedOverCents(withdrawal, summary)).toBe(
-        expectedCarriedOverCents
-      );
-    });
-
-    test(`is deducted by the ${kind} run of ${month}`, () => {
-      expect(listUpcomingDeductions(withdrawal, summary, 'active')).toEqual([
-        { kind, month, amountCents: 20000 },
-      ]);
-    });
+test.each([
+  ['before any instalment', 'thirteenthFirst', '2027-11', 'thirteenth', {}],
+  [
+    'after the first run',
+    'thirteenthFinal',
+    '2027-12',
+    'thirteenth',
+    { payroll: { hasThirteenthFirstRun: true } },
+  ],
+  [
+    'in December',
+    'thirteenthFinal',
+    '2027-12',
+    'thirteenth',
+    { today: '2027-12-01' },
+  ],
+  [
+    'omitted from the final run',
+    'monthly',
+    '2027-12',
+    'carriedOver',
+    { today: '2027-12-15', payroll: { hasThirteenthFinalRun: true } },
+  ],
+  [
+    'of last year',
+    'monthly',
+    '2028-01',
+    'carriedOver',
+    { today: '2028-01-05' },
+  ],
+  [
+    'of a terminated employment',
+    'termination',
+    '2027-09',
+    'thirteenth',
+    { employment: { status: 'terminated' } },
+  ],
+])(
+  'a 13th advance %s is deducted by the %s run of %s as %s',
+  (_condition, kind, month, source, summaryOverrides) => {
+    expect(
+      listDeductions(
+        buildWithdrawalState('thirteenth', 20000),
+        summaryOverrides
+      )
+    ).toEqual([[kind, month, source, 20000]]);
   }
 );
 
 test('what an open run did not freeze is deducted by the following month', () => {
-  const withdrawal = buildWithdrawalEntry({
+  const withdrawal = buildWithdrawalState('salary', 20000, {
     requestMonth: '2027-08',
-    openRun: { ...openRun, amountCents: 5000 },
+    runs: [buildOpenRun(5000)],
   });
-
-  expect(
-    listUpcomingDeductions(withdrawal, buildSummary(septemberOpen), 'active')
-  ).toEqual([
-    { kind: 'monthly', month: '2027-09', amountCents: 5000 },
-    { kind: 'monthly', month: '2027-10', amountCents: 15000 },
+  expect(listDeductions(withdrawal, SEPTEMBER_OPEN)).toEqual([
+    ['monthly', '2027-09', 'carriedOver', 5000],
+    ['monthly', '2027-10', 'carriedOver', 15000],
   ]);
 });
 
-test("a terminated employment's withdrawal is deducted by the termination run", () => {
+test('no payroll deducts what a termination run left', () => {
+  const overrides = {
+    employment: { status: 'terminated' },
+    payroll: { hasTerminationRun: true },
+  };
   expect(
-    listUpcomingDeductions(
-      buildWithdrawalEntry(thirteenth),
-      buildSummary(),
-      'terminated'
-    )
-  ).toMatchObject([{ kind: 'termination' }]);
+    listDeductions(buildWithdrawalState('salary', 20000), overrides)
+  ).toEqual([]);
 });
 
-test('a deduction is allocated oldest withdrawal first', () => {
-  const withdrawals = [
-    { amountCents: 30000 },
-    { amountCents: 30000 },
-    { amountCents: 20000 },
-  ];
-  const allocations = allocateDeduction(42000, withdrawals);
-  expect(allocations.map(({ allocatedCents }) => allocatedCents)).toEqual([
-    30000, 12000, 0,
+test('a repayment of a split advance lowers its earliest part first', () => {
+  const withdrawal = buildWithdrawalState('commission', 100000, {
+    ...SPLIT,
+    ledgerTotalCents: 50000,
+  });
+  expect(listDeductions(withdrawal)).toEqual([
+    ['monthly', '2027-10', 'commission', 50000],
+  ]);
+});
+
+test('of a split advance, only the part whose payroll has closed is carried over', () => {
+  const withdrawal = buildWithdrawalState('commission', 100000, {
+    ...SPLIT,
+    ledgerTotalCents: 70000,
+  });
+  expect(listDeductions(withdrawal, { today: '2027-10-10' })).toEqual([
+    ['monthly', '2027-10', 'commission', 60000],
+    ['monthly', '2027-10', 'carriedOver', 10000],
   ]);
 });

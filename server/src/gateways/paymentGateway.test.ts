@@ -7,6 +7,7 @@ const ORDER = {
   amountCents: 19500,
   employeeCpf: '12345678909',
   destination: { kind: 'pix', keyType: 'cpf', key: '12345678909' },
+  expiresAt: '2027-09-11T12:41:00.000Z',
 };
 
 async function submitOrder(handleRequest) {
@@ -45,13 +46,34 @@ test.each([{ status: 'paid', reference: 'E123' }, { status: 'rejected' }])(
 );
 
 test.each([
-  [500, '{"status":"rejected"}'],
-  [401, '{}'],
-  [429, ''],
-  [200, '<html></html>'],
-  [200, '{"status":"paid"}'],
-])('a %i with body %j is an unknown outcome', async (status, body) => {
+  [null, null],
+  [undefined, null],
+  [123456, '123456'],
+  [1e30, null],
+  ['E1\u0000', null],
+  [{ id: 'E123' }, null],
+])(
+  'status paid with reference %j is paid with reference %j',
+  async (reference, expectedReference) => {
+    const outcome = await submitOrder((_request, response) =>
+      response.json({ status: 'paid', reference })
+    );
+    expect(outcome).toEqual({ status: 'paid', reference: expectedReference });
+  }
+);
+
+test.each([
+  [
+    500,
+    '{"status":"rejected"}',
+    { name: 'GatewayStatusError', gatewayStatus: 500 },
+  ],
+  [401, '{}', { name: 'GatewayStatusError', gatewayStatus: 401 }],
+  [429, '', { name: 'GatewayStatusError', gatewayStatus: 429 }],
+  [200, '<html></html>', { name: 'SyntaxError' }],
+  [200, '{"status":"done"}', { name: 'ZodError' }],
+])('a %i with body %j rejects with %j', async (status, body, expectedError) => {
   await expect(
     submitOrder((_request, response) => response.status(status).send(body))
-  ).rejects.toThrow();
+  ).rejects.toMatchObject(expectedError);
 });

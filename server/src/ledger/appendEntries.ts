@@ -46,6 +46,10 @@ export async function appendEntries(
   if (creditedIds.length === 0) return;
   const recoveries = await planWriteOffRecoveries(client, creditedIds);
   await insertEntries(client, source, recoveries, createdAt);
+  await client.query(
+    'UPDATE withdrawals SET credited_at = $2 WHERE id = ANY($1) AND ledger_total_cents < 0',
+    [creditedIds, createdAt]
+  );
   await announceCredits(client, creditedIds);
 }
 

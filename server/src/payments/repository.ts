@@ -115,7 +115,8 @@ export async function markPaid(
       UPDATE withdrawals
       SET status = 'paid', failure_code = NULL, is_paid_once_exempt = is_paid_once_exempt OR status = 'failed',
           payout_reference = coalesce($2, payout_reference), auth_code = coalesce(auth_code, $3),
-          settled_at = $4, next_attempt_at = NULL
+          settled_at = $4, revised_at = CASE WHEN settled_at IS NOT NULL THEN $4::timestamptz END,
+          next_attempt_at = NULL
       WHERE id = $1`,
     values: [id, payout.reference, payout.authCode, payout.settledAt],
   });
@@ -130,7 +131,8 @@ export async function markFailed(
 ): Promise<void> {
   await client.query(
     `UPDATE withdrawals
-     SET status = 'failed', failure_code = $2, settled_at = coalesce(settled_at, $3), next_attempt_at = NULL
+     SET status = 'failed', failure_code = $2, settled_at = coalesce(settled_at, $3),
+         revised_at = CASE WHEN settled_at IS NOT NULL THEN $3 END, next_attempt_at = NULL
      WHERE id = $1`,
     [id, failureCode, now]
   );

@@ -11,7 +11,11 @@ let newerAdvance;
 /** September's run is open with R$ 800 frozen: an advance of R$ 300, then one of R$ 500. */
 beforeEach(async () => {
   employee = await createEmployee(server, {
-    employment: { id: 'E1', netMonthlySalaryCents: 600000 },
+    employment: {
+      id: 'E1',
+      grossMonthlySalaryCents: 720000,
+      netMonthlySalaryCents: 600000,
+    },
   });
   olderAdvance = await employee.drawAdvance({ amountCents: 30000 });
   newerAdvance = await employee.drawAdvance({ amountCents: 50000 });
@@ -25,6 +29,11 @@ function closeSeptember(deductedCents) {
   return employee.employer.closeRun('september', [
     { employmentId: 'E1', deductedCents },
   ]);
+}
+
+function completeOctober(results) {
+  server.clock.setTime('2027-10-26T12:00:00Z');
+  return employee.employer.completeRun(OCTOBER, results);
 }
 
 async function getOutstandingCents() {
@@ -58,7 +67,7 @@ test('a partial deduction repays the oldest withdrawal first', async () => {
 test('R$ 420 withheld of R$ 800 leaves R$ 380 for the next run', async () => {
   await closeSeptember(42000);
 
-  const { deductions } = await employee.employer.completeRun(OCTOBER);
+  const { deductions } = await completeOctober();
 
   expect(deductions).toMatchObject([{ amountCents: 38000 }]);
   expect((await employee.getAdvance(newerAdvance.id)).status).toBe('repaid');
@@ -95,6 +104,40 @@ test('a close sent twice deducts once', async () => {
   expect(await getOutstandingCents()).toBe(50000);
 });
 
+test('a close repeated after a reversal appends nothing', async () => {
+  await closeSeptember(42000);
+  await employee.employer.reverseWithdrawal(olderAdvance);
+
+  await closeSeptember(42000);
+
+  expect((await employee.employer.listEntries()).at(-1)).toEqual([
+    'reversal',
+    -30000,
+  ]);
+});
+
+test('a close skips a withdrawal that was repaid while the run was open', async () => {
+  await employee.recordAdjustment('repayment', 30000);
+
+  await closeSeptember(50000);
+
+  expect(await employee.getDebt()).toMatchObject({
+    outstandingCents: 0,
+    creditCents: 0,
+  });
+});
+
+test('a close recovers a write-off instead of giving a credit', async () => {
+  await employee.recordAdjustment('writeOff', 30000);
+
+  await closeSeptember(80000);
+
+  expect(await employee.getAdvance(olderAdvance.id)).toMatchObject({
+    status: 'repaid',
+    creditCents: 0,
+  });
+});
+
 describe('a correction', () => {
   test('to a lower result makes a repaid advance outstanding again', async () => {
     await closeSeptember(80000);
@@ -105,26 +148,57 @@ describe('a correction', () => {
     expect(await getOutstandingCents()).toBe(70000);
   });
 
-  test('to a higher result is accepted while no later run holds the withdrawals', async () => {
+  test('to a higher result clears the debt', async () => {
     await closeSeptember(42000);
     await closeSeptember(80000);
     expect(await getOutstandingCents()).toBe(0);
   });
 
-  test('to a higher result is a conflict once a later run holds the withdrawals', async () => {
-    await closeSeptember(42000);
-    await employee.employer.openRun('october', OCTOBER);
+  test.each([
+    [0, 0],
+    [72000, 72000],
+  ])(
+    'from R$ 80 to R$ 800, after October withheld %i cents, leaves a credit of %i',
+    async (deductedCents, creditCents) => {
+      await closeSeptember(8000);
+      await completeOctober([{ employmentId: 'E1', deductedCents }]);
 
-    const { status, body } = await closeSeptember(42001);
+      await closeSeptember(80000);
 
-    expect(status).toBe(409);
-    expect(body.errors).toMatchObject([{ index: 0, field: 'deductedCents' }]);
-    expect(await getOutstandingCents()).toBe(38000);
+      expect(await employee.getDebt()).toMatchObject({
+        outstandingCents: 0,
+        creditCents,
+      });
+    }
+  );
+
+  test('to zero nine months later leaves both closes in the ledger, each with its date', async () => {
+    await closeSeptember(30000);
+    server.clock.setTime('2028-06-10T12:00:00Z');
+
+    await closeSeptember(0);
+
+    expect(
+      (await employee.employer.getLedger()).entries.slice(2)
+    ).toMatchObject([
+      {
+        kind: 'deduction',
+        amountCents: -30000,
+        runId: 'september',
+        date: '2027-09-10',
+      },
+      {
+        kind: 'deduction',
+        amountCents: 30000,
+        runId: 'september',
+        date: '2028-06-10',
+      },
+    ]);
   });
 
   test("to a lower result keeps a later run's deduction", async () => {
     await closeSeptember(42000);
-    await employee.employer.completeRun(OCTOBER);
+    await completeOctober();
 
     await closeSeptember(40000);
 
@@ -138,7 +212,7 @@ test.each([
   [[], 'results: omits employment "E1"'],
   [
     [{ ...RESULT, deductedCents: 80001 }],
-    'row 0, deductedCents: 80001 exceeds the 80000 frozen for "E1"',
+    'row 0, deductedCents: 80001 exceeds the 80000 frozen for "E1"; the employer owes the employee the excess of 1',
   ],
   [[RESULT, RESULT], 'row 1, employmentId: "E1" is repeated'],
   [

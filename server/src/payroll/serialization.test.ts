@@ -5,7 +5,11 @@ const server = setUpTestServer();
 
 async function downloadCsv(employment, mediaType = 'text/csv') {
   const employee = await createEmployee(server, {
-    employment: { netMonthlySalaryCents: 900000, ...employment },
+    employment: {
+      grossMonthlySalaryCents: 1200000,
+      netMonthlySalaryCents: 900000,
+      ...employment,
+    },
   });
   await employee.drawAdvance({ amountCents: 123456 });
   await employee.employer.openRun('run', { kind: 'monthly', month: '2027-09' });

@@ -67,3 +67,22 @@ test('a batch for an employer with no agreement is not found', async () => {
     ).status
   ).toBe(404);
 });
+
+test('the agreement is read back with its defaults', async () => {
+  const employer = await createEmployer(server, {
+    benefits: ['salary'],
+    payDayOfMonth: 5,
+  });
+  expect((await employer.http.get('/agreement')).body).toEqual({
+    employerName: 'Mercado Exemplo',
+    benefits: ['salary'],
+    advanceCapPct: 50,
+    feePerAdvanceCents: 500,
+    monthlyAdvanceLimit: 3,
+    payrollCutoffDay: 25,
+    payDayOfMonth: 5,
+    firstPayrollMonth: '2027-09',
+    timeZone: 'America/Sao_Paulo',
+    maxMonthlyPayCents: 5000000,
+  });
+});

@@ -7,14 +7,14 @@ test.each([
   ['fee_cents = amount_cents', 'payout_is_positive'],
   ['fee_cents = -1', 'cents_check'],
   ['amount_cents = 1999', 'fields_match_type'],
-  ['payroll_month = NULL', 'fields_match_type'],
-  ['next_attempt_at = now()', 'queued_until_settled'],
-  ['deducted_cents = amount_cents + 1', 'only_paid_amounts_are_deducted'],
+  ["paycheck_parts = '[]'", 'fields_match_type'],
+  ['next_attempt_at = now()', 'queued_only_until_settled'],
+  ["status = 'failed'", 'fields_match_status'],
+  ["status = 'repaid'", 'fields_match_status'],
   [
-    "status = 'failed', auth_code = NULL, deducted_cents = 1",
-    'only_paid_amounts_are_deducted',
+    "status = 'processing', auth_code = NULL, settled_at = NULL",
+    'fields_match_status',
   ],
-  ["status = 'repaid'", 'repaid_when_fully_deducted'],
 ])(
   'setting %s on a paid advance violates %s',
   async (assignment, constraint) => {
