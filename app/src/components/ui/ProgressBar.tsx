@@ -6,6 +6,7 @@ interface ProgressBarProps {
   max: number;
   /** Read by screen readers. Omit it where the text beside the bar says the same. */
   label?: string;
+  color?: ColorName;
   trackColor?: ColorName;
 }
 
@@ -13,6 +14,7 @@ export function ProgressBar({
   value,
   max,
   label,
+  color = 'accent',
   trackColor = 'divider',
 }: ProgressBarProps) {
   const percentage = max > 0 ? Math.round((100 * value) / max) : 0;
@@ -27,12 +29,17 @@ export function ProgressBar({
       aria-valuenow={percentage}
       style={[styles.track, { backgroundColor: colors[trackColor] }]}
     >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+      <View
+        style={[
+          styles.fill,
+          { width: `${percentage}%`, backgroundColor: colors[color] },
+        ]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { height: spacing.sm, borderRadius: radii.pill, overflow: 'hidden' },
-  fill: { height: '100%', backgroundColor: colors.accent },
+  fill: { height: '100%' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { useHasLargeText } from './hooks/useHasLargeText';
 
@@ -14,9 +14,16 @@ interface ValueRowProps {
   value: string;
   /** `total` closes a sum under a rule; `code` is monospaced and selectable. */
   variant?: keyof typeof VALUE_VARIANTS;
+  /** The colour of `value`. */
+  color?: ColorName;
 }
 
-export function ValueRow({ label, value, variant = 'plain' }: ValueRowProps) {
+export function ValueRow({
+  label,
+  value,
+  variant = 'plain',
+  color,
+}: ValueRowProps) {
   const hasLargeText = useHasLargeText();
   const isTotal = variant === 'total';
   return (
@@ -33,6 +40,7 @@ export function ValueRow({ label, value, variant = 'plain' }: ValueRowProps) {
       </AppText>
       <AppText
         variant={VALUE_VARIANTS[variant]}
+        color={color}
         selectable={variant === 'code'}
         style={styles.value}
       >
