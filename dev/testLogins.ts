@@ -60,4 +60,12 @@ export const TEST_LOGINS = {
     password: TEST_PASSWORD,
     description: 'No partner employer',
   },
+  salesperson: {
+    name: 'Gisele Exemplo',
+    cpf: '67890123469',
+    phone: '+5511990000007',
+    email: 'gisele@example.com',
+    password: TEST_PASSWORD,
+    description: 'Commissions in arrears',
+  },
 } satisfies Record<string, TestLogin>;

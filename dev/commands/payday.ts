@@ -1,10 +1,10 @@
 import { formatMoney } from '@folego/core';
 import { runPayday } from '../demo/payday';
-import { LOOPBACK_HOST, PORT } from '../settings';
+import { buildLoopbackUrl, PORT } from '../settings';
 import { runCommand } from './lifecycle';
 
 runCommand(async () => {
-  const { runs, today } = await runPayday(`http://${LOOPBACK_HOST}:${PORT}`);
+  const { runs, today } = await runPayday(buildLoopbackUrl(PORT));
   for (const { employerName, kind, month, deductedCents } of runs) {
     console.log(
       `${employerName}: the ${kind} run of ${month} deducted ${formatMoney(deductedCents)}`

@@ -23,7 +23,7 @@ export function printTestLogins(): void {
   );
   for (const { cpf, phone, email, description } of Object.values(TEST_LOGINS)) {
     console.log(
-      `  ${formatCpf(cpf)}  ${formatPhone(phone)}  ${email.padEnd(17)}  ${description}`
+      `  ${formatCpf(cpf)}  ${formatPhone(phone)}  ${email.padEnd(18)}  ${description}`
     );
   }
   console.log();

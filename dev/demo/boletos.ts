@@ -1,29 +1,65 @@
-export interface DemoBoleto {
+// Synthetic: the check digits are valid, and bank 999 and company 9999 are placeholders.
+import { countDaysBetween, parseBoleto } from '@folego/core';
+import {
+  computeBankMod11,
+  computeMod10,
+} from '../../core/src/boleto/checkDigits';
+
+export interface BoletoTemplate {
   payee: string;
+  kind: 'bank' | 'utility';
   amountCents: number;
-  line: string;
-  /** What a camera reads. */
-  barcode: string;
 }
 
-/** Synthetic: the check digits are valid, and bank 999 and company 9999 are placeholders. */
-export const DEMO_BOLETOS: DemoBoleto[] = [
-  {
-    payee: 'Água',
-    amountCents: 6840,
-    line: '826100000007684099992027709201234560789012345037',
-    barcode: '82610000000684099992027092012345678901234503',
-  },
-  {
-    payee: 'Curso',
-    amountCents: 18000,
-    line: '99991234596789012345767890123044819400000018000',
-    barcode: '99998194000000180001234567890123456789012304',
-  },
-  {
-    payee: 'Condomínio',
-    amountCents: 72000,
-    line: '99991234596789012345767890123051419480000072000',
-    barcode: '99994194800000720001234567890123456789012305',
-  },
+export const BOLETO_TEMPLATES: BoletoTemplate[] = [
+  { payee: 'Água', kind: 'utility', amountCents: 6840 },
+  { payee: 'Curso', kind: 'bank', amountCents: 18000 },
+  { payee: 'Condomínio', kind: 'bank', amountCents: 72000 },
 ];
+
+const DAYS_UNTIL_DUE = 10;
+/** The due-date factor restarted at 1000 on this date. */
+const FACTOR_1000_DATE = '2025-02-22';
+
+/** A line with an amount is paid once per database, so each `serialNumber` gives another line. */
+export function buildBoleto(
+  { kind, amountCents }: BoletoTemplate,
+  today: string,
+  serialNumber: number
+): { line: string; barcode: string } {
+  const barcode =
+    kind === 'bank'
+      ? buildBankBarcode(amountCents, today, serialNumber)
+      : buildUtilityBarcode(amountCents, serialNumber);
+  const boleto = parseBoleto(barcode, today);
+  if (!boleto.valid)
+    throw new Error(`Barcode ${barcode} is invalid: ${boleto.reason}`);
+  return { line: boleto.line, barcode };
+}
+
+function buildBankBarcode(
+  amountCents: number,
+  today: string,
+  serialNumber: number
+): string {
+  const elapsedDays =
+    countDaysBetween(FACTOR_1000_DATE, today) + DAYS_UNTIL_DUE;
+  const factor = 1000 + (Math.max(0, elapsedDays) % 9000);
+  const prefix = '9999';
+  const suffix =
+    factor + padDigits(amountCents, 10) + padDigits(serialNumber, 25);
+  return prefix + computeBankMod11(prefix + suffix) + suffix;
+}
+
+function buildUtilityBarcode(
+  amountCents: number,
+  serialNumber: number
+): string {
+  const prefix = '826';
+  const suffix = `${padDigits(amountCents, 11)}9999${padDigits(serialNumber, 25)}`;
+  return prefix + computeMod10(prefix + suffix) + suffix;
+}
+
+function padDigits(value: number, length: number): string {
+  return String(value).padStart(length, '0');
+}

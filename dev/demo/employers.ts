@@ -6,10 +6,23 @@ export const FIRST_PAYROLL_MONTH = '2027-09';
 
 type DemoEmployment = Omit<EmploymentRow, 'updatedAt'>;
 
+export interface MonthlySale {
+  dayOfMonth: number;
+  amountCents: number;
+  /** A pending sale is cancelled on the last day of its month. */
+  status: 'confirmed' | 'pending';
+}
+
 export interface DemoEmployer {
   id: string;
   agreement: Agreement;
   employments: DemoEmployment[];
+  commissionPlan?: {
+    /** Each employment makes these sales every month. */
+    sales: MonthlySale[];
+    /** From a sale's month to the payroll that pays it. */
+    delayMonths: number;
+  };
 }
 
 const STANDARD_TERMS = {
@@ -49,12 +62,21 @@ export const DEMO_EMPLOYERS: DemoEmployer[] = [
       ...STANDARD_TERMS,
       employerName: 'Mercado Exemplo',
       benefits: ['salary', 'thirteenth', 'commission', 'billPay'],
+      payDayOfMonth: 5,
     },
     employments: [
       buildEmployment('ana', TEST_LOGINS.main),
       buildEmployment('diego', TEST_LOGINS.suspended, { status: 'suspended' }),
       buildEmployment('elisa', TEST_LOGINS.twoEmployers),
     ],
+    commissionPlan: {
+      sales: [
+        { dayOfMonth: 2, amountCents: 45000, status: 'confirmed' },
+        { dayOfMonth: 6, amountCents: 35000, status: 'confirmed' },
+        { dayOfMonth: 9, amountCents: 25000, status: 'pending' },
+      ],
+      delayMonths: 0,
+    },
   },
   {
     id: 'padaria-modelo',
@@ -84,5 +106,29 @@ export const DEMO_EMPLOYERS: DemoEmployer[] = [
       benefits: ['thirteenth'],
     },
     employments: [buildEmployment('carla', TEST_LOGINS.thirteenthOnly)],
+  },
+  {
+    id: 'loja-ficticia',
+    agreement: {
+      ...STANDARD_TERMS,
+      employerName: 'Loja Fictícia',
+      benefits: ['salary', 'thirteenth', 'commission', 'billPay'],
+    },
+    employments: [
+      buildEmployment('gisele', TEST_LOGINS.salesperson, {
+        grossMonthlySalaryCents: 162100,
+        netMonthlySalaryCents: 149942,
+        thirteenthBaseCents: 562100,
+      }),
+    ],
+    commissionPlan: {
+      sales: [
+        { dayOfMonth: 3, amountCents: 150000, status: 'confirmed' },
+        { dayOfMonth: 8, amountCents: 90000, status: 'confirmed' },
+        { dayOfMonth: 17, amountCents: 100000, status: 'confirmed' },
+        { dayOfMonth: 24, amountCents: 60000, status: 'confirmed' },
+      ],
+      delayMonths: 1,
+    },
   },
 ];

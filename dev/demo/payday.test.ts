@@ -1,6 +1,9 @@
 import { setUpDevServer } from '../../test/support/devServer';
 import { TEST_LOGINS } from '../testLogins';
+import { DEMO_EMPLOYERS } from './employers';
 import { runPayday } from './payday';
+
+const SEPTEMBER_RUN = { kind: 'monthly', month: '2027-09' };
 
 const server = setUpDevServer();
 
@@ -48,4 +51,39 @@ test('payday also closes the months that a clock change skipped', async () => {
     availableCents: 48387,
     blockedReason: null,
   });
+});
+
+test('payday closes a run that a developer opened under another id', async () => {
+  await server.mainEmployer.put('/payroll-runs/custom', SEPTEMBER_RUN);
+  await runPayday(server.url);
+  const { body } = await server.mainEmployer.get('/payroll-runs');
+  expect(body.items).toMatchObject([{ id: 'custom', status: 'closed' }]);
+});
+
+test('payday keeps the result of a run that a developer closed', async () => {
+  const { id } = await (await signIn()).drawAdvance({ amountCents: 20000 });
+  await server.mainEmployer.put('/payroll-runs/custom', SEPTEMBER_RUN);
+  await server.mainEmployer.post('/payroll-runs/custom/close', {
+    results: [{ employmentId: 'ana', deductedCents: 5000 }],
+  });
+  await runPayday(server.url);
+  expect((await (await signIn()).getAdvance(id)).outstandingCents).toBe(15000);
+});
+
+test("November's payday succeeds after an employee's termination run", async () => {
+  const employment = {
+    ...DEMO_EMPLOYERS[0].employments[0],
+    status: 'terminated',
+    updatedAt: '2027-09-10T09:41:00-03:00',
+  };
+  await server.mainEmployer.put('/employments', { employments: [employment] });
+  await server.mainEmployer
+    .put('/payroll-runs/severance', {
+      kind: 'termination',
+      month: '2027-09',
+      employmentIds: ['ana'],
+    })
+    .expect(200);
+  await server.http.put('/dev/clock', { now: '2027-11-03T12:00:00Z' });
+  expect((await runPayday(server.url)).today).toBe('2027-12-10');
 });

@@ -3,6 +3,7 @@ import {
   getLastDate,
   getMonth,
   getMonthNumber,
+  listMonths,
   prorateCents,
   shiftMonth,
 } from '@folego/core';
@@ -11,7 +12,7 @@ import {
   type ClosedRun,
   type OpenRunRequest,
 } from '@folego/core/provider';
-import { devEndpoints } from '../server/devEndpoints';
+import { devEndpoints, type PaydayResult } from '../server/devEndpoints';
 import { PROVIDER_API_KEY } from '../settings';
 import {
   DEMO_EMPLOYERS,
@@ -19,7 +20,6 @@ import {
   type DemoEmployer,
 } from './employers';
 import { createHttpClient, type HttpClient } from './httpClient';
-import { reportCommissions, reportWorkDays } from './payrollReports';
 import { buildDemoTimestamp, getDemoDate } from './timeZone';
 
 const THIRTEENTH_KIND_BY_MONTH_NUMBER: Record<number, OpenRunRequest['kind']> =
@@ -28,11 +28,7 @@ const THIRTEENTH_KIND_BY_MONTH_NUMBER: Record<number, OpenRunRequest['kind']> =
     12: 'thirteenthFinal',
   };
 
-export interface PaydayResult {
-  /** The runs of the month that ended. */
-  runs: (ClosedRun & { employerName: string })[];
-  today: string;
-}
+type DueRun = OpenRunRequest & { runId: string };
 
 /** Closes the demo's payrolls up to the current month, then moves to the 10th of the next one. */
 export async function runPayday(serverUrl: string): Promise<PaydayResult> {
@@ -41,22 +37,18 @@ export async function runPayday(serverUrl: string): Promise<PaydayResult> {
   const month = getMonth(getDemoDate(now));
   const runs: PaydayResult['runs'] = [];
 
-  const monthEnd = await setClock(provider, getLastDate(month), '23:00');
+  await setClock(provider, getLastDate(month), '23:00');
   for (const employer of DEMO_EMPLOYERS) {
-    await reportWorkDays(provider, employer, monthEnd);
-    for (const request of listRunsThrough(month)) {
-      const run = await completeRun(provider, employer, request);
-      if (run.month === month)
-        runs.push({ ...run, employerName: employer.agreement.employerName });
-    }
+    const { employerName } = employer.agreement;
+    for (const run of await listDueRuns(provider, employer, month))
+      runs.push({
+        ...(await completeRun(provider, employer, run)),
+        employerName,
+      });
   }
 
   const today = buildDate(shiftMonth(month, 1), 10);
-  const morning = await setClock(provider, today, '09:41');
-  for (const employer of DEMO_EMPLOYERS) {
-    await reportWorkDays(provider, employer, morning);
-    await reportCommissions(provider, employer, morning);
-  }
+  await setClock(provider, today, '09:41');
   return { runs, today };
 }
 
@@ -64,38 +56,44 @@ async function setClock(
   client: HttpClient,
   date: string,
   timeOfDay: string
-): Promise<string> {
+): Promise<void> {
   const now = buildDemoTimestamp(date, timeOfDay);
   await client.callEndpoint(devEndpoints.setClock, { body: { now } });
-  return now;
 }
 
-/** Repeating a closed run changes nothing, and covers the months that a clock change skipped. */
-function listRunsThrough(lastMonth: string): OpenRunRequest[] {
-  const requests: OpenRunRequest[] = [];
-  for (
-    let month = FIRST_PAYROLL_MONTH;
-    month <= lastMonth;
-    month = shiftMonth(month, 1)
-  ) {
-    const thirteenthKind =
-      THIRTEENTH_KIND_BY_MONTH_NUMBER[getMonthNumber(month)];
-    if (thirteenthKind) requests.push({ kind: thirteenthKind, month });
-    requests.push({ kind: 'monthly', month });
-  }
-  return requests;
+/** Lists the runs up to `lastMonth` that are not closed. One that is already open keeps its id. */
+async function listDueRuns(
+  provider: HttpClient,
+  employer: DemoEmployer,
+  lastMonth: string
+): Promise<DueRun[]> {
+  const { items: storedRuns } = await provider.callEndpoint(
+    providerEndpoints.listPayrollRuns,
+    { params: { employerId: employer.id } }
+  );
+  return listMonths(FIRST_PAYROLL_MONTH, lastMonth).flatMap((month) =>
+    listRunKinds(month).flatMap((kind) => {
+      const storedRun = storedRuns.find(
+        (run) => run.kind === kind && run.month === month
+      );
+      if (storedRun?.status === 'closed') return [];
+      return { runId: storedRun?.id ?? `${kind}-${month}`, kind, month };
+    })
+  );
+}
+
+function listRunKinds(month: string): DueRun['kind'][] {
+  const thirteenthKind = THIRTEENTH_KIND_BY_MONTH_NUMBER[getMonthNumber(month)];
+  return thirteenthKind ? [thirteenthKind, 'monthly'] : ['monthly'];
 }
 
 /** Opens a run, and closes it with every frozen amount deducted. */
 async function completeRun(
   provider: HttpClient,
   employer: DemoEmployer,
-  request: OpenRunRequest
+  { runId, ...request }: DueRun
 ): Promise<ClosedRun> {
-  const params = {
-    employerId: employer.id,
-    runId: `${request.kind}-${request.month}`,
-  };
+  const params = { employerId: employer.id, runId };
   const { deductions } = await provider.callEndpoint(
     providerEndpoints.openPayrollRun,
     { params, body: request }
@@ -104,13 +102,13 @@ async function completeRun(
     deductions.map((row) => [row.employmentId, row.amountCents])
   );
   const results = employer.employments.map(
-    ({ id, grossMonthlySalaryCents }) => ({
+    ({ id, grossMonthlySalaryCents, thirteenthBaseCents }) => ({
       employmentId: id,
       deductedCents: frozenCentsById.get(id) ?? 0,
       thirteenthPaidCents:
         request.kind === 'monthly'
           ? undefined
-          : prorateCents(grossMonthlySalaryCents, 1, 2),
+          : prorateCents(thirteenthBaseCents ?? grossMonthlySalaryCents, 1, 2),
     })
   );
   return provider.callEndpoint(providerEndpoints.closePayrollRun, {

@@ -1,90 +1,99 @@
-// What an employer's payroll system would send through the provider routes.
+// What the employers' payroll systems would send every day. Each row is dated at the midnight when it
+// last changed, so it replaces no row that a developer has sent since.
 import {
   buildDate,
-  buildMonth,
   countDaysInMonth,
   countMonthDaysInRange,
+  getLastDate,
   getMonth,
-  getMonthNumber,
-  getYear,
+  listMonths,
+  shiftMonth,
 } from '@folego/core';
-import { providerEndpoints } from '@folego/core/provider';
-import type { DemoEmployer } from './employers';
-import type { HttpClient } from './httpClient';
-import { getDemoDate } from './timeZone';
+import {
+  providerEndpoints,
+  type CommissionRow,
+  type WorkDayRow,
+} from '@folego/core/provider';
+import { PROVIDER_API_KEY } from '../settings';
+import {
+  DEMO_EMPLOYERS,
+  FIRST_PAYROLL_MONTH,
+  type DemoEmployer,
+} from './employers';
+import { createHttpClient } from './httpClient';
+import { buildDemoTimestamp } from './timeZone';
 
-const MONTHLY_SALES = [
-  { dayOfMonth: 2, amountCents: 45000, status: 'confirmed' },
-  { dayOfMonth: 6, amountCents: 35000, status: 'confirmed' },
-  { dayOfMonth: 9, amountCents: 25000, status: 'pending' },
-] as const;
+const REPORTED_PAST_MONTH_COUNT = 12;
 
-export async function reportEmployer(
-  provider: HttpClient,
-  employer: DemoEmployer,
-  updatedAt: string
+export async function reportPayrollData(
+  serverUrl: string,
+  today: string
 ): Promise<void> {
-  const params = { employerId: employer.id };
-  const employments = employer.employments.map((row) => ({
-    ...row,
-    updatedAt,
+  const provider = createHttpClient(serverUrl, PROVIDER_API_KEY);
+  const months = listMonths(
+    shiftMonth(getMonth(today), -REPORTED_PAST_MONTH_COUNT),
+    getMonth(today)
+  );
+  for (const employer of DEMO_EMPLOYERS) {
+    const params = { employerId: employer.id };
+    const workDays = months.flatMap((month) =>
+      listWorkDays(employer, month, today)
+    );
+    const commissions = months.flatMap((month) =>
+      listCommissions(employer, month, today)
+    );
+    await provider.callEndpoint(providerEndpoints.putWorkDays, {
+      params,
+      body: { workDays },
+    });
+    await provider.callEndpoint(providerEndpoints.putCommissions, {
+      params,
+      body: { commissions },
+    });
+  }
+}
+
+/** Every day of `month` up to `today` is worked. */
+function listWorkDays(
+  { employments }: DemoEmployer,
+  month: string,
+  today: string
+): WorkDayRow[] {
+  const reportDate = month === getMonth(today) ? today : getLastDate(month);
+  return employments.map(({ id, admissionDate }) => ({
+    employmentId: id,
+    month,
+    daysWorked: countMonthDaysInRange(month, admissionDate, today),
+    daysInMonth: countDaysInMonth(month),
+    absences: 0,
+    prepaidCents: 0,
+    updatedAt: buildDemoTimestamp(reportDate),
   }));
-  await provider.callEndpoint(providerEndpoints.putAgreement, {
-    params,
-    body: employer.agreement,
-  });
-  await provider.callEndpoint(providerEndpoints.putEmployments, {
-    params,
-    body: { employments },
-  });
 }
 
-/** Reports every day from 1 January to the day of `updatedAt` as worked. */
-export async function reportWorkDays(
-  provider: HttpClient,
-  employer: DemoEmployer,
-  updatedAt: string
-): Promise<void> {
-  const today = getDemoDate(updatedAt);
-  const months = Array.from({ length: getMonthNumber(today) }, (_, index) =>
-    buildMonth(getYear(today), index + 1)
-  );
-  const workDays = employer.employments.flatMap(({ id, admissionDate }) =>
-    months.map((month) => ({
-      employmentId: id,
-      month,
-      daysWorked: countMonthDaysInRange(month, admissionDate, today),
-      daysInMonth: countDaysInMonth(month),
-      absences: 0,
-      updatedAt,
-    }))
-  );
-  await provider.callEndpoint(providerEndpoints.putWorkDays, {
-    params: { employerId: employer.id },
-    body: { workDays },
-  });
-}
+/** Lists the sales made in `month` up to `today`. */
+function listCommissions(
+  { employments, commissionPlan }: DemoEmployer,
+  month: string,
+  today: string
+): CommissionRow[] {
+  if (!commissionPlan) return [];
+  const payrollMonth = shiftMonth(month, commissionPlan.delayMonths);
+  if (payrollMonth < FIRST_PAYROLL_MONTH) return [];
 
-/** Reports R$ 800 confirmed and R$ 250 pending in the month of `updatedAt`. */
-export async function reportCommissions(
-  provider: HttpClient,
-  employer: DemoEmployer,
-  updatedAt: string
-): Promise<void> {
-  if (!employer.agreement.benefits.includes('commission')) return;
-  const month = getMonth(getDemoDate(updatedAt));
-  const commissions = employer.employments.flatMap(({ id }) =>
-    MONTHLY_SALES.map(({ dayOfMonth, ...sale }) => ({
-      ...sale,
-      id: `${id}-${buildDate(month, dayOfMonth)}`,
+  const lastDate = getLastDate(month);
+  return commissionPlan.sales.flatMap(({ dayOfMonth, amountCents, status }) => {
+    const saleDate = buildDate(month, dayOfMonth);
+    if (saleDate > today) return [];
+    const isCancelled = status === 'pending' && today >= lastDate;
+    return employments.map(({ id }) => ({
+      id: `${id}-${saleDate}`,
       employmentId: id,
-      saleDate: buildDate(month, dayOfMonth),
-      payrollMonth: month,
-      updatedAt,
-    }))
-  );
-  await provider.callEndpoint(providerEndpoints.putCommissions, {
-    params: { employerId: employer.id },
-    body: { commissions },
+      saleDate,
+      payrollMonth,
+      amountCents,
+      status: isCancelled ? 'cancelled' : status,
+      updatedAt: buildDemoTimestamp(isCancelled ? lastDate : saleDate),
+    }));
   });
 }

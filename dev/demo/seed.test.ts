@@ -4,6 +4,12 @@ import { TEST_LOGINS } from '../testLogins';
 
 const server = setUpDevServer();
 
+async function runSql(sql) {
+  const client = new Client(server.databaseUrl);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
 test('the main login has three balances and three bills on 2027-09-10', async () => {
   const employee = await server.signInAndLink(TEST_LOGINS.main);
   expect(await employee.getHome()).toMatchObject({
@@ -23,7 +29,18 @@ test('the main login has three balances and three bills on 2027-09-10', async ()
   });
 });
 
+test("the salesperson's August sales are paid in September, and September's in October", async () => {
+  const employee = await server.signInAndLink(TEST_LOGINS.salesperson);
+  expect((await employee.getHome()).commissions.confirmedCentsByMonth).toEqual({
+    '2027-09': 400000,
+    '2027-10': 240000,
+  });
+});
+
 test.each([
+  ['main', { agreement: { payDayOfMonth: 5 } }],
+  ['salesperson', { agreement: { payDayOfMonth: null } }],
+  ['salesperson', { employment: { thirteenthBaseCents: 562100 } }],
   ['salaryOnly', { balances: [{ type: 'salary' }], destinations: [] }],
   ['thirteenthOnly', { balances: [{ type: 'thirteenth' }] }],
   ['suspended', { employment: { status: 'suspended' } }],
@@ -58,10 +75,7 @@ test('a restart does not bring back a deleted bill', async () => {
 });
 
 test('a seed interrupted before its last step runs again without duplicates', async () => {
-  const client = new Client(server.databaseUrl);
-  await client.connect();
-  await client.query('DELETE FROM dev_clock; DELETE FROM work_days');
-  await client.end();
+  await runSql('DELETE FROM dev_clock; DELETE FROM work_days');
   await server.restartServer();
 
   const employee = await server.signInAndLink(TEST_LOGINS.main);
@@ -70,4 +84,17 @@ test('a seed interrupted before its last step runs again without duplicates', as
     50000, 120000, 40000,
   ]);
   expect((await employee.http.get('/bills')).body.bills).toHaveLength(3);
+});
+
+test('a restart adds the salesperson to a database that was seeded without her', async () => {
+  await runSql(`
+    DELETE FROM work_days;
+    DELETE FROM commissions;
+    DELETE FROM accounts WHERE cpf = '67890123469';
+    DELETE FROM employments WHERE cpf = '67890123469';
+    DELETE FROM employers WHERE external_id = 'loja-ficticia'`);
+  await server.restartServer();
+
+  const employee = await server.signInAndLink(TEST_LOGINS.salesperson);
+  expect((await employee.getHome()).balances[2].availableCents).toBe(320000);
 });

@@ -3,36 +3,52 @@ import {
   QUIZ_QUESTION_IDS,
   type QuizAnswers,
 } from '@folego/core';
+import { providerEndpoints } from '@folego/core/provider';
 import { devEndpoints } from '../server/devEndpoints';
 import { PROVIDER_API_KEY } from '../settings';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { DEMO_BILLS } from './bills';
-import { DEMO_EMPLOYERS } from './employers';
+import { DEMO_EMPLOYERS, type DemoEmployer } from './employers';
 import { createHttpClient, type HttpClient } from './httpClient';
-import {
-  reportCommissions,
-  reportEmployer,
-  reportWorkDays,
-} from './payrollReports';
 import { findSmsCode } from './smsCode';
+import { buildDemoTimestamp } from './timeZone';
 
-/** Sends the demo data through the server's own routes. Every step is safe to repeat. */
-export async function seedDemoData(serverUrl: string): Promise<void> {
+/** Creates `logins` and the employers through the server's own routes. Every step is safe to repeat. */
+export async function seedDemoData(
+  serverUrl: string,
+  logins: TestLogin[]
+): Promise<void> {
   const provider = createHttpClient(serverUrl, PROVIDER_API_KEY);
-  const { now } = await provider.callEndpoint(devEndpoints.getClock, {});
-  for (const employer of DEMO_EMPLOYERS) {
-    await reportEmployer(provider, employer, now);
-    await reportWorkDays(provider, employer, now);
-    await reportCommissions(provider, employer, now);
-  }
+  for (const employer of DEMO_EMPLOYERS)
+    await createEmployer(provider, employer);
 
-  for (const login of Object.values(TEST_LOGINS)) {
+  for (const login of logins) {
     const employee = await signInBySms(serverUrl, login);
     await employee.callEndpoint(employeeEndpoints.setCredentials, {
       body: { email: login.email, password: login.password },
     });
     if (login === TEST_LOGINS.main) await saveBillsAndQuiz(employee, login);
   }
+}
+
+async function createEmployer(
+  provider: HttpClient,
+  employer: DemoEmployer
+): Promise<void> {
+  const params = { employerId: employer.id };
+  // Dated at admission, so that a repeated seed undoes no later change.
+  const employments = employer.employments.map((row) => ({
+    ...row,
+    updatedAt: buildDemoTimestamp(row.admissionDate),
+  }));
+  await provider.callEndpoint(providerEndpoints.putAgreement, {
+    params,
+    body: employer.agreement,
+  });
+  await provider.callEndpoint(providerEndpoints.putEmployments, {
+    params,
+    body: { employments },
+  });
 }
 
 async function signInBySms(

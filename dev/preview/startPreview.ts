@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import type { RunningService } from '../server/devServer';
-import { LOOPBACK_HOST } from '../settings';
+import { buildLoopbackUrl, LOOPBACK_HOST } from '../settings';
 
 /** `.web.js` selects the libraries' own browser builds. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -50,7 +50,7 @@ export async function startPreview({
   await server.listen();
   const address = server.httpServer?.address() as AddressInfo;
   return {
-    url: `http://${LOOPBACK_HOST}:${address.port}`,
+    url: buildLoopbackUrl(address.port),
     stop: () => server.close(),
   };
 }

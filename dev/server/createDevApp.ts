@@ -1,13 +1,16 @@
-import express, { type Express } from 'express';
+import express, { type Express, type Request } from 'express';
 import type { ServerContext } from '../../server/src/context';
 import { createApp } from '../../server/src/createApp';
 import { createErrorHandler } from '../../server/src/http/errorHandler';
 import { createRouteRegistry } from '../../server/src/http/routeRegistry';
-import { PROVIDER_API_KEY } from '../settings';
+import { runPayday } from '../demo/payday';
+import { buildLoopbackUrl, PROVIDER_API_KEY } from '../settings';
 import type { AdjustableClock } from '../standIns/adjustableClock';
 import type { PaymentGatewayStandIn } from '../standIns/paymentGateway';
 import type { SmsGatewayStandIn } from '../standIns/smsGateway';
 import { devEndpoints } from './devEndpoints';
+import { returnLastPayout } from './payoutReturn';
+import { refreshPayrollData } from './payrollRefresh';
 
 export interface DevContext extends ServerContext {
   clock: AdjustableClock;
@@ -24,9 +27,10 @@ export function createDevApp(context: DevContext): Express {
   routes.addPublicRoute(devEndpoints.getClock, async () => ({
     now: clock.getTime().toISOString(),
   }));
-  routes.addPublicRoute(devEndpoints.setClock, async ({ body }) =>
-    clock.setTime(body.now)
-  );
+  routes.addPublicRoute(devEndpoints.setClock, async ({ body, request }) => {
+    clock.setTime(body.now);
+    await refreshPayrollData(context, getServerUrl(request));
+  });
   routes.addPublicRoute(devEndpoints.getSmsMessages, async () => ({
     messages: smsGateway.messages,
   }));
@@ -42,6 +46,12 @@ export function createDevApp(context: DevContext): Express {
       amountCents,
     })),
   }));
+  routes.addPublicRoute(devEndpoints.returnLastPayout, async ({ request }) => ({
+    payout: await returnLastPayout(context.pool, getServerUrl(request)),
+  }));
+  routes.addPublicRoute(devEndpoints.runPayday, ({ request }) =>
+    runPayday(getServerUrl(request))
+  );
 
   return app.use(createErrorHandler(context.logger)).use(
     createApp(context, {
@@ -49,4 +59,8 @@ export function createDevApp(context: DevContext): Express {
       trustedProxyCount: 0,
     })
   );
+}
+
+function getServerUrl({ socket }: Request): string {
+  return buildLoopbackUrl(socket.localPort!);
 }

@@ -1,9 +1,33 @@
-import { timestampSchema, type EndpointTable } from '@folego/core';
+import {
+  timestampSchema,
+  withdrawalSchema,
+  type EndpointTable,
+} from '@folego/core';
 import { z } from 'zod';
 import { PAYMENT_MODES } from '../standIns/paymentModes';
 
 const clockSchema = z.object({ now: timestampSchema });
 const paymentModeSchema = z.object({ mode: z.enum(PAYMENT_MODES) });
+
+const paydayResultSchema = z.object({
+  runs: z.array(
+    z.object({
+      employerName: z.string(),
+      kind: z.string(),
+      month: z.string(),
+      deductedCents: z.int(),
+    })
+  ),
+  today: z.string(),
+});
+export type PaydayResult = z.infer<typeof paydayResultSchema>;
+
+const returnedPayoutSchema = withdrawalSchema.pick({
+  id: true,
+  employeeName: true,
+  netCents: true,
+});
+export type ReturnedPayout = z.infer<typeof returnedPayoutSchema>;
 
 export const devEndpoints = {
   getClock: {
@@ -57,5 +81,23 @@ export const devEndpoints = {
     response: z.object({
       payments: z.array(z.object({ id: z.string(), amountCents: z.int() })),
     }),
+  },
+  returnLastPayout: {
+    method: 'post',
+    path: '/dev/return-payout',
+    summary:
+      'Record that the bank returned the latest payment that is still paid.',
+    isPublic: true,
+    status: 200,
+    response: z.object({ payout: returnedPayoutSchema.nullable() }),
+  },
+  runPayday: {
+    method: 'post',
+    path: '/dev/payday',
+    summary:
+      "Close the demo's payrolls, and move to the 10th of the next month.",
+    isPublic: true,
+    status: 200,
+    response: paydayResultSchema,
   },
 } as const satisfies EndpointTable;

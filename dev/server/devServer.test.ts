@@ -55,3 +55,24 @@ test('in refusing mode, an advance fails and nothing is paid', async () => {
   expect((await employee.drawAdvance()).status).toBe('failed');
   expect((await server.http.get('/dev/payments')).body.payments).toEqual([]);
 });
+
+test('POST /dev/return-payout returns only the latest of two advances', async () => {
+  const employee = await server.signInAndLink(TEST_LOGINS.main);
+  await employee.drawAdvance({ amountCents: 10000 });
+  await employee.drawAdvance({ amountCents: 20000 });
+  await server.http.post('/dev/return-payout').expect(200);
+  expect((await employee.http.get('/activity')).body.items).toMatchObject([
+    { amountCents: 20000, status: 'failed', failureCode: 'PAYOUT_RETURNED' },
+    { amountCents: 10000, status: 'paid' },
+  ]);
+});
+
+test('with nothing paid, POST /dev/return-payout gives a null payout', async () => {
+  const { body } = await server.http.post('/dev/return-payout');
+  expect(body).toEqual({ payout: null });
+});
+
+test('POST /dev/payday moves the demo to 10 October', async () => {
+  await server.http.post('/dev/payday').expect(200);
+  expect((await server.http.get('/dev/clock')).body.now).toMatch(/^2027-10-10/);
+});

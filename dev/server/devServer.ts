@@ -2,15 +2,18 @@ import { createPool } from '../../server/src/database/pool';
 import type { SmsMessage } from '../../server/src/gateways/smsGateway';
 import { createLogger } from '../../server/src/logger';
 import { startServer } from '../../server/src/startServer';
+import { DEMO_EMPLOYERS } from '../demo/employers';
 import { seedDemoData } from '../demo/seed';
-import { LOOPBACK_HOST } from '../settings';
+import { buildLoopbackUrl, LOOPBACK_HOST } from '../settings';
 import {
   createAdjustableClock,
   DEMO_START_TIME,
 } from '../standIns/adjustableClock';
 import { createPaymentGatewayStandIn } from '../standIns/paymentGateway';
 import { createSmsGatewayStandIn } from '../standIns/smsGateway';
+import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { createDevApp, type DevContext } from './createDevApp';
+import { refreshPayrollData, startDailyRefresh } from './payrollRefresh';
 import {
   createClockTable,
   findStoredTime,
@@ -42,9 +45,11 @@ export async function startDevServer({
   const context = createDevContext(databaseUrl, onSms);
   const stopClockSync = await startClockSync(context);
   const server = await serveOnLoopback(context, port);
+  const stopDailyRefresh = await startDailyRefresh(context, server.url);
   return {
     url: server.url,
     async stop() {
+      await stopDailyRefresh();
       await server.stop();
       await stopClockSync();
       await context.pool.end();
@@ -52,23 +57,56 @@ export async function startDevServer({
   };
 }
 
-/** Seeds a migrated database through a private server. An interrupted seed runs again in full. */
+/** Seeds a migrated database, or adds what an earlier version's seed lacks. An interrupted seed runs again in full. */
 export async function seedIfNeeded(databaseUrl: string): Promise<void> {
   const context = createDevContext(databaseUrl);
   const { pool } = context;
   try {
     await createClockTable(pool);
-    if (await findStoredTime(pool)) return;
-    await pool.query('DELETE FROM rate_limits');
-    const server = await serveOnLoopback(context, 0);
-    await seedDemoData(server.url).finally(server.stop);
-    // No route undoes these, and each login should start at Employer Link with all its SMS codes.
-    await pool.query(
-      'UPDATE accounts SET linked_employment_id = NULL; DELETE FROM rate_limits'
-    );
-    await insertStoredTime(pool, DEMO_START_TIME);
+    const storedTime = await findStoredTime(pool);
+    context.clock.setTime(storedTime ?? DEMO_START_TIME);
+    if (storedTime) await seedMissingLogins(context);
+    else await seedAllLogins(context);
   } finally {
     await pool.end();
+  }
+}
+
+async function seedAllLogins(context: DevContext): Promise<void> {
+  const { pool } = context;
+  await pool.query('DELETE FROM rate_limits');
+  await seedThroughPrivateServer(context, Object.values(TEST_LOGINS));
+  // No route undoes these, and each login should start at Employer Link with all its SMS codes.
+  await pool.query(
+    'UPDATE accounts SET linked_employment_id = NULL; DELETE FROM rate_limits'
+  );
+  await insertStoredTime(pool, DEMO_START_TIME);
+}
+
+async function seedMissingLogins(context: DevContext): Promise<void> {
+  const demoCpfs = DEMO_EMPLOYERS.flatMap(({ employments }) =>
+    employments.map(({ cpf }) => cpf)
+  );
+  const { rows } = await context.pool.query<{ cpf: string }>(
+    'SELECT unnest($1::cpf[]) AS cpf EXCEPT SELECT cpf FROM employments',
+    [demoCpfs]
+  );
+  const logins = Object.values(TEST_LOGINS).filter((login) =>
+    rows.some(({ cpf }) => cpf === login.cpf)
+  );
+  if (logins.length > 0) await seedThroughPrivateServer(context, logins);
+}
+
+async function seedThroughPrivateServer(
+  context: DevContext,
+  logins: TestLogin[]
+): Promise<void> {
+  const server = await serveOnLoopback(context, 0);
+  try {
+    await seedDemoData(server.url, logins);
+    await refreshPayrollData(context, server.url);
+  } finally {
+    await server.stop();
   }
 }
 
@@ -94,5 +132,5 @@ async function serveOnLoopback(
     host: LOOPBACK_HOST,
     port,
   });
-  return { url: `http://${LOOPBACK_HOST}:${server.port}`, stop: server.stop };
+  return { url: buildLoopbackUrl(server.port), stop: server.stop };
 }

@@ -1,9 +1,7 @@
 // dev_clock has one row, written when the seed completes.
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { DevContext } from './createDevApp';
-
-const SAVE_INTERVAL_MS = 250;
+import { startPolling } from './polling';
 
 export async function createClockTable(pool: Pool): Promise<void> {
   await pool.query(
@@ -32,7 +30,6 @@ export async function startClockSync({
   logger,
 }: DevContext): Promise<() => Promise<void>> {
   let lastStoredTime: Date | undefined;
-  let isStopping = false;
 
   async function syncClock(): Promise<void> {
     const time = clock.getTime();
@@ -49,20 +46,9 @@ export async function startClockSync({
     if (lastStoredTime) clock.setTime(lastStoredTime);
   }
 
-  async function runLoop(): Promise<void> {
-    while (!isStopping) {
-      await sleep(SAVE_INTERVAL_MS);
-      await syncClock().catch((error) =>
-        logger.warn({ error }, 'Saving the clock failed')
-      );
-    }
-  }
-
-  await syncClock();
-  const loop = runLoop();
+  const stopPolling = await startPolling(syncClock, logger);
   return async () => {
-    isStopping = true;
-    await loop;
+    await stopPolling();
     await syncClock();
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
 import { seedIfNeeded, startDevServer } from '../../dev/server/devServer';
+import { PROVIDER_API_KEY } from '../../dev/settings';
 import { createHttpClient, requireSuccess } from './httpClient';
 import { waitUntil } from './waitUntil';
 
@@ -64,6 +65,10 @@ export function setUpDevServer() {
     });
     server.url = runningServer.url;
     server.http = createHttpClient(server.url);
+    server.mainEmployer = createHttpClient(
+      `${server.url}/provider/employers/mercado-exemplo`,
+      PROVIDER_API_KEY
+    );
   }
 
   beforeAll(async () => {

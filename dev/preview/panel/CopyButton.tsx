@@ -6,17 +6,20 @@ interface CopyButtonProps {
   text: string;
   label?: string;
   className?: string;
+  onCopy?: () => void;
 }
 
 export function CopyButton({
   text,
   label = text,
   className = 'value',
+  onCopy,
 }: CopyButtonProps) {
   const [isCopied, setIsCopied] = useState(false);
 
   async function copyText() {
     await navigator.clipboard.writeText(text);
+    onCopy?.();
     setIsCopied(true);
     setTimeout(() => setIsCopied(false), CONFIRMATION_MS);
   }

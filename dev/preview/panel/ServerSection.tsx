@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { DEMO_TIME_ZONE } from '../../demo/timeZone';
 import { devEndpoints } from '../../server/devEndpoints';
 import type { PaymentMode } from '../../standIns/paymentModes';
 import { devApi } from './devApi';
+import { ProviderActions } from './ProviderActions';
 import { Section } from './Section';
 import { SelectRow } from './SelectRow';
+import { useServerState } from './useServerState';
 
 const PAYMENT_MODE_LABELS: Record<PaymentMode, string> = {
   accepting: 'Accepting',
@@ -20,13 +21,7 @@ const CLOCK_FORMAT = new Intl.DateTimeFormat('en-GB', {
 });
 
 export function ServerSection() {
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['server'],
-    queryFn: async () => ({
-      ...(await devApi.callEndpoint(devEndpoints.getClock, {})),
-      ...(await devApi.callEndpoint(devEndpoints.getPaymentMode, {})),
-    }),
-  });
+  const { data, isError, refetch } = useServerState();
 
   async function setPaymentMode(mode: PaymentMode) {
     await devApi.callEndpoint(devEndpoints.setPaymentMode, { body: { mode } });
@@ -53,10 +48,7 @@ export function ServerSection() {
             options={PAYMENT_MODE_LABELS}
             onChange={setPaymentMode}
           />
-          <p className="secondary">
-            <code>npm run dev:payday</code> closes this month's payroll and
-            starts the next month.
-          </p>
+          <ProviderActions />
         </>
       )}
     </Section>
