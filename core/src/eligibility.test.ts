@@ -111,7 +111,10 @@ test.each([
   (today, hasThirteenthFirstRun, expectedCode) => {
     expect(
       checkRequest(
-        { today, payroll: { hasThirteenthFirstRun } },
+        {
+          today,
+          payroll: { hasThirteenthFirstRun, oldestUnclosedMonth: '2027-12' },
+        },
         { type: 'thirteenth' }
       )
     ).toBe(expectedCode);

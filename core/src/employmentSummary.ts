@@ -127,6 +127,11 @@ export const debtSchema = z.object({
     .int()
     .describe('The part of outstandingCents that no payroll will deduct'),
   creditCents: z.int().describe('Owed to the employee'),
+  pendingCreditCents: z
+    .int()
+    .describe(
+      'Frozen in an open run but no longer owed; a credit if payroll withholds it'
+    ),
 });
 export type Debt = z.infer<typeof debtSchema>;
 

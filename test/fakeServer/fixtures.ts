@@ -52,6 +52,7 @@ export const PROCESSING_ADVANCE = {
   outstandingCents: 0,
   unscheduledCents: 0,
   creditCents: 0,
+  pendingCreditCents: 0,
   entries: [],
   deductions: [],
   upcomingDeductions: [DEDUCTION],

@@ -92,6 +92,7 @@ export function buildWithdrawalState(type, amountCents, overrides = {}) {
     status: 'paid',
     amountCents,
     ledgerTotalCents: amountCents,
+    writtenOffCents: 0,
     requestMonth: month,
     paycheckParts: type === 'thirteenth' ? [] : [{ month, amountCents }],
     runs: [],

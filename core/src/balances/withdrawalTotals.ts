@@ -52,17 +52,24 @@ export function summarizeDebt(
   withdrawals: readonly WithdrawalState[],
   calendar: EmploymentCalendar
 ): Debt {
-  const sumPositive = (getCents: (withdrawal: WithdrawalState) => number) =>
-    sumCents(withdrawals, (withdrawal) => Math.max(0, getCents(withdrawal)));
-  return {
-    outstandingCents: sumPositive(({ ledgerTotalCents }) => ledgerTotalCents),
-    unscheduledCents: sumPositive(
-      (withdrawal) =>
-        withdrawal.ledgerTotalCents -
-        sumAmounts(listUpcomingDeductions(withdrawal, calendar))
-    ),
-    creditCents: sumPositive(({ ledgerTotalCents }) => -ledgerTotalCents),
+  const debt = {
+    outstandingCents: 0,
+    unscheduledCents: 0,
+    creditCents: 0,
+    pendingCreditCents: 0,
   };
+  for (const withdrawal of withdrawals) {
+    const { ledgerTotalCents, writtenOffCents } = withdrawal;
+    const scheduledCents = sumAmounts(
+      listUpcomingDeductions(withdrawal, calendar)
+    );
+    const unrecoveredCents = getCommittedCents(withdrawal) + writtenOffCents;
+    debt.outstandingCents += Math.max(0, ledgerTotalCents);
+    debt.unscheduledCents += Math.max(0, ledgerTotalCents - scheduledCents);
+    debt.creditCents += Math.max(0, -ledgerTotalCents);
+    debt.pendingCreditCents += Math.max(0, scheduledCents - unrecoveredCents);
+  }
+  return debt;
 }
 
 function summarizeDeductions(

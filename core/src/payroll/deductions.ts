@@ -32,6 +32,7 @@ export interface WithdrawalState extends DeductionSchedule {
   amountCents: number;
   /** The sum of its ledger entries: outstanding above 0, a credit below. */
   ledgerTotalCents: number;
+  writtenOffCents: number;
   /** The runs that include it, oldest first; `deductedCents` is null in an open one. */
   runs: (PayrollReference & {
     frozenCents: number;

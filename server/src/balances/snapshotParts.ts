@@ -77,8 +77,9 @@ const SELECT_WITHDRAWAL_RUNS = `
 /** The `WithdrawalState` of the row `withdrawal`. */
 export const WITHDRAWAL_STATE_COLUMNS = `
   withdrawal.type, withdrawal.status, withdrawal.amount_cents AS "amountCents",
-  ledger_total_cents AS "ledgerTotalCents", request_month AS "requestMonth",
-  paycheck_parts AS "paycheckParts", ${nestRows(SELECT_WITHDRAWAL_RUNS)} AS runs`;
+  ledger_total_cents AS "ledgerTotalCents", written_off_cents AS "writtenOffCents",
+  request_month AS "requestMonth", paycheck_parts AS "paycheckParts",
+  ${nestRows(SELECT_WITHDRAWAL_RUNS)} AS runs`;
 
 /** Each branch has an index, so the cost does not depend on the employment's history. */
 export const SELECT_WITHDRAWALS = `

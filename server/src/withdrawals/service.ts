@@ -109,6 +109,7 @@ function buildRow(
     amountCents: terms.amountCents,
     feeCents: terms.feeCents,
     ledgerTotalCents: 0,
+    writtenOffCents: 0,
     requestMonth: getMonth(summary.today),
     paycheckParts: planDeductions(summary, terms.type, terms.amountCents)
       .filter(({ kind }) => kind === 'monthly')
