@@ -1,11 +1,11 @@
-import type { Bill, Home } from '@folego/core';
+import { getBlockedReason, type Bill, type Home } from '@folego/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '../../../navigation/routes';
 import { queryKeys } from '../../../services/queryKeys';
-import { BenefitsPausedBanner, StaleBalancesBanner } from '../../balance';
+import { BlockedBanner, StaleBalancesBanner } from '../../balance';
 import { Banner, Screen, UnsavedChangesGuard, useHeaderTitle } from '../../ui';
 import { UnresolvedRequestBanner } from '../../withdrawal';
 import { useBillPayment } from '../hooks/useBillPayment';
@@ -24,7 +24,7 @@ interface BillOverviewProps {
   homeQuery: UseQueryResult<Home>;
 }
 
-/** A bill and its actions. Payment is offered only with `billPay` and an active employment. */
+/** A bill and its actions. Payment is offered only with `billPay`, and while nothing blocks it. */
 export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   const { t } = useTranslation('bills');
   const navigation = useNavigation<AppNavigation>();
@@ -35,9 +35,9 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
   const [isMarkingPaid, setIsMarkingPaid] = useState(false);
 
   const hasBillPay = home.agreement.benefits.includes('billPay');
-  const isPaused = payment.refusalCode === 'BENEFITS_PAUSED';
+  const isBlocked = getBlockedReason(home, 'billPayment') !== null;
   const isProcessing = bill.status === 'paying' && !payment.isSubmitting;
-  const offersPayment = hasBillPay && !isPaused && !isProcessing;
+  const offersPayment = hasBillPay && !isBlocked && !isProcessing;
   useHeaderTitle(t(hasBillPay ? 'payment.title' : 'payment.detailsTitle'));
 
   return (
@@ -60,7 +60,9 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
       {payment.hasPendingEdit && (
         <Banner tone="warning" message={t('payment.pendingEdit')} />
       )}
-      {isPaused && <BenefitsPausedBanner />}
+      {hasBillPay && !isProcessing && (
+        <BlockedBanner home={home} type="billPayment" />
+      )}
       {isProcessing && (
         <Banner
           message={t('payment.processing')}
