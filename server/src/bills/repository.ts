@@ -105,32 +105,23 @@ export async function selectBillForUpdate(
   return rows[0];
 }
 
-export async function selectUnpaidBills(
-  database: Queryable,
-  accountId: string
-): Promise<BillRow[]> {
-  const { rows } = await database.query<BillRow>({
-    name: 'select-unpaid-bills',
-    text: `
-      SELECT ${BILL_COLUMNS} FROM bills
-      WHERE account_id = $1 AND status <> 'paid'
-      ORDER BY due_date, id LIMIT ${MAX_LISTED_UNPAID_COUNT}`,
-    values: [accountId],
-  });
-  return rows;
-}
-
-export async function selectRecentlyPaidBills(
+/** Selects the unpaid bills, earliest first, then the recently paid ones, latest first. */
+export async function selectListedBills(
   database: Queryable,
   accountId: string,
   now: Date
 ): Promise<BillRow[]> {
   const { rows } = await database.query<BillRow>({
-    name: 'select-recently-paid-bills',
+    name: 'select-listed-bills',
     text: `
-      SELECT ${BILL_COLUMNS} FROM bills
-      WHERE account_id = $1 AND paid_at > $2::timestamptz - interval '${RECENTLY_PAID_DAYS} days'
-      ORDER BY paid_at DESC LIMIT ${MAX_LISTED_PAID_COUNT}`,
+      (SELECT ${BILL_COLUMNS} FROM bills
+       WHERE account_id = $1 AND status <> 'paid'
+       ORDER BY due_date, id LIMIT ${MAX_LISTED_UNPAID_COUNT})
+      UNION ALL
+      (SELECT ${BILL_COLUMNS} FROM bills
+       WHERE account_id = $1 AND paid_at > $2::timestamptz - interval '${RECENTLY_PAID_DAYS} days'
+       ORDER BY paid_at DESC LIMIT ${MAX_LISTED_PAID_COUNT})
+      ORDER BY "paidAt" DESC NULLS FIRST, "dueDate", id`,
     values: [accountId, now],
   });
   return rows;

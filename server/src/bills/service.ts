@@ -17,8 +17,7 @@ import { assertBillLimit, assertBillOpen, lockOwnBill } from './guards';
 import {
   deleteBill,
   insertBill,
-  selectRecentlyPaidBills,
-  selectUnpaidBills,
+  selectListedBills,
   updateBill,
   type BillRow,
 } from './repository';
@@ -29,13 +28,13 @@ export async function listBills(
   session: Session
 ): Promise<BillLists> {
   const { today } = requireLinkedEmployment(session);
-  const { accountId } = session;
-  const unpaidRows = await selectUnpaidBills(pool, accountId);
-  const paidRows = await selectRecentlyPaidBills(
+  const rows = await selectListedBills(
     pool,
-    accountId,
+    session.accountId,
     clock.getTime()
   );
+  const unpaidRows = rows.filter(({ status }) => status !== 'paid');
+  const paidRows = rows.filter(({ status }) => status === 'paid');
   return {
     currency: 'BRL',
     today,
