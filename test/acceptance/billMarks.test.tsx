@@ -3,19 +3,10 @@ import { LINE_143 } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
 import { fillField } from './accountSteps';
 import { expectText, pressButton } from './advanceSteps';
-import {
-  expectScheduledTitles,
-  launchWithBills,
-  LINE_LABEL,
-} from './billSteps';
+import { expectScheduledTitles, LINE_LABEL } from './billSteps';
+import { CONFIRM_LABEL, launchPayBill } from './payBillSteps';
 
 const server = setUpTestServer();
-
-async function launchPayBill(recurrence) {
-  const context = await launchWithBills(server, [{ recurrence }]);
-  await pressButton(/Energia/);
-  return context;
-}
 
 async function markAsPaid() {
   await pressButton(/Marcar como paga/);
@@ -29,26 +20,26 @@ async function undoMark() {
 }
 
 test('a monthly bill marked as paid is listed as paid, below its successor', async () => {
-  await launchPayBill('monthly');
+  await launchPayBill(server, { boletoLine: null, recurrence: 'monthly' });
   await markAsPaid();
   await expectText('vence em 20/10 · mensal');
   await expectText('vencimento 20/09 · marcada como paga');
 });
 
 test('a line entered before the mark is refused for the successor', async () => {
-  await launchPayBill('monthly');
+  await launchPayBill(server, { boletoLine: null, recurrence: 'monthly' });
   await fillField(LINE_LABEL, LINE_143);
   await markAsPaid();
 
   await pressButton(/vence em 20\/10/);
   await fillField(LINE_LABEL, LINE_143);
-  await pressButton('Confirmar pagamento');
+  await pressButton(CONFIRM_LABEL);
 
   await expectText(/Esse boleto já foi pago/);
 });
 
 test('undoing a mark lists the bill as open', async () => {
-  await launchPayBill('none');
+  await launchPayBill(server, { boletoLine: null });
   await markAsPaid();
   await undoMark();
   await expectText('vence em 20/09');
@@ -56,7 +47,7 @@ test('undoing a mark lists the bill as open', async () => {
 });
 
 test('undoing a mark restores the reminders', async () => {
-  const { app } = await launchPayBill('none');
+  const { app } = await launchPayBill(server, { boletoLine: null });
   await markAsPaid();
   await undoMark();
   await expectScheduledTitles(app, [
@@ -66,7 +57,7 @@ test('undoing a mark restores the reminders', async () => {
 });
 
 test('undoing a mark offline shows the network error', async () => {
-  const { app } = await launchPayBill('none');
+  const { app } = await launchPayBill(server, { boletoLine: null });
   await markAsPaid();
   await app.setOnline(false);
   await undoMark();

@@ -5,9 +5,9 @@ import { requireSuccess } from '../support/httpClient';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 import { expectText, pressButton } from './advanceSteps';
+import { queryConfirmButton } from './payBillSteps';
 
 const server = setUpTestServer();
-const CONFIRM_BUTTON = { name: 'Confirmar pagamento' };
 let employee;
 
 beforeEach(async () => {
@@ -23,7 +23,7 @@ async function openPayBill({ tokens }) {
 
 async function expectBlockedPayment(reasonText) {
   await expectText(reasonText);
-  expect(screen.queryByRole('button', CONFIRM_BUTTON)).toBeNull();
+  expect(queryConfirmButton()).toBeNull();
 }
 
 test('a suspended employment blocks the payment', async () => {
@@ -64,5 +64,5 @@ test('a net salary sent in the wrong unit blocks the payment', async () => {
 test('the cutoff day of advances leaves the payment enabled', async () => {
   await employee.employer.updateAgreement({ payrollCutoffDay: 5 });
   await openPayBill(employee);
-  expect(screen.getByRole('button', CONFIRM_BUTTON)).toBeEnabled();
+  expect(queryConfirmButton()).toBeEnabled();
 });

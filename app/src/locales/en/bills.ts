@@ -147,7 +147,7 @@ export const bills: typeof portuguese = {
     overdue:
       'The amount excludes interest and fines, and the bank may reject an overdue boleto.',
     pendingEdit:
-      'You edited this bill, but the change is not saved yet. Wait for the new details before paying.',
+      'You edited this bill, but the change is not saved yet. Before paying, save or discard it in “Edit bill”.',
     processing: "This bill's payment is processing.",
     openActivity: 'Follow it in Activity',
   },

@@ -148,7 +148,7 @@ export const bills = {
     overdue:
       'O valor não inclui juros nem multa, e o banco pode recusar um boleto vencido.',
     pendingEdit:
-      'Você editou esta conta, mas a mudança ainda não foi salva. Espere os novos dados aparecerem antes de pagar.',
+      'Você editou esta conta, mas a mudança ainda não foi salva. Antes de pagar, salve ou descarte a mudança em “Editar conta”.',
     processing: 'O pagamento desta conta está em processamento.',
     openActivity: 'Acompanhar no Extrato',
   },

@@ -11,7 +11,7 @@ import {
   AUTHORIZATION_VERSION,
   useWithdrawalSubmission,
 } from '../../withdrawal';
-import { usePendingDrafts } from './useBillDrafts';
+import { useBillDrafts } from './useBillDrafts';
 
 export type BillPaymentState = ReturnType<typeof useBillPayment>;
 
@@ -22,8 +22,8 @@ export function useBillPayment(bill: Bill, home: Home) {
   const [boletoDigits, setBoletoDigits] = useState('');
   const [needsSmsCode, setNeedsSmsCode] = useState(false);
   const [submittedLine, setSubmittedLine] = useState<string>();
-  // Until the edit is sent, this screen has the line and the amount that it replaces.
-  const hasPendingEdit = usePendingDrafts().some(({ id }) => id === bill.id);
+  // Until the edit is saved, this screen has the line and the amount that it replaces.
+  const hasPendingEdit = useBillDrafts().some(({ id }) => id === bill.id);
 
   const boletoResult = parseBoletoLine(
     bill.boletoLine ?? boletoDigits,
