@@ -32,6 +32,7 @@ function buildOwnerRequests(owner) {
     matchEmployments: { status: 200, body: { cpf: owner.cpf } },
     linkEmployment: { status: 404, body: { employmentId } },
     getHome: { status: 200 },
+    setAdvanceLimit: { status: 200, body: { monthlyLimitCents: 0 } },
     getCommissions: { status: 200 },
     createAdvance: {
       status: 422,

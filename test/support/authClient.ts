@@ -34,6 +34,12 @@ export function createAuthClient({ url, smsGateway }) {
       );
     },
 
+    /** Signs in with a password, and returns the account that it opens. */
+    async openAccount(credentials) {
+      const tokens = await requireSuccess(auth.submitPassword(credentials));
+      return requireSuccess(auth.requestAccount(tokens));
+    },
+
     /** Returns the tokens of a complete SMS sign-in. */
     signInBySms: async (identity) =>
       requireSuccess(

@@ -90,6 +90,16 @@ test('a bill whose payment failed is erased', async () => {
   );
 });
 
+test('a bill whose payment the bank returned is erased', async () => {
+  await employee.employer.reverseWithdrawal(employee.billPayment);
+
+  await deleteAccount();
+
+  expect(await findTablesContaining(server.pool, employee.paidBill.id)).toEqual(
+    []
+  );
+});
+
 test('a bill payment in progress still settles', async () => {
   server.paymentGateway.mode = 'unreachable';
   const payment = await requireSuccess(

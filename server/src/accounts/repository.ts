@@ -56,11 +56,11 @@ export async function selectAccount(
                WHERE cpf = account.cpf AND phone_before_hold = account.phone
                  AND phone IS DISTINCT FROM account.phone
              ) AS "hasEverLinked",
+             (SELECT coalesce(sum(ledger_total_cents), 0)::bigint
+              FROM account_employments JOIN withdrawals USING (employer_id, employment_id)
+              WHERE account_id = $1 AND ledger_total_cents > 0) AS "outstandingCents",
              (SELECT coalesce(sum(amount_cents), 0)
-              FROM account_employments JOIN withdrawals USING (employment_id)
-              WHERE account_id = $1 AND status = 'paid') AS "outstandingCents",
-             (SELECT coalesce(sum(amount_cents), 0)
-              FROM account_employments JOIN withdrawals USING (employment_id)
+              FROM account_employments JOIN withdrawals USING (employer_id, employment_id)
               WHERE account_id = $1 AND settled_at IS NULL) AS "processingCents",
              (SELECT json_build_object(
                 'id', employment.id, 'employeeName', employment.name, 'status', employment.status,

@@ -20,8 +20,7 @@ const putCredentials = ({ http }, body) =>
   http.put('/account/credentials', body);
 
 async function getSignedInCpf(body) {
-  const tokens = await requireSuccess(auth.submitPassword(body));
-  return (await auth.requestAccount(tokens)).body.cpf;
+  return (await auth.openAccount(body)).cpf;
 }
 
 beforeEach(async () => {

@@ -1,5 +1,6 @@
 import type { EmployerTransaction } from '../employers/employerTransaction';
 import type { SmsMessage } from '../gateways/smsGateway';
+import { enqueueSms } from '../sms/smsOutbox';
 
 const HOLD_DURATION_MS = 24 * 60 * 60 * 1000;
 // Either number can be a stranger's, so the texts name no person, employer or number.
@@ -42,11 +43,7 @@ export async function applyContactChanges(
      WHERE id = hold."employmentId"`,
     [JSON.stringify(holds)]
   );
-  await transaction.client.query(
-    `INSERT INTO sms_outbox (phone, text)
-     SELECT DISTINCT phone, text FROM json_to_recordset($1) AS notice (phone text, text text)`,
-    [JSON.stringify(linkedChanges.flatMap(listNotices))]
-  );
+  await enqueueSms(transaction.client, linkedChanges.flatMap(listNotices));
 }
 
 /** An employee with two jobs links one at a time, so a link to either counts for both. */
