@@ -13,6 +13,7 @@ import {
   launchAsNewEmployee,
   openTab,
   pressButton,
+  pullToRefresh,
 } from './advanceSteps';
 
 const NOT_PARTNER_TITLE = 'Sua empresa ainda não é parceira';
@@ -162,4 +163,34 @@ test("switching employment never shows the previous employment's balance", async
   ).toBeNull();
   releaseHome();
   await expectText('R$ 250,00');
+});
+
+describe('on Home after a termination', () => {
+  const createTerminatedEmployee = () =>
+    createEmployee(server, { employment: { status: 'terminated' } });
+
+  test("another partner's active employment is offered", async () => {
+    const employee = await createTerminatedEmployee();
+    await addBakeryEmployment(employee);
+    await renderApp(server, { tokens: employee.tokens });
+
+    await pressButton('Usar o contrato ativo');
+
+    await expectText('R$ 250,00');
+  });
+
+  test('a rehire is offered after a refresh', async () => {
+    const { cpf, phone, employer, tokens } = await createTerminatedEmployee();
+    await renderApp(server, { tokens });
+    await expectText('Olá, Ana');
+    await createEmployee(server, {
+      employer,
+      employment: { cpf, phone, admissionDate: '2027-09-06' },
+      isLinked: false,
+    });
+
+    await pullToRefresh();
+
+    await expectText('Você tem um contrato ativo');
+  });
 });

@@ -60,6 +60,35 @@ test('the employer is shown with its fee and only its enabled benefits', async (
   expect(screen.queryByText('Antecipação de salário')).toBeNull();
 });
 
+test.each([
+  [25, 'Dia 25'],
+  [31, 'Último dia do mês'],
+  [5, 'Dia 5 do mês seguinte'],
+  [null, 'Até o 5º dia útil do mês seguinte'],
+])(
+  'with cutoff day 25, payDayOfMonth %s is shown as "%s"',
+  async (payDayOfMonth, expectedText) => {
+    await launchAtProfile(server, { agreement: { payDayOfMonth } });
+
+    await expectRows(`Pagamento e descontos: ${expectedText}`);
+  }
+);
+
+test.each([
+  [['thirteenth'], 1],
+  [['billPay'], 0],
+])(
+  'the benefits %j give %i "Meu limite" rows',
+  async (benefits, expectedCount) => {
+    await launchAtProfile(server, { agreement: { benefits } });
+
+    await expectText('Ana Souza');
+    expect(
+      screen.queryAllByRole('button', { name: /Meu limite/ })
+    ).toHaveLength(expectedCount);
+  }
+);
+
 test('an employee with no destination is told how to register one', async () => {
   await launchAtProfile(server, {
     employment: { pixKey: null, bankAccount: null },

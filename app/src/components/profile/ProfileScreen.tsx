@@ -39,6 +39,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
         <>
           <EmployerCard
             employment={employment}
+            onOpenLimit={() => navigation.navigate('PersonalLimit')}
             onSwitch={() => navigation.navigate('EmploymentSwitch')}
           />
           <DestinationsCard destinations={employment.destinations} />

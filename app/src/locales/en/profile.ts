@@ -20,6 +20,14 @@ export const profile: typeof portuguese = {
     monthlyLimit: 'Advances per month',
     cutoff: 'Payroll cutoff',
     cutoffValue: 'Day {{day}}',
+    payDay: 'Payday and deductions',
+    payDayValues: {
+      sameMonth: 'Day {{day}}',
+      lastDay: 'Last day of the month',
+      nextMonth: 'Day {{day}} of the next month',
+      legalDeadline: "By the next month's 5th business day",
+    },
+    personalLimit: 'Choose the most you want to advance in a month',
     unlinked: 'Link my employer',
     unlinkedDescription: 'To get advances and pay bills',
   },
@@ -93,6 +101,7 @@ export const profile: typeof portuguese = {
       'It is deducted from your next payments or your severance. You settle any remainder with support.',
     processingMessage:
       'A request that is processing is not cancelled. If the bank pays it, it is deducted too.',
+    showDates: 'See the dates in Activity',
     erasedTitle: 'What is erased',
     erasedMessage:
       'Your e-mail and password, your alerts, your financial profile, the articles you read and the bills that you did not pay through Fôlego.',

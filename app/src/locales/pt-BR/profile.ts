@@ -18,6 +18,14 @@ export const profile = {
     monthlyLimit: 'Antecipações por mês',
     cutoff: 'Fechamento da folha',
     cutoffValue: 'Dia {{day}}',
+    payDay: 'Pagamento e descontos',
+    payDayValues: {
+      sameMonth: 'Dia {{day}}',
+      lastDay: 'Último dia do mês',
+      nextMonth: 'Dia {{day}} do mês seguinte',
+      legalDeadline: 'Até o 5º dia útil do mês seguinte',
+    },
+    personalLimit: 'Escolha o máximo que quer antecipar por mês',
     unlinked: 'Vincular minha empresa',
     unlinkedDescription: 'Para antecipar e pagar contas',
   },
@@ -92,6 +100,7 @@ export const profile = {
       'O valor sai dos seus próximos pagamentos ou da rescisão. O que não couber, você acerta com o suporte.',
     processingMessage:
       'Um pedido em processamento não é cancelado. Se o banco pagar, ele também é descontado.',
+    showDates: 'Ver as datas no Extrato',
     erasedTitle: 'O que é apagado',
     erasedMessage:
       'Seu e-mail e senha, seus avisos, seu perfil financeiro, as dicas lidas e as contas que você não pagou pelo Fôlego.',

@@ -1,6 +1,8 @@
 import type { Account } from '@folego/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, MoneyRow } from '../../ui';
+import type { AppNavigation } from '../../../navigation/routes';
+import { AppText, Card, MoneyRow, TextLink } from '../../ui';
 
 interface AmountOwedCardProps {
   account: Account;
@@ -9,6 +11,7 @@ interface AmountOwedCardProps {
 /** Renders nothing if the account owes nothing and has no request in progress. */
 export function AmountOwedCard({ account }: AmountOwedCardProps) {
   const { t } = useTranslation('profile');
+  const navigation = useNavigation<AppNavigation>();
   const { outstandingCents, processingCents } = account;
   if (outstandingCents === 0 && processingCents === 0) return null;
 
@@ -23,6 +26,13 @@ export function AmountOwedCard({ account }: AmountOwedCardProps) {
       <AppText variant="detail">{t('deletion.owedMessage')}</AppText>
       {processingCents > 0 && (
         <AppText variant="detail">{t('deletion.processingMessage')}</AppText>
+      )}
+      {account.employment && (
+        <TextLink
+          label={t('deletion.showDates')}
+          compact
+          onPress={() => navigation.popTo('MainTabs', { screen: 'Activity' })}
+        />
       )}
     </Card>
   );

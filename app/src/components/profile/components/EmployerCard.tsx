@@ -1,5 +1,6 @@
 import { benefitSchema, type Account } from '@folego/core';
 import Check from 'lucide-react-native/icons/check';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
@@ -8,17 +9,24 @@ import {
   Card,
   Divider,
   MoneyRow,
+  NavigationRow,
   StatusBadge,
   TextLink,
   ValueRow,
 } from '../../ui';
+import { PayDayRow } from './PayDayRow';
 
 interface EmployerCardProps {
   employment: NonNullable<Account['employment']>;
+  onOpenLimit: () => void;
   onSwitch: () => void;
 }
 
-export function EmployerCard({ employment, onSwitch }: EmployerCardProps) {
+export function EmployerCard({
+  employment,
+  onOpenLimit,
+  onSwitch,
+}: EmployerCardProps) {
   const { t } = useTranslation(['profile', 'common', 'errors']);
   const { agreement, status } = employment;
   const benefits = benefitSchema.options.filter((benefit) =>
@@ -71,6 +79,19 @@ export function EmployerCard({ employment, onSwitch }: EmployerCardProps) {
               day: agreement.payrollCutoffDay,
             })}
           />
+        </>
+      )}
+      {benefits.length > 0 && <PayDayRow schedule={agreement} />}
+      {hasAdvances && (
+        <>
+          <Divider />
+          <NavigationRow
+            icon={Gauge}
+            label={t('common:routes.PersonalLimit')}
+            description={t('employer.personalLimit')}
+            onPress={onOpenLimit}
+          />
+          <Divider />
         </>
       )}
       <TextLink
