@@ -1,10 +1,10 @@
 import { groupBills, sumAmounts, type Bill } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../hooks/useToday';
 import type { AppNavigation } from '../../../navigation/routes';
 import { queryKeys } from '../../../services/queryKeys';
 import { AppText } from '../../ui';
-import { useToday } from '../hooks/useToday';
 import { BillItem } from './BillItem';
 import { BillSection } from './BillSection';
 import type { DeletionTarget } from './DeleteBillModal';

@@ -2,11 +2,11 @@ import { formatMoney, type UpcomingBill } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useToday } from '../../../hooks/useToday';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { queryKeys } from '../../../services/queryKeys';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { AppText, Card, TextLink } from '../../ui';
-import { useToday } from '../hooks/useToday';
 import { DueDateText } from './DueDateText';
 
 interface UpcomingBillsCardProps {
