@@ -115,11 +115,12 @@ function createDevContext(
   onSms?: DevServerOptions['onSms']
 ): DevContext {
   const logger = createLogger('error');
+  const clock = createAdjustableClock();
   return {
     logger,
     pool: createPool(databaseUrl, logger),
-    clock: createAdjustableClock(),
-    paymentGateway: createPaymentGatewayStandIn(PAYMENT_LATENCY_MS),
+    clock,
+    paymentGateway: createPaymentGatewayStandIn(PAYMENT_LATENCY_MS, clock),
     smsGateway: createSmsGatewayStandIn(onSms),
   };
 }
