@@ -1,11 +1,9 @@
-// A withdrawal holds its employer's lock in shared mode, and a provider write holds it exclusively.
-// An advisory lock queues its waiters in order; shared row locks would starve the provider.
+// The SQL functions are defined in migrations/1799400000005_locks.sql.
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool, PoolClient } from 'pg';
 import { LOCK_TIMEOUT_MS, runInTransaction } from '../database/pool';
 import { ApiError } from '../errors/apiError';
 
-const EMPLOYER_LOCK_NAMESPACE = 1;
 const RETRY_INTERVAL_MS = 200;
 
 interface EmploymentIds {
@@ -18,10 +16,7 @@ export async function lockEmployer(
   client: PoolClient,
   employerId: number
 ): Promise<void> {
-  await client.query('SELECT pg_advisory_xact_lock($1, $2)', [
-    EMPLOYER_LOCK_NAMESPACE,
-    employerId,
-  ]);
+  await client.query('SELECT lock_employer($1)', [employerId]);
 }
 
 /**
@@ -52,11 +47,10 @@ async function tryLockEmployment(
   client: PoolClient,
   employment: EmploymentIds
 ): Promise<boolean> {
-  const { rowCount } = await client.query({
+  const { rows } = await client.query<{ isLocked: boolean }>({
     name: 'try-lock-employment',
-    text: `SELECT FROM pg_try_advisory_xact_lock_shared($1, $2) has_employer_lock, employments
-           WHERE has_employer_lock AND id = $3 FOR NO KEY UPDATE OF employments`,
-    values: [EMPLOYER_LOCK_NAMESPACE, employment.employerId, employment.id],
+    text: 'SELECT try_lock_employment($1, $2) AS "isLocked"',
+    values: [employment.employerId, employment.id],
   });
-  return rowCount === 1;
+  return rows[0]!.isLocked;
 }
