@@ -1,4 +1,5 @@
 export const GATEWAY_TIMEOUT_MS = 10_000;
+const MAX_RESPONSE_BYTES = 64 * 1024;
 
 export interface GatewaySettings {
   url: string;
@@ -10,6 +11,14 @@ class GatewayStatusError extends Error {
 
   constructor(readonly gatewayStatus: number) {
     super(`The gateway responded with status ${gatewayStatus}`);
+  }
+}
+
+class GatewayResponseTooLargeError extends Error {
+  override name = 'GatewayResponseTooLargeError';
+
+  constructor() {
+    super(`The gateway's response exceeds ${MAX_RESPONSE_BYTES} bytes`);
   }
 }
 
@@ -30,7 +39,20 @@ export async function postToGateway(
     redirect: 'error',
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   });
-  const text = await response.text();
-  if (!response.ok) throw new GatewayStatusError(response.status);
-  return text;
+  if (response.ok) return readResponseText(response);
+  await response.body?.cancel();
+  throw new GatewayStatusError(response.status);
+}
+
+async function readResponseText({ body }: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  // Leaving the loop by an error cancels the download.
+  for await (const chunk of body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_RESPONSE_BYTES)
+      throw new GatewayResponseTooLargeError();
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
 }
