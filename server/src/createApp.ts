@@ -15,9 +15,11 @@ import { registerHomeRoutes } from './home/routes';
 import { createAppVersionCheck } from './http/appVersion';
 import { createErrorHandler } from './http/errorHandler';
 import { registerHealthRoutes } from './http/healthRoutes';
+import { createRequestLog } from './http/requestLog';
 import { createRouteRegistry, type ApiName } from './http/routeRegistry';
 import { registerLedgerRoutes } from './ledger/routes';
 import { registerLimitRoutes } from './limits/routes';
+import { recordRequestDuration } from './metrics/processMetrics';
 import { registerPaymentRoutes } from './payments/routes';
 import { registerPayrollRoutes } from './payroll/routes';
 import { registerProviderRoutes } from './provider/routes';
@@ -42,6 +44,8 @@ export function createApp(
   const app = express();
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
+  app.use(createRequestLog(context.logger));
+  app.use(recordRequestDuration);
   app.use(helmet());
   app.use((_request, response, next) => {
     // The phone's HTTP cache would keep salary data after sign-out.

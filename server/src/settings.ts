@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { DEFAULT_POOL_SIZE } from './database/pool';
+import { appVersionSchema } from './http/appVersion';
+import { splitApiKeys } from './http/authentication';
+import { API_NAMES } from './http/routeRegistry';
+
+const SERVER_ROLES = [...API_NAMES, 'workers'] as const;
+const MIN_API_KEY_LENGTH = 32;
 
 const requiredText = z.string('is missing').trim().min(1, 'is missing');
 const requiredInteger = requiredText
   .regex(/^\d+$/, 'must be a non-negative integer')
   .transform(Number);
+const port = requiredInteger.pipe(z.int().max(65_535));
 const gatewayUrl = requiredText.pipe(
   z
     .url()
@@ -14,32 +21,58 @@ const gatewayUrl = requiredText.pipe(
     )
 );
 
-const settingsSchema = z.object({
-  DATABASE_URL: requiredText,
+const serverRoles = requiredText
+  .transform((text) => text.split(/\s*,\s*/))
+  .pipe(z.array(z.enum(SERVER_ROLES)));
+const apiKeys = requiredText.pipe(
+  z
+    .string()
+    .refine(
+      (text) =>
+        splitApiKeys(text).every((key) => key.length >= MIN_API_KEY_LENGTH),
+      `must have at least ${MIN_API_KEY_LENGTH} characters in each key`
+    )
+    .refine(
+      (text) => splitApiKeys(text).every((key) => !/\s/.test(key)),
+      'must separate its keys with commas'
+    )
+);
+
+export const migrationSettingsSchema = z.object({ DATABASE_URL: requiredText });
+
+export const serverSettingsSchema = migrationSettingsSchema.extend({
   DATABASE_POOL_SIZE: requiredInteger
     .pipe(z.int().min(2))
     .default(DEFAULT_POOL_SIZE),
   HOST: requiredText.default('0.0.0.0'),
-  PORT: requiredInteger.pipe(z.int().max(65_535)).default(3000),
+  PORT: port.default(3000),
+  SERVER_ROLES: serverRoles.default([...SERVER_ROLES]),
+  MIGRATE_ON_START: z.stringbool().default(true),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  METRICS_HOST: requiredText.default('127.0.0.1'),
+  // No default: a fixed port would stop a second instance on the same host from starting.
+  METRICS_PORT: port.optional(),
+  MIN_APP_VERSION: appVersionSchema.optional(),
   // No default: a wrong count either merges all clients into one rate limit or lets them forge addresses.
   TRUSTED_PROXY_COUNT: requiredInteger,
-  PROVIDER_API_KEY: requiredText.pipe(
-    z.string().min(32, 'must have at least 32 characters')
-  ),
+  PROVIDER_API_KEY: apiKeys,
   PAYMENT_GATEWAY_URL: gatewayUrl,
   PAYMENT_GATEWAY_API_KEY: requiredText,
   SMS_GATEWAY_URL: gatewayUrl,
   SMS_GATEWAY_API_KEY: requiredText,
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type ServerSettings = z.infer<typeof serverSettingsSchema>;
 
 /** Throws one error that names every missing or invalid variable. */
-export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
-  const result = settingsSchema.safeParse(environment);
+export function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv
+): Settings {
+  const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const lines = result.error.issues.map(
-    ({ path, message }) => `  ${path.join('.')}: ${message}`
+    ({ path, message }) => `  ${String(path[0])}: ${message}`
   );
   throw new Error(
     ['Invalid settings (see docs/deployment.md):', ...lines].join('\n')

@@ -1,14 +1,16 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 
 /** Forwards a loopback port to PostgreSQL, so that a test can cut off one server process. */
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = [];
   const server = createServer((socket) => {
-    sockets.push(socket);
-    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => {});
+    const databaseSocket = connect(Number(port || 5432), hostname);
+    sockets.push(socket, databaseSocket);
+    socket.on('error', () => databaseSocket.destroy());
+    databaseSocket.on('error', () => socket.destroy());
+    socket.pipe(databaseSocket).pipe(socket);
   });
   const listenOnPort = (proxyPort) =>
     once(server.listen(proxyPort, '127.0.0.1'), 'listening');
@@ -19,6 +21,10 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     databaseUrl: proxyUrl.href,
     restart: () => listenOnPort(Number(proxyUrl.port)),
+    /** Stops forwarding on the open connections, without closing them. New ones work. */
+    silenceConnections() {
+      for (const socket of sockets) socket.unpipe();
+    },
     async stop() {
       server.close();
       for (const socket of sockets) socket.destroy();

@@ -29,7 +29,10 @@ beforeEach(async () => {
 async function findLoggedSecrets(...secrets) {
   await server.sendSignal('SIGTERM');
   // These fields could contain any 6 digits by chance.
-  const output = server.output.replace(/"(time|pid|hostname)":[^,]+/g, '');
+  const output = server.output.replace(
+    /"(time|pid|hostname|requestId)":[^,]+/g,
+    ''
+  );
   const { settings } = environment;
   return [
     ...secrets,
@@ -38,6 +41,16 @@ async function findLoggedSecrets(...secrets) {
     settings.PROVIDER_API_KEY,
     settings.SMS_GATEWAY_API_KEY,
   ].filter((secret) => output.includes(secret));
+}
+
+function waitForLogLine(fields) {
+  return waitUntil(() =>
+    server.output
+      .split('\n')
+      .slice(0, -1)
+      .map((line) => JSON.parse(line))
+      .find((line) => expect.objectContaining(fields).asymmetricMatch(line))
+  );
 }
 
 /** Makes each write to `tableName` fail with an error that quotes the row, during `sendRequest`. */
@@ -52,6 +65,42 @@ async function sendWithFailingWrites(tableName, sendRequest) {
   return response;
 }
 
+test('a request is logged by route pattern, under the id in its X-Request-Id', async () => {
+  const { headers } = await createHttpClient(server.url).get('/advances/1?a=2');
+
+  expect(await waitForLogLine({ msg: 'request completed' })).toEqual({
+    level: 30,
+    time: expect.any(Number),
+    pid: expect.any(Number),
+    hostname: expect.any(String),
+    requestId: headers['x-request-id'],
+    method: 'GET',
+    route: '/advances/:id',
+    status: 401,
+    durationMs: expect.any(Number),
+    msg: 'request completed',
+  });
+});
+
+test('a UUID in the X-Request-Id of a request becomes its id', async () => {
+  const { headers } = await createHttpClient(server.url)
+    .get('/health')
+    .set('X-Request-Id', '0b0e6f0e-3c1b-4f5a-9d55-0d6f8f1c2a10');
+
+  expect(headers['x-request-id']).toBe('0b0e6f0e-3c1b-4f5a-9d55-0d6f8f1c2a10');
+});
+
+test("a failure is logged with its request's id", async () => {
+  const { headers } = await sendWithFailingWrites('sms_codes', () =>
+    auth.requestCode(identity)
+  );
+
+  expect(await waitForLogLine({ msg: 'Request failed' })).toMatchObject({
+    requestId: headers['x-request-id'],
+    error: { code: 'P0001' },
+  });
+});
+
 test('accepted, refused and malformed requests log no secret', async () => {
   const credentials = generateCredentials();
   const code = await auth.receiveCode(identity);
@@ -65,7 +114,7 @@ test('accepted, refused and malformed requests log no secret', async () => {
     .type('json')
     .send(`{"cpf":x${identity.cpf}}`);
   await http.get(`/advances/${identity.cpf}?phone=${identity.phone}`);
-  await http.get(`/${identity.cpf}`);
+  await http.get(`/${identity.cpf}`).set('X-Request-Id', identity.cpf);
   const { accessToken } = await requireSuccess(auth.refreshTokens(tokens));
   await auth.signOut(tokens);
   await auth.requestAccount(tokens);

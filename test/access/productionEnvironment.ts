@@ -4,6 +4,8 @@ import { createLogger } from '../../server/src/logger';
 import { startFakeGateways } from '../support/fakeGateways';
 import {
   buildProductionSettings,
+  killProductionServers,
+  spawnProductionServer,
   startProductionServer,
 } from '../support/productionServer';
 
@@ -11,17 +13,26 @@ import {
 export function setUpProductionEnvironment() {
   const environment = {
     /** Starts a process, and returns it in the form that the factories and `createAuthClient` take. */
-    async startServer(settingOverrides) {
+    async startServer(settingOverrides, launch) {
       const { settings, pool, gateways } = environment;
-      const server = await startProductionServer({
-        ...settings,
-        ...settingOverrides,
-      });
+      const server = await startProductionServer(
+        { ...settings, ...settingOverrides },
+        launch
+      );
       return Object.assign(server, {
         pool,
         smsGateway: gateways.sms,
         clock: { getTime: () => new Date() },
       });
+    },
+
+    async runUntilExit(settingOverrides) {
+      const server = spawnProductionServer({
+        ...environment.settings,
+        ...settingOverrides,
+      });
+      const { exitCode } = await server.waitForExit();
+      return { exitCode, output: server.output };
     },
   };
 
@@ -36,6 +47,8 @@ export function setUpProductionEnvironment() {
     );
     environment.pool = createPool(databaseUrl, createLogger('silent'), 2);
   });
+
+  afterEach(killProductionServers);
 
   afterAll(async () => {
     await environment.gateways.stop();

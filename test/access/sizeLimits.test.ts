@@ -13,7 +13,7 @@ const listEntriesWithBody = (endpoints) =>
 async function getBoundaryStatuses(endpoint, token, limitBytes) {
   const statuses = [];
   for (const byteCount of [limitBytes, limitBytes + 1]) {
-    const body = { text: 'a'.repeat(byteCount - '{"text":""}'.length) };
+    const body = ['a'.repeat(byteCount - '[""]'.length)];
     statuses.push(
       (await sendEndpointRequest(server, endpoint, { token, body })).status
     );
@@ -66,6 +66,25 @@ test.each([
     expect(body.errors).toEqual([{ field, reason: expect.any(String) }]);
   }
 );
+
+test.each([
+  ['nested arrays', () => '['.repeat(1e7) + ']'.repeat(1e7)],
+  ['empty objects', () => `[${'{},'.repeat(6e6)}{}]`],
+  ['numbers', () => `[${'0,'.repeat(1e7)}0]`],
+])('a close with up to 20 MB of %s gets 413', async (_name, buildJson) => {
+  const { status, body } = await sendEndpointRequest(
+    server,
+    providerEndpoints.closePayrollRun,
+    { token: PROVIDER_API_KEY }
+  )
+    .type('json')
+    .send(`{"results":${buildJson()}}`);
+
+  expect([status, body.message]).toEqual([
+    413,
+    'The request body exceeds 1000000 JSON values',
+  ]);
+});
 
 test.each([
   [1_000_000_000, 422],

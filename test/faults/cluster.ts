@@ -21,9 +21,9 @@ export async function createCluster() {
   return {
     pool,
     servers,
-    provider: gateways.payment,
+    gateway: gateways.payment,
 
-    /** The path of each server's gateway URL is its index, which identifies it to the provider. */
+    /** The path of each server's gateway URL is its index, which identifies it to the gateway. */
     async startServer(serverIndex) {
       servers[serverIndex] = await startProductionServer({
         ...settings,

@@ -1,31 +1,28 @@
 import { waitUntil } from '../support/waitUntil';
 import { SERVER_INDEXES } from './cluster';
-import { selectProviderBehavior } from './providerFaults';
+import { selectGatewayBehavior } from './gatewayFaults';
 
-/** Takes over the provider's behavior, and records every fault that it causes in `log`. */
+/** Takes over the gateway's behavior, and records every fault that it causes in `log`. */
 export function createFaultInjector(cluster, advances) {
   const indexById = new Map(advances.map(({ id, index }) => [id, index]));
   const log = {
-    providerFaults: new Set(),
+    gatewayFaults: new Set(),
     submissionTimesById: new Map(advances.map(({ id }) => [id, []])),
-    /** `{ id, killedAt }` of each payout whose worker was killed during the provider call. */
+    /** `{ id, killedAt }` of each payout whose worker was killed during the gateway call. */
     interruptedPayouts: [],
     exitSignals: [],
     terminatedConnectionCount: 0,
   };
   const submissionInterceptors = [];
 
-  cluster.provider.chooseBehavior = ({ id }, request) => {
+  cluster.gateway.chooseBehavior = ({ id }, request) => {
     const attemptCount = log.submissionTimesById.get(id).push(Date.now());
     const interceptSubmission = submissionInterceptors.shift();
     if (interceptSubmission)
       return interceptSubmission(id, Number(request.url.slice(1)));
 
-    const behavior = selectProviderBehavior(
-      indexById.get(id),
-      attemptCount - 1
-    );
-    if (behavior.fault) log.providerFaults.add(behavior.fault);
+    const behavior = selectGatewayBehavior(indexById.get(id), attemptCount - 1);
+    if (behavior.fault) log.gatewayFaults.add(behavior.fault);
     return behavior;
   };
 
@@ -48,7 +45,7 @@ export function createFaultInjector(cluster, advances) {
   return {
     log,
 
-    /** Kills and restarts the server that is waiting for the provider, or both servers. */
+    /** Kills and restarts the server that is waiting for the gateway, or both servers. */
     async killDuringPayout({ outcome, killsBothServers = false }) {
       const { id, serverIndex } = await holdNextSubmission(outcome);
       log.interruptedPayouts.push({ id, killedAt: Date.now() });

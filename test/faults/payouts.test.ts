@@ -1,7 +1,8 @@
 import { sumAmounts } from '@folego/core';
+import { createProviderClient } from '../support/factories';
 import { createHttpClient, requireSuccess } from '../support/httpClient';
 import { createCluster } from './cluster';
-import { PROVIDER_FAULTS } from './providerFaults';
+import { GATEWAY_FAULTS } from './gatewayFaults';
 import { runFaultScenario } from './scenario';
 import { FEE_CENTS } from './workload';
 
@@ -12,6 +13,24 @@ const sortById = (items) =>
 const listIds = (items) => items.map(({ id }) => id).sort();
 const filterRows = (status) => rows.filter((row) => row.status === status);
 const listResults = () => advances.flatMap(({ results }) => results);
+
+function readEmployerResource(name, query = {}) {
+  const path = `/employers/${employees[0].employer.id}/${name}`;
+  return requireSuccess(
+    createProviderClient(cluster.servers[0]).get(path).query(query)
+  );
+}
+
+async function listLedgerEntries(cursor) {
+  const { entries, nextCursor } = await readEmployerResource('ledger', {
+    from: '2020-01-01',
+    to: '2099-12-31',
+    cursor,
+  });
+  return nextCursor
+    ? entries.concat(await listLedgerEntries(nextCursor))
+    : entries;
+}
 
 beforeAll(async () => {
   cluster = await createCluster();
@@ -24,10 +43,13 @@ beforeAll(async () => {
 afterAll(() => cluster.stop());
 
 describe('after 2,400 advances on two servers under faults', () => {
-  test('every request is accepted in the end, and none is ever refused', () => {
+  test("every advance's last request gets 201", () => {
     expect(
       advances.filter(({ results }) => results.at(-1) === 201)
     ).toHaveLength(2400);
+  });
+
+  test('no request gets a 4xx', () => {
     expect(
       listResults().filter((result) => result >= 400 && result < 500)
     ).toEqual([]);
@@ -40,13 +62,13 @@ describe('after 2,400 advances on two servers under faults', () => {
     );
   });
 
-  test('no advance is stuck', () => {
+  test('every advance is settled', () => {
     expect(
       rows.filter(({ status }) => status !== 'paid' && status !== 'failed')
     ).toEqual([]);
   });
 
-  test('the provider paid each paid advance once, net of the fee, and nothing else', () => {
+  test('the gateway paid each paid advance once, net of the fee, and nothing else', () => {
     const expectedPayments = filterRows('paid').map(
       ({ id, amountCents, reference }) => ({
         id,
@@ -54,14 +76,48 @@ describe('after 2,400 advances on two servers under faults', () => {
         amountCents: amountCents - FEE_CENTS,
       })
     );
-    expect(sortById(cluster.provider.payments)).toMatchObject(
+    expect(sortById(cluster.gateway.payments)).toMatchObject(
       sortById(expectedPayments)
     );
   });
 
-  test('the failed advances are exactly those that the provider rejected', () => {
+  test("the ledger has one payout for each of the gateway's payments, and no other entry", async () => {
+    const entries = await listLedgerEntries();
+
+    expect(
+      sortById(
+        entries.map(({ kind, withdrawalId, netCents, reference }) => ({
+          kind,
+          id: withdrawalId,
+          netCents,
+          reference,
+        }))
+      )
+    ).toEqual(
+      sortById(cluster.gateway.payments).map(
+        ({ id, amountCents, reference }) => ({
+          kind: 'payout',
+          id,
+          netCents: amountCents,
+          reference,
+        })
+      )
+    );
+  });
+
+  test("the outstanding total is the gateway's payments plus their fees", async () => {
+    const { payments } = cluster.gateway;
+
+    const { outstanding } = await readEmployerResource('outstanding');
+
+    expect(sumAmounts(outstanding)).toBe(
+      sumAmounts(payments) + payments.length * FEE_CENTS
+    );
+  });
+
+  test('the failed advances are exactly those that the gateway rejected', () => {
     expect(listIds(filterRows('failed'))).toEqual(
-      listIds(cluster.provider.rejections)
+      listIds(cluster.gateway.rejections)
     );
   });
 
@@ -69,7 +125,7 @@ describe('after 2,400 advances on two servers under faults', () => {
     const advanceById = new Map(
       advances.map((advance) => [advance.id, advance])
     );
-    for (const submission of cluster.provider.submissions) {
+    for (const submission of cluster.gateway.submissions) {
       const { amountCents, employeeIndex } = advanceById.get(submission.id);
       expect(submission).toMatchObject({
         amountCents: amountCents - FEE_CENTS,
@@ -79,7 +135,7 @@ describe('after 2,400 advances on two servers under faults', () => {
   });
 
   test("each employee's remaining balance is the total of their rejected advances", async () => {
-    const rejectedIds = new Set(listIds(cluster.provider.rejections));
+    const rejectedIds = new Set(listIds(cluster.gateway.rejections));
     for (const [index, { tokens }] of employees.entries()) {
       const http = createHttpClient(cluster.servers[0].url, tokens.accessToken);
       const { balances } = await requireSuccess(http.get('/home'));
@@ -113,8 +169,8 @@ describe('after 2,400 advances on two servers under faults', () => {
 });
 
 describe('each kind of fault really happened', () => {
-  test('the provider caused every one of its faults', () => {
-    expect(faultLog.providerFaults).toEqual(new Set(PROVIDER_FAULTS));
+  test('the gateway caused every one of its faults', () => {
+    expect(faultLog.gatewayFaults).toEqual(new Set(GATEWAY_FAULTS));
   });
 
   test('a kill left requests unanswered', () => {

@@ -62,7 +62,7 @@ async function submitBatch(servers, employees, batch) {
   await Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
 }
 
-/** Also returns at the deadline, so that the tests can name the payouts that are stuck. */
+/** Also returns at the deadline, so that the tests can name the unsettled payouts. */
 function waitForEmptyQueue(pool) {
   const deadline = Date.now() + SETTLEMENT_TIMEOUT_MS;
   return waitUntil(async () => {

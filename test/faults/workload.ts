@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getMonth, shiftMonth, sumAmounts } from '@folego/core';
-import { createEmployee, createEmployer } from '../support/factories';
+import { sumAmounts } from '@folego/core';
+import {
+  createEmployerWithoutCutoff,
+  createSalesperson,
+} from '../access/realDateFactories';
 import { createHttpClient } from '../support/httpClient';
 import { waitUntil } from '../support/waitUntil';
 
@@ -22,34 +25,15 @@ export function planAdvances(advanceCount) {
   }));
 }
 
-/**
- * Gives each employee a commission balance equal to the total of their `advances`. Closing this
- * month's run moves the cutoff to next month, so the balance is available on any real date.
- */
+/** Gives each employee a commission balance equal to the total of their `advances`. */
 export async function onboardEmployees(server, advances) {
-  const month = getMonth(server.clock.getTime().toISOString());
-  const employer = await createEmployer(server, {
-    timeZone: 'UTC',
-    firstPayrollMonth: month,
-    advanceCapPct: 50,
-    feePerAdvanceCents: FEE_CENTS,
-    monthlyAdvanceLimit: 100,
-  });
-  await employer.completeRun({ kind: 'monthly', month });
-
+  const employer = await createEmployerWithoutCutoff(server);
   const employees = [];
   for (let index = 0; index < EMPLOYEE_COUNT; index += 1) {
-    const employee = await createEmployee(server, {
-      employer,
-      hasWorkDays: false,
-    });
-    const totalCents = sumAmounts(
+    const balanceCents = sumAmounts(
       advances.filter(({ employeeIndex }) => employeeIndex === index)
     );
-    await employee.reportCommission(2 * totalCents, {
-      payrollMonth: shiftMonth(month, 1),
-    });
-    employees.push(employee);
+    employees.push(await createSalesperson(server, { employer, balanceCents }));
   }
   return employees;
 }

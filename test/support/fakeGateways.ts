@@ -1,4 +1,4 @@
-// HTTP payment and SMS providers on loopback, for tests of the production entry point.
+// HTTP payment and SMS gateways on loopback, for tests of the production entry point.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
@@ -6,7 +6,7 @@ import { json } from 'node:stream/consumers';
 const PAYMENT_API_KEY = 'fake-payment-gateway-api-key';
 const SMS_API_KEY = 'fake-sms-gateway-api-key';
 
-/** `settings` holds the four variables that point a production server at the two providers. */
+/** `settings` holds the four variables that point a production server at the two gateways. */
 export async function startFakeGateways() {
   const payment = await startFakePaymentGateway();
   const sms = await startFakeSmsGateway();

@@ -4,18 +4,46 @@ import path from 'node:path';
 import { PROVIDER_API_KEY } from './testServer';
 import { waitUntil } from './waitUntil';
 
-const PROJECT_ROOT = path.join(__dirname, '../..');
+export const PROJECT_ROOT = path.join(__dirname, '../..');
 const STARTUP_TIMEOUT_MS = 60_000;
 const LISTENING_LOG_LINE = /"port":(\d+),"msg":"Server is listening"/;
 
 /** Standard input ends when the test process dies, even from a signal that skips its hooks. */
 const EXIT_WITH_PARENT_MODULE =
-  'data:text/javascript,process.stdin.on("end", () => process.exit(1)).resume().unref()';
+  "data:text/javascript,process.stdin.on('end',()=>process.exit(1)).resume().unref()";
+
+const NODE_OPTIONS = [
+  '--max-old-space-size=512',
+  `--import=${EXIT_WITH_PARENT_MODULE}`,
+];
+
+const SOURCE_LAUNCH = {
+  command: [
+    process.execPath,
+    ...NODE_OPTIONS,
+    '--import=tsx',
+    'server/src/main.ts',
+  ],
+  directory: PROJECT_ROOT,
+};
+
+/** Returns a `launch` argument that runs an npm script in `directory`. */
+export function buildNpmLaunch(script, directory) {
+  const nodeOptions = `--node-options=${NODE_OPTIONS.join(' ')}`;
+  return {
+    command: ['npm', 'run', script, nodeOptions, '--no-update-notifier'],
+    directory,
+  };
+}
 
 const spawnedServers = [];
-afterAll(() =>
-  Promise.all(spawnedServers.map((server) => server.sendSignal('SIGKILL')))
-);
+afterAll(killProductionServers);
+
+export async function killProductionServers() {
+  await Promise.all(
+    spawnedServers.splice(0).map((server) => server.sendSignal('SIGKILL'))
+  );
+}
 
 /** Returns every required setting. `gateways` is the result of `startFakeGateways()`. */
 export function buildProductionSettings(databaseUrl, gateways) {
@@ -30,20 +58,19 @@ export function buildProductionSettings(databaseUrl, gateways) {
 
 /**
  * Spawns the production entry point on loopback, without waiting for it to listen.
- * Its environment is `settings` alone; an undefined value omits that variable.
+ * It inherits no setting from this process; an undefined value in `settings` omits that variable.
  */
-export function spawnProductionServer(settings) {
-  const child = spawn(
-    process.execPath,
-    [
-      '--import',
-      EXIT_WITH_PARENT_MODULE,
-      '--import',
-      'tsx',
-      'server/src/main.ts',
-    ],
-    { cwd: PROJECT_ROOT, env: { PORT: '0', ...settings, HOST: '127.0.0.1' } }
-  );
+export function spawnProductionServer(settings, launch = SOURCE_LAUNCH) {
+  const [executable, ...args] = launch.command;
+  const child = spawn(executable, args, {
+    cwd: launch.directory,
+    env: {
+      PATH: process.env.PATH,
+      PORT: '0',
+      ...settings,
+      HOST: '127.0.0.1',
+    },
+  });
   const exitStatus = once(child, 'close').then(([exitCode, signal]) => {
     server.hasExited = true;
     return { exitCode, signal };
@@ -69,8 +96,8 @@ export function spawnProductionServer(settings) {
 }
 
 /** Spawns a production server and returns it, with its `url`, once it listens. */
-export async function startProductionServer(settings) {
-  const server = spawnProductionServer(settings);
+export async function startProductionServer(settings, launch) {
+  const server = spawnProductionServer(settings, launch);
   const port = await waitUntil(() => {
     if (server.hasExited)
       throw new Error(`The server exited during startup:\n${server.output}`);

@@ -27,11 +27,12 @@ export async function startTestServer(
 ) {
   const databaseUrl = await createDatabase();
   const logger = createLogger('error');
+  const clock = createAdjustableClock();
   const context = {
     logger,
     pool: createPool(databaseUrl, logger, 6),
-    clock: createAdjustableClock(),
-    paymentGateway: createPaymentGatewayStandIn(),
+    clock,
+    paymentGateway: createPaymentGatewayStandIn(0, clock),
     smsGateway: createSmsGatewayStandIn(),
   };
   const app = createApp(context, {

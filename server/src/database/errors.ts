@@ -1,13 +1,13 @@
 import { DatabaseError } from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-/** Connection, authorization, missing database, deadlock, resource, lock timeout and shutdown SQLSTATEs. */
+/** Connection, authorization, missing database, deadlock, resource, timeout and shutdown SQLSTATEs. */
 const UNAVAILABLE_SQLSTATE = /^(08|25P03|28|3D|40P01|53|55|57)/;
 const SOCKET_ERROR_CODE =
   /^E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|NOENT)/;
 /** pg gives its own connection errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
 
 export function isUniqueViolation(error: unknown): error is DatabaseError {
   return error instanceof DatabaseError && error.code === UNIQUE_VIOLATION;
@@ -21,11 +21,15 @@ export function isDeletedAccountReference(error: unknown): boolean {
   );
 }
 
-export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
-  if (error instanceof DatabaseError)
-    return UNAVAILABLE_SQLSTATE.test(error.code ?? '');
+export function isConnectionFailure(error: NodeJS.ErrnoException): boolean {
   return (
     SOCKET_ERROR_CODE.test(error.code ?? '') ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   );
+}
+
+export function isDatabaseUnavailable(error: Error): boolean {
+  return error instanceof DatabaseError
+    ? UNAVAILABLE_SQLSTATE.test(error.code ?? '')
+    : isConnectionFailure(error);
 }

@@ -1,8 +1,13 @@
 import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
+import { isConnectionFailure } from './errors';
 
 export const DEFAULT_POOL_SIZE = 10;
 export const LOCK_TIMEOUT_MS = 10_000;
+/** Several times the longest statement of a run with 100,000 deductions. */
+const STATEMENT_TIMEOUT_MS = 30_000;
+/** PostgreSQL would have reported its own timeout by now, so the connection is dead. */
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2_000;
 
 /** The pool, or the client of an open transaction. */
 export type Queryable = Pick<PoolClient, 'query'>;
@@ -23,7 +28,12 @@ export function createPool(
     // These bound how long after its arrival a request can still move money.
     connectionTimeoutMillis: 5_000,
     lock_timeout: LOCK_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: 30_000,
+    // A failover can leave a connection open with nothing at its other end.
+    query_timeout: RESPONSE_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 5_000,
   });
   // Without both listeners, a dropped connection would terminate the process.
   const logConnectionError = (error: Error) =>
@@ -45,8 +55,12 @@ export async function runInTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Releasing with an error destroys the connection.
-    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    // Releasing with an error destroys the connection, which also ends the transaction.
+    if (isConnectionFailure(error as Error)) client.release(error as Error);
+    else
+      await client
+        .query('ROLLBACK')
+        .then(() => client.release(), client.release);
     throw error;
   }
 }

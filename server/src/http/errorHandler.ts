@@ -6,6 +6,7 @@ import {
   isDeletedAccountReference,
 } from '../database/errors';
 import { ApiError } from '../errors/apiError';
+import { describeRequest } from './requestLog';
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   VALIDATION_FAILED: 400,
@@ -79,11 +80,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { code, message, details } = convertToApiError(error);
     const status = STATUS_BY_CODE[code];
     if (status >= 500) {
-      logger.error(
-        { error, method: request.method, route: request.route?.path },
-        'Request failed'
-      );
+      logger.error({ error, ...describeRequest(request) }, 'Request failed');
     }
+    // A download that fails has already been aborted.
+    if (response.destroyed) return;
+
     const { retryAfterSeconds, ...fields } = details;
     if (retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(retryAfterSeconds));

@@ -8,6 +8,9 @@ import { readJsonBody } from './jsonBody';
 import { createProviderQueue } from './providerQueue';
 import { parseRequestBody, parseRequestPart } from './validation';
 
+/** A stalled download would otherwise keep its slot in the provider queue. */
+const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
+
 export const API_NAMES = ['employee-api', 'provider-api'] as const;
 export type ApiName = (typeof API_NAMES)[number];
 
@@ -126,8 +129,12 @@ async function sendResult(
   result: unknown
 ): Promise<void> {
   response.status(endpoint.status);
-  if (result instanceof FileResponse)
-    await pipeline(result.chunks, response.attachment(result.fileName));
+  if (result instanceof FileResponse) await sendFile(response, result);
   else if (endpoint.response) response.json(result);
   else response.end();
+}
+
+function sendFile(response: Response, file: FileResponse): Promise<void> {
+  response.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
+  return pipeline(file.chunks, response.attachment(file.fileName));
 }

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { recordWorkerPass } from '../metrics/processMetrics';
 
 export interface QueueWorker {
   /** Stops claiming jobs, and resolves once the claimed ones have finished. */
@@ -8,7 +9,7 @@ export interface QueueWorker {
 
 interface QueueWorkerOptions<Job> {
   /** Labels the worker's logs and metrics. */
-  name?: string;
+  name: string;
   logger: Logger;
   pollIntervalMs: number;
   /** Up to twice this many jobs run at once. */
@@ -35,12 +36,20 @@ export function startQueueWorker<Job>(
     runningJobs.add(runningJob);
   }
 
+  async function claimBatch(): Promise<Job[]> {
+    try {
+      const jobs = await claimJobs(batchSize);
+      recordWorkerPass(name);
+      return jobs;
+    } catch (error) {
+      logger.error({ error }, 'Claiming jobs failed');
+      return [];
+    }
+  }
+
   async function runLoop(): Promise<void> {
     while (!isStopping) {
-      const jobs = await claimJobs(batchSize).catch((error) => {
-        logger.error({ error }, 'Claiming jobs failed');
-        return [];
-      });
+      const jobs = await claimBatch();
       jobs.forEach(startJob);
       if (jobs.length < batchSize) await sleep(pollIntervalMs);
       while (runningJobs.size > batchSize) await Promise.race(runningJobs);

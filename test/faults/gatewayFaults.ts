@@ -8,19 +8,19 @@ const BEHAVIOR_BY_FAULT = {
   disconnectAfterPayment: { outcome: 'paid', delivery: 'disconnect' },
   disconnectAfterRejection: { outcome: 'rejected', delivery: 'disconnect' },
 };
-export const PROVIDER_FAULTS = Object.keys(BEHAVIOR_BY_FAULT);
+export const GATEWAY_FAULTS = Object.keys(BEHAVIOR_BY_FAULT);
 
 /** The faults that one payout meets on successive attempts. Any later attempt is answered. */
 const FAULT_SEQUENCES = [
-  ...PROVIDER_FAULTS.map((fault) => [fault]),
+  ...GATEWAY_FAULTS.map((fault) => [fault]),
   ['serverError', 'pending', 'rejection'],
   ['disconnectAfterPayment', 'serverError', 'timeout'],
 ];
 /** One advance in this many gets a fault sequence. */
 const FAULT_INTERVAL = 3;
 
-/** Returns the provider's behavior for an attempt, with the name of its `fault`, if any. */
-export function selectProviderBehavior(advanceIndex, attemptIndex) {
+/** Returns the gateway's behavior for an attempt, with the name of its `fault`, if any. */
+export function selectGatewayBehavior(advanceIndex, attemptIndex) {
   if (advanceIndex % FAULT_INTERVAL !== 0) return {};
   const sequenceIndex =
     (advanceIndex / FAULT_INTERVAL) % FAULT_SEQUENCES.length;

@@ -1,0 +1,11 @@
+import { migrateDatabase } from './database/migrate';
+import { exitWithError } from './exitWithError';
+import { createLogger } from './logger';
+import { migrationSettingsSchema, parseSettings } from './settings';
+
+async function runMigrations(): Promise<void> {
+  const { DATABASE_URL } = parseSettings(migrationSettingsSchema, process.env);
+  await migrateDatabase(DATABASE_URL, createLogger());
+}
+
+runMigrations().catch(exitWithError);
