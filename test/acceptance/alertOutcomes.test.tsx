@@ -1,6 +1,11 @@
 import { generateUniqueLine, LINE_300 } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
-import { expectText, pressButton } from './advanceSteps';
+import {
+  confirmAdvance,
+  expectText,
+  launchAsNewEmployee,
+  pressButton,
+} from './advanceSteps';
 import {
   launchBeforeReminder,
   listDisplayedTitles,
@@ -44,6 +49,40 @@ describe('an outcome that no Receipt showed', () => {
     await app.pressNotification(app.device.notifications.displayed[0]);
 
     await expectText('Pix enviado');
+  });
+});
+
+describe('after the Receipt showed an outcome', () => {
+  async function completeAdvance(expectedHeadline) {
+    const context = await launchAsNewEmployee(server);
+    await confirmAdvance();
+    await expectText(expectedHeadline);
+    await pressButton('Voltar ao início');
+    await synchronizeAlerts(context);
+    const { body } = await context.employee.http.get('/activity');
+    return { ...context, advance: body.items[0] };
+  }
+
+  test('a reversal of a deducted advance notifies the return and the credit', async () => {
+    const { app, employee, advance } = await completeAdvance('Pix enviado');
+    await employee.recordWithheld('2027-09', 20000);
+    await employee.employer.reverseWithdrawal(advance);
+    await synchronizeAlerts({ app, employee });
+
+    expect(listDisplayedTitles(app)).toEqual([
+      'Antecipação devolvida',
+      'Você tem um crédito',
+    ]);
+  });
+
+  test('a rejection resolved as paid notifies the correction', async () => {
+    server.paymentGateway.mode = 'refusing';
+    const { app, employee, advance } =
+      await completeAdvance('Pagamento recusado');
+    await employee.employer.resolveWithdrawal(advance, 'paid');
+    await synchronizeAlerts({ app, employee });
+
+    expect(listDisplayedTitles(app)).toEqual(['Correção: antecipação enviada']);
   });
 });
 

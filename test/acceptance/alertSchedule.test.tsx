@@ -1,7 +1,7 @@
 import { generateUniqueLine, LINE_300 } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
 import { fillField } from './accountSteps';
-import { expectText, pressButton } from './advanceSteps';
+import { expectText, openTab, pressButton } from './advanceSteps';
 import {
   deliverTriggersAt,
   getDeviceTime,
@@ -55,6 +55,36 @@ test('editing a bill replaces its reminders', async () => {
   await saveBill();
   await expectScheduledTitles(app, ['Luz vence em 3 dias', 'Luz vence hoje']);
   expect(deliverTriggersAt(app, '23:00')).toEqual([]);
+});
+
+describe('an edit saved after an offline restart', () => {
+  async function openEditorOffline() {
+    const { app } = await launchBeforeReminder(server);
+    for (const name of ['alerts', 'bills'])
+      await app.waitForPersistedQuery(name);
+    await app.setOnline(false);
+    await app.restartApp();
+    await openTab('Contas');
+    await openBillEditor(/Energia/);
+    return app;
+  }
+
+  test('cancels the reminders of the due date that it replaces', async () => {
+    const app = await openEditorOffline();
+    await pressButton('Vencimento');
+    await app.pickDate('2027-09-20');
+    await saveBill();
+
+    await expectScheduledTitles(app, []);
+  });
+
+  test('renames the reminders of a due date that it keeps', async () => {
+    const app = await openEditorOffline();
+    await fillField('Nome da conta', 'Luz');
+    await saveBill();
+
+    await expectScheduledTitles(app, ['Luz vence em 3 dias', 'Luz vence hoje']);
+  });
 });
 
 describe('the reminders of a bill being paid say so', () => {

@@ -80,6 +80,24 @@ test('a reminder pressed behind the lock opens no discard confirmation until the
   await expectText('Sair sem salvar');
 });
 
+test("a reminder pressed over another bill's delete sheet closes the sheet", async () => {
+  const { app, employee } = await launchBeforeReminder(server);
+  await synchronizeAlerts({ app, employee });
+  fireEvent(
+    await screen.findByRole('button', { name: /Aluguel/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'delete' } }
+  );
+  await screen.findByText('Sim, excluir');
+
+  await app.pressNotification(deliverTriggersAt(app, '09:01')[0]);
+  await screen.findByText('Confirmar pagamento');
+
+  expect(
+    screen.queryByText('Sim, excluir', { includeHiddenElements: true })
+  ).toBeNull();
+});
+
 test('a payment that starts from a reminder pressed over the quiz ends on the Receipt', async () => {
   const { app } = await launchBeforeReminder(server);
   await openTab('Dicas');

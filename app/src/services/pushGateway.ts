@@ -1,4 +1,9 @@
-import { uuidSchema, type Alert, type AlertSchedule } from '@folego/core';
+import {
+  uuidSchema,
+  type Alert,
+  type AlertSchedule,
+  type CreditAlert,
+} from '@folego/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Unsubscribe } from './deviceServices';
@@ -17,7 +22,7 @@ const alertTargetSchema = z.object({
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
 /** `timestamp` is `triggerAt` on the device's clock, in milliseconds since the epoch. */
-export type TimedAlert = Alert & { timestamp: number };
+export type TimedAlert = (Alert | CreditAlert) & { timestamp: number };
 
 export interface PushGateway {
   /** Sends the device's token and time zone, unless the server already has them. */
@@ -83,7 +88,7 @@ export function createPushGateway({
         if (!data) return;
         const clockOffsetMs = dataUpdatedAt - Date.parse(data.serverTime);
         listener(
-          data.alerts.map((alert) => ({
+          [...data.alerts, ...data.creditAlerts].map((alert) => ({
             ...alert,
             timestamp: Date.parse(alert.triggerAt) + clockOffsetMs,
           }))

@@ -14,6 +14,11 @@ const baseAlertSchema = z.object({
   triggerAt: timestampSchema,
 });
 
+const withdrawalAlertSchema = baseAlertSchema.extend({
+  withdrawalId: uuidSchema,
+  type: withdrawalTypeSchema,
+});
+
 const alertSchema = z.discriminatedUnion('kind', [
   baseAlertSchema.extend({
     kind: z.literal('billReminder'),
@@ -24,20 +29,30 @@ const alertSchema = z.discriminatedUnion('kind', [
     daysUntilDue: z.int().describe('Counted from the day of triggerAt'),
     isBeingPaid: z.boolean().describe('A payment of the bill is processing'),
   }),
-  baseAlertSchema.extend({
+  withdrawalAlertSchema.extend({
     kind: z.literal('withdrawalOutcome'),
-    withdrawalId: uuidSchema,
-    type: withdrawalTypeSchema,
     outcome: z.enum(['paid', 'failed']),
+    isCorrection: z
+      .boolean()
+      .describe(
+        'It replaces the opposite outcome: the bank returned the payment, or a failed one was paid'
+      ),
     netCents: z.int(),
   }),
 ]);
 export type Alert = z.infer<typeof alertSchema>;
 
+const creditAlertSchema = withdrawalAlertSchema.extend({
+  kind: z.literal('credit'),
+  creditCents: z.int(),
+});
+export type CreditAlert = z.infer<typeof creditAlertSchema>;
+
 const alertScheduleSchema = z.object({
   currency: currencySchema,
   serverTime: timestampSchema,
   alerts: z.array(alertSchema),
+  creditAlerts: z.array(creditAlertSchema).default([]),
 });
 export type AlertSchedule = z.infer<typeof alertScheduleSchema>;
 

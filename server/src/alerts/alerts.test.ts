@@ -132,6 +132,61 @@ describe('withdrawal outcomes', () => {
   });
 });
 
+describe('3 months after an advance was deducted', () => {
+  let advance;
+
+  beforeEach(async () => {
+    advance = await employee.drawAdvance();
+    await employee.recordWithheld('2027-09', 20000);
+    server.clock.setTime(new Date('2027-12-10T12:00:00Z'));
+  });
+
+  async function listCreditAlerts() {
+    return (await requireSuccess(employee.http.get('/alerts'))).creditAlerts;
+  }
+
+  test('its outcome is omitted', async () => {
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  test('a reversal is listed as a correction to failed', async () => {
+    await employee.employer.reverseWithdrawal(advance);
+    expect(await listAlerts()).toMatchObject([
+      { withdrawalId: advance.id, outcome: 'failed', isCorrection: true },
+    ]);
+  });
+
+  test('a reversal resolved as paid is listed as a correction to paid', async () => {
+    await employee.employer.reverseWithdrawal(advance);
+    await employee.employer.resolveWithdrawal(advance, 'paid');
+    expect(await listAlerts()).toMatchObject([
+      { outcome: 'paid', isCorrection: true },
+    ]);
+  });
+
+  test('a credit is listed with its amount', async () => {
+    await employee.recordAdjustment('repayment', 5000, advance.id);
+    expect(await listCreditAlerts()).toMatchObject([
+      { withdrawalId: advance.id, creditCents: 5000 },
+    ]);
+  });
+
+  test('a refunded credit is omitted', async () => {
+    await employee.recordAdjustment('repayment', 5000, advance.id);
+    await employee.recordAdjustment('refund', 5000);
+    expect(await listCreditAlerts()).toEqual([]);
+  });
+
+  test('a reversal gives no alerts 2 days later', async () => {
+    await employee.employer.reverseWithdrawal(advance);
+    server.clock.setTime(new Date('2027-12-12T12:00:00Z'));
+    expect(await requireSuccess(employee.http.get('/alerts'))).toMatchObject({
+      alerts: [],
+      creditAlerts: [],
+    });
+  });
+});
+
 test.each([
   [{ billReminders: false, paymentUpdates: true }, 'withdrawalOutcome'],
   [{ billReminders: true, paymentUpdates: false }, 'billReminder'],

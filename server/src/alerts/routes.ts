@@ -3,16 +3,8 @@ import type { ServerContext } from '../context';
 import { assertKnownTimeZone } from '../database/timeZones';
 import type { RouteRegistry } from '../http/routeRegistry';
 import { requireLinkedEmployment } from '../sessions/session';
-import { selectAlerts, updatePushToken } from './repository';
-
-const MIN_HISTORY_MS = 24 * 60 * 60_000;
-
-function getStartTime(now: Date, since: string | undefined): Date {
-  const defaultTime = now.getTime() - MIN_HISTORY_MS;
-  return new Date(
-    since ? Math.min(Date.parse(since), defaultTime) : defaultTime
-  );
-}
+import { selectAlertSources, updatePushToken } from './repository';
+import { buildSchedule, getStartTime } from './schedule';
 
 export function registerAlertRoutes(
   routes: RouteRegistry,
@@ -31,16 +23,13 @@ export function registerAlertRoutes(
     async ({ session, query }) => {
       const { employerId } = requireLinkedEmployment(session);
       const now = clock.getTime();
-      const alerts = await selectAlerts(
+      const startTime = getStartTime(now, query.since);
+      const sources = await selectAlertSources(
         pool,
         { accountId: session.accountId, employerId },
-        getStartTime(now, query.since)
+        startTime
       );
-      return {
-        currency: 'BRL' as const,
-        serverTime: now.toISOString(),
-        alerts,
-      };
+      return buildSchedule(sources, startTime, now);
     }
   );
 }

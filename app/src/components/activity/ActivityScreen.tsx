@@ -20,9 +20,10 @@ import {
   ScreenTitle,
   useRefreshControl,
 } from '../ui';
+import { getRequestKind } from '../withdrawal';
 import { ActivityItem } from './components/ActivityItem';
+import { DebtOverview } from './components/DebtOverview';
 import { StatusFilters } from './components/StatusFilters';
-import { UpcomingDeductionsCard } from './components/UpcomingDeductionsCard';
 import { useActivity, type ActivityFilter } from './hooks/useActivity';
 
 export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
@@ -43,7 +44,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
   const linkedEmployment = useAccount().data?.employment;
   const hasOtherEmployer = [
     ...withdrawals,
-    ...(overview?.upcomingDeductions ?? []),
+    ...(overview?.debts.filter((debt) => debt.outstandingCents > 0) ?? []),
   ].some(
     ({ employerName }) =>
       employerName !== linkedEmployment?.agreement.employerName
@@ -56,7 +57,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
     queryClient.setQueryData(queryKeys.withdrawal(id), withdrawal);
     navigation.navigate('Receipt', {
       id,
-      kind: type === 'billPayment' ? type : 'advance',
+      kind: getRequestKind(type),
     });
   }
 
@@ -71,11 +72,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
       <RefreshFailedBanner query={query} />
       {overview && overview.items.length > 0 && (
         <>
-          <UpcomingDeductionsCard
-            deductions={overview.upcomingDeductions}
-            linkedEmploymentId={linkedEmployment?.id}
-            showsEmployer={hasOtherEmployer}
-          />
+          <DebtOverview overview={overview} showsEmployer={hasOtherEmployer} />
           <StatusFilters selectedFilter={filter} onSelect={setFilter} />
         </>
       )}

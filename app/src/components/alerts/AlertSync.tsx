@@ -21,14 +21,12 @@ import {
 /** The routes that have an `UnsavedChangesGuard`. */
 const GUARDED_ROUTES = ['BillEditor', 'PayBill', 'Quiz'] as const;
 
-const NO_DRAFTS: PendingBillDraft[] = [];
-
 interface AlertSyncProps {
-  billDrafts?: PendingBillDraft[];
+  billDrafts: PendingBillDraft[];
 }
 
 /** Keeps the device's notifications equal to the server's schedule, and opens a pressed one. */
-export function AlertSync({ billDrafts = NO_DRAFTS }: AlertSyncProps) {
+export function AlertSync({ billDrafts }: AlertSyncProps) {
   const navigation = useNavigation<AppNavigation>();
   const session = useSession();
   const [gateway] = useState(() => createPushGateway(session));

@@ -2,8 +2,10 @@ export {
   AUTHORIZATION_VERSION,
   AuthorizationNotice,
 } from './components/AuthorizationNotice';
+export { CreditBanner } from './components/CreditBanner';
 export { UnresolvedRequestBanner } from './components/UnresolvedRequestBanner';
 export { useTrackedRequests } from './hooks/useRequestTracker';
+export { useUpcomingDeductions } from './hooks/useUpcomingDeductions';
 export { useWithdrawalSubmission } from './hooks/useWithdrawalSubmission';
 export { useWithdrawalTexts } from './hooks/useWithdrawalTexts';
 export { InterruptedRequestRedirect } from './InterruptedRequestRedirect';
@@ -11,5 +13,5 @@ export { ReceiptScreen } from './ReceiptScreen';
 export { RequestTrackerProvider } from './RequestTrackerProvider';
 export { invalidateDependentQueries } from './utils/invalidateDependentQueries';
 export { STATUS_APPEARANCE } from './utils/statusAppearance';
-export type { TrackedRequest } from './utils/trackedRequest';
-export { getDisplayStatus } from './utils/withdrawalStatus';
+export { getRequestKind, type TrackedRequest } from './utils/trackedRequest';
+export { getPaymentStatus } from './utils/withdrawalStatus';

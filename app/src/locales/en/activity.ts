@@ -2,14 +2,23 @@ import type { activity as portuguese } from '../pt-BR/activity';
 
 export const activity: typeof portuguese = {
   title: 'Activity',
-  nothingOwed: 'Nothing to deduct from next payroll',
-  remainder: '{{amount}} left to deduct {{payroll}}',
+  nothingOwed: 'Nothing to deduct',
+  totalDeductions: 'Total to deduct',
   loadMore: 'Show older',
   offline: 'This is the last activity saved on your phone.',
+  statuses: {
+    processing: 'Processing',
+    paid: 'Paid out',
+    awaitingDeduction: 'Paid out · to deduct',
+    awaitingRepayment: 'Paid out · still owed',
+    repaid: 'Repaid',
+    failed: 'Failed',
+    returned: 'Returned',
+  },
   filters: {
     all: 'All',
     processing: 'Processing',
-    paid: 'Paid',
+    paid: 'Paid out',
     repaid: 'Repaid',
     failed: 'Failed',
   },

@@ -24,6 +24,14 @@ export const alerts: typeof portuguese = {
       title: 'Advance not sent',
       body: 'The bank rejected the transfer of {{amount}}. Nothing will be deducted.',
     },
+    returned: {
+      title: 'Advance returned',
+      body: 'The bank returned the transfer of {{amount}}. You owe neither that nor the fee.',
+    },
+    corrected: {
+      title: 'Correction: advance sent',
+      body: 'The bank confirmed the transfer of {{amount}}. Tap to see the deduction.',
+    },
   },
   billPayment: {
     paid: {
@@ -34,6 +42,18 @@ export const alerts: typeof portuguese = {
       title: 'The bill was not paid',
       body: 'The bank rejected the boleto of {{amount}}. The bill is still open.',
     },
+    returned: {
+      title: 'Bill payment returned',
+      body: 'The bank returned the payment of your boleto of {{amount}}. Check whether the bill is open.',
+    },
+    corrected: {
+      title: 'Correction: bill paid',
+      body: 'The bank confirmed the payment of your boleto of {{amount}}. Do not pay it again.',
+    },
+  },
+  credit: {
+    title: 'You have a credit',
+    body: 'We will pay {{amount}} back to you. Tap to see why.',
   },
   permission: {
     title: 'Notifications are off',

@@ -4,7 +4,7 @@ export const withdrawal: typeof portuguese = {
   close: 'Close',
   backToHome: 'Back to Home',
   offline: 'The status updates once you are back online.',
-  failureAdvice: 'You can try again. If it is rejected again, contact support.',
+  failureAdvice: 'You can try again. If that fails too, contact support.',
   prompt: {
     advance: 'Confirm the advance of {{amount}}',
     billPayment: 'Confirm the payment of {{amount}}',
@@ -18,12 +18,13 @@ export const withdrawal: typeof portuguese = {
   statuses: {
     processing: 'Processing',
     paid: 'Paid',
-    repaid: 'Repaid',
     failed: 'Failed',
+    returned: 'Returned',
   },
   headlines: {
     processing: 'Processing your request',
     failed: 'Payment rejected',
+    returned: 'Payment returned',
   },
   paidHeadlines: {
     pix: 'Pix sent',
@@ -53,9 +54,39 @@ export const withdrawal: typeof portuguese = {
     authCode: 'Authentication code',
   },
   deductions: {
-    past: 'Deducted {{payroll}}',
     next: 'To be deducted {{payroll}}',
     remainder: 'Left to deduct {{payroll}}',
+    excess:
+      'This deduction had already gone to your employer. If it is made, we will pay {{amount}} back to you.',
+  },
+  ledger: {
+    title: 'History of this amount',
+    entries: {
+      payout: 'Advanced',
+      deduction: 'Deducted {{payroll}}',
+      reversal: 'Returned by the bank',
+      repayment: 'Paid back to Fôlego',
+      writeOff: 'Written off',
+      refund: 'Credit paid to you',
+    },
+    corrections: {
+      deduction: 'Correction of the deduction {{payroll}}',
+      repayment: 'Payment to Fôlego voided',
+      writeOff: 'Write-off voided',
+      refund: 'Payment of the credit voided',
+    },
+  },
+  debt: {
+    outstanding: 'You owe',
+    credit: 'Credit due to you',
+    unscheduled: 'You still owe',
+    settlementAdvice:
+      'No payroll will deduct this amount. Contact us to agree on how to pay it.',
+  },
+  credit: {
+    title: 'You have a credit of {{amount}}',
+    message:
+      'We received this amount in excess and will pay it back to you. It does not add to your balance for advances.',
   },
   payrollPhrases: {
     monthly: 'from the {{month}} payroll',
@@ -105,6 +136,7 @@ export const withdrawal: typeof portuguese = {
     notSent: 'Your request for {{amount}} was not sent.',
     paid: 'All done: your request for {{amount}} was paid.',
     failed: 'Your request for {{amount}} was rejected by the bank.',
+    returned: 'Your request for {{amount}} was returned by the bank.',
   },
   openRequest: 'View request',
   blocked:

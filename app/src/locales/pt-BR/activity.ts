@@ -1,14 +1,23 @@
 export const activity = {
   title: 'Extrato',
-  nothingOwed: 'Nada a descontar na próxima folha',
-  remainder: 'Falta descontar {{amount}} {{payroll}}',
+  nothingOwed: 'Nada a descontar',
+  totalDeductions: 'Total a descontar',
   loadMore: 'Ver mais antigos',
   offline: 'Este é o último extrato salvo no seu celular.',
+  statuses: {
+    processing: 'Em processamento',
+    paid: 'Enviado',
+    awaitingDeduction: 'Enviado · a descontar',
+    awaitingRepayment: 'Enviado · falta pagar',
+    repaid: 'Quitado',
+    failed: 'Recusado',
+    returned: 'Devolvido',
+  },
   filters: {
     all: 'Todos',
     processing: 'Processando',
-    paid: 'Pagos',
-    repaid: 'Descontados',
+    paid: 'Enviados',
+    repaid: 'Quitados',
     failed: 'Recusados',
   },
   empty: {

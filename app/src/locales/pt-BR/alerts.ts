@@ -22,6 +22,14 @@ export const alerts = {
       title: 'Antecipação não enviada',
       body: 'O banco recusou o envio de {{amount}}. Nada será descontado.',
     },
+    returned: {
+      title: 'Antecipação devolvida',
+      body: 'O banco devolveu o envio de {{amount}}. Você não deve esse valor nem a tarifa.',
+    },
+    corrected: {
+      title: 'Correção: antecipação enviada',
+      body: 'O banco confirmou o envio de {{amount}}. Toque para ver o desconto.',
+    },
   },
   billPayment: {
     paid: {
@@ -32,6 +40,18 @@ export const alerts = {
       title: 'A conta não foi paga',
       body: 'O banco recusou o boleto de {{amount}}. A conta segue em aberto.',
     },
+    returned: {
+      title: 'Pagamento da conta devolvido',
+      body: 'O banco devolveu o pagamento do boleto de {{amount}}. Confira se a conta está em aberto.',
+    },
+    corrected: {
+      title: 'Correção: conta paga',
+      body: 'O banco confirmou o pagamento do boleto de {{amount}}. Não pague de novo.',
+    },
+  },
+  credit: {
+    title: 'Você tem um crédito',
+    body: 'Vamos devolver {{amount}} a você. Toque para ver o motivo.',
   },
   permission: {
     title: 'Notificações desativadas',

@@ -3,7 +3,7 @@ export const withdrawal = {
   backToHome: 'Voltar ao início',
   offline: 'A situação do pedido atualiza quando a conexão voltar.',
   failureAdvice:
-    'Você pode tentar de novo. Se for recusado outra vez, fale com o suporte.',
+    'Você pode tentar de novo. Se não der certo, fale com o suporte.',
   prompt: {
     advance: 'Confirme a antecipação de {{amount}}',
     billPayment: 'Confirme o pagamento de {{amount}}',
@@ -17,19 +17,20 @@ export const withdrawal = {
   statuses: {
     processing: 'Em processamento',
     paid: 'Pago',
-    repaid: 'Descontado',
     failed: 'Recusado',
+    returned: 'Devolvido',
   },
   headlines: {
     processing: 'Processando seu pedido',
     failed: 'Pagamento recusado',
+    returned: 'Pagamento devolvido',
   },
   paidHeadlines: {
     pix: 'Pix enviado',
     bankAccount: 'Transferência enviada',
     bill: 'Conta paga',
   },
-  repaidCaption: '{{typeName}} · já descontada',
+  repaidCaption: '{{typeName}} · quitada',
   requestedAmount: {
     advance: 'Valor pedido, antes da tarifa',
     billPayment: 'Valor da conta',
@@ -52,9 +53,39 @@ export const withdrawal = {
     authCode: 'Autenticação',
   },
   deductions: {
-    past: 'Descontado {{payroll}}',
     next: 'Desconto {{payroll}}',
     remainder: 'Falta descontar {{payroll}}',
+    excess:
+      'Esse desconto já tinha sido enviado à sua empresa. Se ele acontecer, vamos devolver {{amount}} a você.',
+  },
+  ledger: {
+    title: 'Histórico do valor',
+    entries: {
+      payout: 'Antecipado',
+      deduction: 'Descontado {{payroll}}',
+      reversal: 'Devolvido pelo banco',
+      repayment: 'Devolvido ao Fôlego',
+      writeOff: 'Cobrança dispensada',
+      refund: 'Crédito pago a você',
+    },
+    corrections: {
+      deduction: 'Correção do desconto {{payroll}}',
+      repayment: 'Devolução ao Fôlego anulada',
+      writeOff: 'Dispensa da cobrança anulada',
+      refund: 'Pagamento do crédito anulado',
+    },
+  },
+  debt: {
+    outstanding: 'Você deve',
+    credit: 'Crédito a receber',
+    unscheduled: 'Falta pagar',
+    settlementAdvice:
+      'Nenhuma folha vai descontar esse valor. Fale com a gente para combinar como pagar.',
+  },
+  credit: {
+    title: 'Você tem um crédito de {{amount}}',
+    message:
+      'Recebemos esse valor a mais e vamos devolver a você. Ele não entra no saldo para antecipar.',
   },
   payrollPhrases: {
     monthly: 'na folha de {{month}}',
@@ -104,6 +135,7 @@ export const withdrawal = {
     notSent: 'Seu pedido de {{amount}} não foi enviado.',
     paid: 'Tudo certo: seu pedido de {{amount}} foi pago.',
     failed: 'Seu pedido de {{amount}} foi recusado pelo banco.',
+    returned: 'Seu pedido de {{amount}} foi devolvido pelo banco.',
   },
   openRequest: 'Ver pedido',
   blocked:

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { spacing } from '../../../theme';
-import { AppText, Card, SplitRow, StatusBadge } from '../../ui';
-import {
-  getDisplayStatus,
-  STATUS_APPEARANCE,
-  useWithdrawalTexts,
-} from '../../withdrawal';
+import { AppText, Card, SplitRow } from '../../ui';
+import { ActivityStatusBadge } from './ActivityStatusBadge';
+import { RepaymentSummary } from './RepaymentSummary';
 
 interface ActivityItemProps {
   withdrawal: Withdrawal;
@@ -21,25 +18,9 @@ export function ActivityItem({
   showsEmployer,
   onPress,
 }: ActivityItemProps) {
-  const { t } = useTranslation(['withdrawal', 'activity']);
+  const { t } = useTranslation('withdrawal');
   const { formatDateTime } = useDateFormatter();
-  const { formatPayrollPhrase } = useWithdrawalTexts();
-  const status = getDisplayStatus(withdrawal);
-
-  function describeDeduction({ deductions, nextDeduction }: Withdrawal) {
-    const lastDeduction = deductions.at(-1);
-    if (nextDeduction) {
-      return t(lastDeduction ? 'activity:remainder' : 'deductions.next', {
-        amount: formatMoney(nextDeduction.amountCents),
-        payroll: formatPayrollPhrase(nextDeduction),
-      });
-    }
-    return (
-      lastDeduction &&
-      t('deductions.past', { payroll: formatPayrollPhrase(lastDeduction) })
-    );
-  }
-  const deductionText = describeDeduction(withdrawal);
+  const hasFailed = withdrawal.status === 'failed';
 
   return (
     <Card onPress={onPress} style={styles.item}>
@@ -49,8 +30,8 @@ export function ActivityItem({
         </AppText>
         <AppText
           variant="heading"
-          color={status === 'failed' ? 'secondaryText' : 'text'}
-          style={status === 'failed' && styles.voidAmount}
+          color={hasFailed ? 'secondaryText' : 'text'}
+          style={hasFailed && styles.voidAmount}
         >
           {formatMoney(withdrawal.amountCents)}
         </AppText>
@@ -59,14 +40,9 @@ export function ActivityItem({
         <AppText variant="detail">
           {formatDateTime(withdrawal.createdAt)}
         </AppText>
-        <StatusBadge
-          label={t(`statuses.${status}`)}
-          {...STATUS_APPEARANCE[status]}
-        />
+        <ActivityStatusBadge withdrawal={withdrawal} />
       </SplitRow>
-      {deductionText ? (
-        <AppText variant="detail">{deductionText}</AppText>
-      ) : null}
+      <RepaymentSummary withdrawal={withdrawal} />
       {showsEmployer && (
         <AppText variant="detail">{withdrawal.employerName}</AppText>
       )}

@@ -25,10 +25,12 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
   const { buildReminder, buildWithdrawalNotification } =
     useNotificationBuilder();
 
-  function isOutcomeSeen({ withdrawalId }: WithdrawalAlert) {
+  function isAlertSeen(alert: WithdrawalAlert) {
+    if (getVisibleReceiptId(navigation) === alert.withdrawalId) return true;
     return (
-      getVisibleReceiptId(navigation) === withdrawalId ||
-      requests.some(({ id, isSeen }) => id === withdrawalId && isSeen)
+      alert.kind === 'withdrawalOutcome' &&
+      !alert.isCorrection &&
+      requests.some(({ id, isSeen }) => id === alert.withdrawalId && isSeen)
     );
   }
 
@@ -37,7 +39,7 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
       { queryKey: queryKeys.withdrawal(alert.withdrawalId) },
       { cancelRefetch: false }
     );
-    if (isOutcomeSeen(alert)) return;
+    if (isAlertSeen(alert)) return;
     void invalidateDependentQueries(queryClient);
     await notifications.displayNotification(buildWithdrawalNotification(alert));
   }

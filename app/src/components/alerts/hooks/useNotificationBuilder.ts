@@ -6,7 +6,10 @@ import type {
   ScheduledNotification,
 } from '../../../services/deviceServices';
 import type { AlertTarget } from '../../../services/pushGateway';
+import { getRequestKind } from '../../withdrawal';
 import type { Reminder, WithdrawalAlert } from '../utils/planDelivery';
+
+const CORRECTIONS = { paid: 'corrected', failed: 'returned' } as const;
 
 export function useNotificationBuilder() {
   const { t } = useTranslation('alerts');
@@ -34,13 +37,18 @@ export function useNotificationBuilder() {
   function buildWithdrawalNotification(
     alert: WithdrawalAlert
   ): LocalNotification {
-    const kind = alert.type === 'billPayment' ? 'billPayment' : 'advance';
+    const kind = getRequestKind(alert.type);
+    const [textKey, cents] =
+      alert.kind === 'credit'
+        ? (['credit', alert.creditCents] as const)
+        : ([
+            `${kind}.${alert.isCorrection ? CORRECTIONS[alert.outcome] : alert.outcome}`,
+            alert.netCents,
+          ] as const);
     return {
       id: alert.id,
-      title: t(`${kind}.${alert.outcome}.title`),
-      body: t(`${kind}.${alert.outcome}.body`, {
-        amount: formatMoney(alert.netCents),
-      }),
+      title: t(`${textKey}.title`),
+      body: t(`${textKey}.body`, { amount: formatMoney(cents) }),
       data: { kind, id: alert.withdrawalId } satisfies AlertTarget,
     };
   }

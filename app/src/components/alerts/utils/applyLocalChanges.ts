@@ -2,6 +2,12 @@ import type { BillFields } from '@folego/core';
 import type { TimedAlert } from '../../../services/pushGateway';
 import type { TrackedRequest } from '../../withdrawal';
 
+const UNPAID_STATES: TrackedRequest['state'][] = [
+  'notSent',
+  'failed',
+  'returned',
+];
+
 /** An edit of a bill that the server may not have yet. */
 export interface PendingBillDraft {
   id: string;
@@ -15,7 +21,7 @@ export function applyLocalChanges(
   requests: TrackedRequest[]
 ): TimedAlert[] {
   const payingBillIds = requests.flatMap(({ request, state }) =>
-    request.kind === 'billPayment' && state !== 'notSent' && state !== 'failed'
+    request.kind === 'billPayment' && !UNPAID_STATES.includes(state)
       ? [request.billId]
       : []
   );

@@ -1,40 +1,21 @@
 import type { Withdrawal } from '@folego/core';
-import { useTranslation } from 'react-i18next';
-import { Card, MoneyRow, ValueRow } from '../../ui';
-import { useWithdrawalTexts } from '../hooks/useWithdrawalTexts';
+import { AppText, Card, MoneyRow } from '../../ui';
+import { useUpcomingDeductions } from '../hooks/useUpcomingDeductions';
 
 interface DeductionsCardProps {
   withdrawal: Withdrawal;
 }
 
-export function DeductionsCard({
-  withdrawal: { deductions, nextDeduction, laterDeduction, employerName },
-}: DeductionsCardProps) {
-  const { t } = useTranslation('withdrawal');
-  const { formatPayrollPhrase } = useWithdrawalTexts();
-  const upcomingKey = deductions.length > 0 ? 'remainder' : 'next';
-  const rows = [
-    ...deductions.map(
-      (deduction) => ({ deduction, labelKey: 'past' }) as const
-    ),
-    ...[nextDeduction, laterDeduction].flatMap((deduction) =>
-      deduction ? [{ deduction, labelKey: upcomingKey } as const] : []
-    ),
-  ];
+export function DeductionsCard({ withdrawal }: DeductionsCardProps) {
+  const { rows, excessNote } = useUpcomingDeductions(withdrawal);
   if (rows.length === 0) return null;
 
   return (
     <Card>
-      {rows.map(({ deduction, labelKey }, index) => (
-        <MoneyRow
-          key={index}
-          label={t(`deductions.${labelKey}`, {
-            payroll: formatPayrollPhrase(deduction),
-          })}
-          cents={deduction.amountCents}
-        />
+      {rows.map((row, index) => (
+        <MoneyRow key={index} {...row} />
       ))}
-      <ValueRow label={t('rows.employer')} value={employerName} />
+      {excessNote && <AppText variant="detail">{excessNote}</AppText>}
     </Card>
   );
 }

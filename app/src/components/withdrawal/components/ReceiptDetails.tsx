@@ -1,11 +1,13 @@
-import type { Withdrawal } from '@folego/core';
+import { formatMoney, type Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useErrorTranslator } from '../../../hooks/useErrorTranslator';
 import { Banner, Card, OfflineBanner, ValueRow } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
 import { getHeadlineAmount, getPaymentStatus } from '../utils/withdrawalStatus';
+import { CreditBanner } from './CreditBanner';
 import { DeductionsCard } from './DeductionsCard';
 import { DelayBanner } from './DelayBanner';
+import { LedgerCard } from './LedgerCard';
 import { ReceiptHeadline } from './ReceiptHeadline';
 import { ReceiptTimeline } from './ReceiptTimeline';
 
@@ -18,6 +20,7 @@ export function ReceiptDetails({ withdrawal, isDelayed }: ReceiptDetailsProps) {
   const { t } = useTranslation('withdrawal');
   const translateError = useErrorTranslator();
   const rows = useReceiptRows(withdrawal);
+  const { failureCode, unscheduledCents } = withdrawal;
   const status = getPaymentStatus(withdrawal);
   const title =
     status === 'paid'
@@ -39,19 +42,28 @@ export function ReceiptDetails({ withdrawal, isDelayed }: ReceiptDetailsProps) {
       />
       {status === 'processing' && <OfflineBanner message={t('offline')} />}
       {status === 'processing' && isDelayed && <DelayBanner state="accepted" />}
-      {status === 'failed' && (
+      {failureCode && (
         <Banner
           tone="error"
-          title={translateError(withdrawal.failureCode)}
+          title={translateError(failureCode)}
           message={t('failureAdvice')}
         />
       )}
+      {unscheduledCents > 0 && (
+        <Banner
+          tone="warning"
+          title={`${t('debt.unscheduled')} ${formatMoney(unscheduledCents)}`}
+          message={t('debt.settlementAdvice')}
+        />
+      )}
+      <CreditBanner creditCents={withdrawal.creditCents} />
       <ReceiptTimeline withdrawal={withdrawal} />
       <Card>
         {rows.map((row) => (
           <ValueRow key={row.label} {...row} />
         ))}
       </Card>
+      <LedgerCard withdrawal={withdrawal} />
       <DeductionsCard withdrawal={withdrawal} />
     </>
   );

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
 import { AppText, LargeAmount, TONES, useAnnouncement } from '../../ui';
 import { STATUS_APPEARANCE } from '../utils/statusAppearance';
-import type { DisplayStatus } from '../utils/withdrawalStatus';
+import type { PaymentStatus } from '../utils/withdrawalStatus';
 
 interface ReceiptHeadlineProps {
-  status: DisplayStatus;
+  status: PaymentStatus;
   title: string;
   cents: number;
   caption: string;
@@ -28,7 +28,7 @@ export function ReceiptHeadline({
       </AppText>
       <LargeAmount
         cents={cents}
-        color={status === 'failed' ? 'secondaryText' : 'text'}
+        color={tone === 'error' ? 'secondaryText' : 'text'}
       />
       <AppText variant="detail" centered>
         {caption}

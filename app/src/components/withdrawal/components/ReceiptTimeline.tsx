@@ -7,6 +7,7 @@ import { colors, sizes, spacing } from '../../../theme';
 import { getDeviceDate } from '../../../utils/dateFormatter';
 import { AppText, Card, SplitRow, TONES } from '../../ui';
 import { STATUS_APPEARANCE } from '../utils/statusAppearance';
+import { getPaymentStatus } from '../utils/withdrawalStatus';
 
 const PENDING_APPEARANCE = { tone: 'neutral', icon: Circle } as const;
 
@@ -17,10 +18,16 @@ interface ReceiptTimelineProps {
 export function ReceiptTimeline({ withdrawal }: ReceiptTimelineProps) {
   const { t } = useTranslation('withdrawal');
   const { formatDateTime, formatTimeWithSeconds } = useDateFormatter();
-  const { createdAt, processingAt, settledAt } = withdrawal;
-  const outcome = withdrawal.status === 'failed' ? 'failed' : 'paid';
+  const { createdAt, processingAt, settledAt, entries } = withdrawal;
+  const status = getPaymentStatus(withdrawal);
+  const outcome = status === 'failed' ? 'failed' : 'paid';
+  const returnedAt =
+    status === 'returned'
+      ? entries.filter(({ kind }) => kind === 'reversal').at(-1)?.createdAt
+      : undefined;
   const spansDays =
-    getDeviceDate(createdAt) !== getDeviceDate(settledAt ?? createdAt);
+    getDeviceDate(createdAt) !==
+    getDeviceDate(returnedAt ?? settledAt ?? createdAt);
   const formatTimestamp = spansDays ? formatDateTime : formatTimeWithSeconds;
 
   const steps = [
@@ -45,6 +52,15 @@ export function ReceiptTimeline({ withdrawal }: ReceiptTimelineProps) {
           timestamp: null,
           ...PENDING_APPEARANCE,
         },
+    ...(returnedAt
+      ? [
+          {
+            label: t('statuses.returned'),
+            timestamp: returnedAt,
+            ...STATUS_APPEARANCE.returned,
+          },
+        ]
+      : []),
   ];
 
   return (

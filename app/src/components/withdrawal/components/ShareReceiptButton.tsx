@@ -2,7 +2,6 @@ import { formatMoney, type Withdrawal } from '@folego/core';
 import { useMutation } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { Button, InlineError } from '../../ui';
 import { useReceiptRows } from '../hooks/useReceiptRows';
@@ -15,7 +14,6 @@ interface ShareReceiptButtonProps {
 export function ShareReceiptButton({ withdrawal }: ShareReceiptButtonProps) {
   const { t } = useTranslation('withdrawal');
   const { share } = useServices();
-  const employeeName = useAccount().data?.employment?.employeeName ?? '';
   const sharing = useMutation({
     mutationFn: (text: string) => share.shareText(text),
   });
@@ -27,8 +25,7 @@ export function ShareReceiptButton({ withdrawal }: ShareReceiptButtonProps) {
       value: t(`statuses.${getPaymentStatus(withdrawal)}`),
     },
     { label: t('rows.net'), value: formatMoney(getHeadlineAmount(withdrawal)) },
-    { label: t('rows.employee'), value: employeeName },
-    { label: t('rows.employer'), value: withdrawal.employerName },
+    { label: t('rows.employee'), value: withdrawal.employeeName },
     ...useReceiptRows(withdrawal),
   ];
   const lines = [

@@ -50,7 +50,9 @@ export function useReceiptRows(withdrawal: Withdrawal): ReceiptRow[] {
       value: formatBoletoLine(boletoLine),
       variant: 'code',
     });
-  if (authCode)
+  rows.push({ label: t('rows.employer'), value: withdrawal.employerName });
+  // The code of a returned payment no longer proves anything.
+  if (authCode && !hasFailed)
     rows.push({ label: t('rows.authCode'), value: authCode, variant: 'code' });
   return rows;
 }

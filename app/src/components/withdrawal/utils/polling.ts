@@ -1,10 +1,9 @@
-import type { Withdrawal } from '@folego/core';
+import { isUnsettled, type Withdrawal } from '@folego/core';
 import {
   isInRequestWindow,
   isPendingRequest,
   type TrackedRequest,
 } from './trackedRequest';
-import { isSettled } from './withdrawalStatus';
 
 /** A Pix usually settles within this time. */
 const FAST_POLLING_DURATION_MS = 5000;
@@ -26,7 +25,7 @@ export function getPollingInterval(
   withdrawal: Withdrawal | undefined
 ): number | false {
   if (!request)
-    return withdrawal && !isSettled(withdrawal) ? INTERVALS_MS.normal : false;
+    return withdrawal && isUnsettled(withdrawal) ? INTERVALS_MS.normal : false;
   if (!isPendingRequest(request)) return false;
   if (request.state !== 'accepted') return INTERVALS_MS.normal;
   if (!isInRequestWindow(request.confirmedAt)) return INTERVALS_MS.slow;

@@ -1,4 +1,8 @@
-import { employeeEndpoints, REQUEST_WINDOW_MS } from '@folego/core';
+import {
+  employeeEndpoints,
+  REQUEST_WINDOW_MS,
+  type WithdrawalType,
+} from '@folego/core';
 import { z } from 'zod';
 
 const withdrawalRequestSchema = z.discriminatedUnion('kind', [
@@ -34,6 +38,7 @@ export const trackedRequestSchema = z.object({
     'notSent',
     'paid',
     'failed',
+    'returned',
   ]),
   /** Set when the server refused the last POST. */
   refusalCode: z.string().optional(),
@@ -60,6 +65,12 @@ export function getRequestAmount(request: WithdrawalRequest): number {
   return request.kind === 'advance'
     ? request.body.amountCents
     : request.body.expectedAmountCents;
+}
+
+export function getRequestKind(
+  type: WithdrawalType
+): WithdrawalRequest['kind'] {
+  return type === 'billPayment' ? type : 'advance';
 }
 
 export function getWithdrawalReference({

@@ -1,22 +1,15 @@
-import type { Withdrawal, WithdrawalStatus } from '@folego/core';
+import { isUnsettled, type Withdrawal } from '@folego/core';
 
-export type DisplayStatus = Exclude<WithdrawalStatus, 'requested'>;
+export type PaymentStatus = 'processing' | 'paid' | 'failed' | 'returned';
 
-export function getDisplayStatus({ status }: Withdrawal): DisplayStatus {
-  return status === 'requested' ? 'processing' : status;
+/** Returns the status of the payment itself, which its repayment does not change. */
+export function getPaymentStatus(withdrawal: Withdrawal): PaymentStatus {
+  if (isUnsettled(withdrawal)) return 'processing';
+  if (withdrawal.status !== 'failed') return 'paid';
+  return withdrawal.failureCode === 'PAYOUT_RETURNED' ? 'returned' : 'failed';
 }
 
-/** Returns the status of the payment itself, which a later payroll deduction does not change. */
-export function getPaymentStatus(withdrawal: Withdrawal) {
-  const status = getDisplayStatus(withdrawal);
-  return status === 'repaid' ? 'paid' : status;
-}
-
-export function isSettled(withdrawal: Withdrawal): boolean {
-  return getDisplayStatus(withdrawal) !== 'processing';
-}
-
-/** A rejected payment has no fee and no payout, so only the amount requested describes it. */
+/** A failed payment has no fee and no payout, so only the amount requested describes it. */
 export function getHeadlineAmount(withdrawal: Withdrawal): number {
   return withdrawal.status === 'failed'
     ? withdrawal.amountCents

@@ -1,0 +1,33 @@
+import {
+  formatMoney,
+  isUnsettled,
+  sumAmounts,
+  type Withdrawal,
+} from '@folego/core';
+import { useTranslation } from 'react-i18next';
+import { useWithdrawalTexts } from './useWithdrawalTexts';
+
+/** Describes the deductions ahead of a withdrawal, for its receipt and its item in Activity. */
+export function useUpcomingDeductions(withdrawal: Withdrawal) {
+  const { t } = useTranslation('withdrawal');
+  const { formatDatedPayrollPhrase } = useWithdrawalTexts();
+  const { deductions, upcomingDeductions, paySchedule } = withdrawal;
+  const labelKey = deductions.length > 0 ? 'remainder' : 'next';
+  // An open run withholds its frozen amount even after a reversal or a repayment.
+  const excessCents = isUnsettled(withdrawal)
+    ? 0
+    : sumAmounts(upcomingDeductions) - withdrawal.outstandingCents;
+
+  return {
+    rows: upcomingDeductions.map((deduction) => ({
+      label: t(`deductions.${labelKey}`, {
+        payroll: formatDatedPayrollPhrase(deduction, paySchedule),
+      }),
+      cents: deduction.amountCents,
+    })),
+    excessNote:
+      excessCents > 0
+        ? t('deductions.excess', { amount: formatMoney(excessCents) })
+        : null,
+  };
+}
