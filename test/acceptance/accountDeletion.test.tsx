@@ -13,7 +13,8 @@ import {
 import { expectRows, expectText, pressButton } from './advanceSteps';
 
 const DELETED_TEXT = 'Seu cadastro foi excluído.';
-const UNCONFIRMED_TEXT = /Não foi possível conectar para confirmar a exclusão/;
+const UNCONFIRMED_TEXT =
+  /^A exclusão não foi confirmada\. Não foi possível conectar/;
 
 const server = setUpTestServer();
 

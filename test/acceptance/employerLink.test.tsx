@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createAccount,
   createEmployee,
@@ -177,6 +177,20 @@ describe('on Home after a termination', () => {
     await pressButton('Usar o contrato ativo');
 
     await expectText('R$ 250,00');
+  });
+
+  test('the offer is withdrawn once that employment has ended too', async () => {
+    const employee = await createTerminatedEmployee();
+    const bakeryEmployee = await addBakeryEmployment(employee);
+    await renderApp(server, { tokens: employee.tokens });
+    await expectText('Você tem um contrato ativo');
+    await bakeryEmployee.updateEmployment({ status: 'terminated' });
+
+    await pullToRefresh();
+
+    await waitFor(() =>
+      expect(screen.queryByText('Você tem um contrato ativo')).toBeNull()
+    );
   });
 
   test('a rehire is offered after a refresh', async () => {

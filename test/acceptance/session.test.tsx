@@ -142,7 +142,7 @@ test.each([
   await expectText('R$ 400,00');
 });
 
-test('a corrupt cache is discarded, and Home loads from the server', async () => {
+test('with a corrupt cache, Home loads from the server', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   jest.spyOn(console, 'warn').mockImplementation();
   const { app } = await launchAsNewEmployee(server);

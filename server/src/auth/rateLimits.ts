@@ -26,28 +26,35 @@ export async function consumeRateLimit(
   limitName: LimitName,
   subject: string
 ): Promise<void> {
-  const refusal = await tryConsumeRateLimit(database, limitName, subject);
-  if (!refusal) return;
+  const { isAllowed, retryAfterSeconds } = await tryConsumeRateLimit(
+    database,
+    limitName,
+    subject
+  );
+  if (isAllowed) return;
   const { points, duration } = RATE_LIMITS[limitName];
   throw new ApiError(
     'RATE_LIMITED',
     `${limitName} is limited to ${points} in ${duration} seconds`,
-    refusal
+    { retryAfterSeconds }
   );
 }
 
-/** Counts one request by `subject`. Returns null if it is within the limit. */
+/** Like `consumeRateLimit`, but returns the decision instead of throwing. */
 export async function tryConsumeRateLimit(
   database: Queryable,
   limitName: LimitName,
   subject: string
-): Promise<{ retryAfterSeconds: number } | null> {
+): Promise<{ isAllowed: boolean; retryAfterSeconds?: number }> {
   try {
     await createLimiter(database, limitName).consume(hashSubject(subject));
-    return null;
+    return { isAllowed: true };
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
-    return { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) };
+    return {
+      isAllowed: false,
+      retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
+    };
   }
 }
 

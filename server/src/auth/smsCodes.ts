@@ -35,11 +35,13 @@ export async function requestSmsCode(
 
   // Requests under other CPFs can neither flood a phone nor use up its owner's codes.
   const isUnmatched = !(await hasEmployment(pool, identity));
-  if (
-    isUnmatched &&
-    (await tryConsumeRateLimit(pool, 'unmatchedSmsPerPhone', phone))
-  ) {
-    return simulateCodeDelivery(context, identity);
+  if (isUnmatched) {
+    const { isAllowed } = await tryConsumeRateLimit(
+      pool,
+      'unmatchedSmsPerPhone',
+      phone
+    );
+    if (!isAllowed) return simulateCodeDelivery(context, identity);
   }
 
   const code = generateCode();

@@ -18,7 +18,7 @@ const FEATURES = [
 ] as const;
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'errors']);
   const { signOutReason } = useSignIn();
 
   return (
@@ -41,7 +41,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
       {signOutReason && signOutReason !== 'requested' && (
         <Banner
           tone={signOutReason === 'accountDeleted' ? 'success' : 'warning'}
-          message={t(`welcome.signOutReasons.${signOutReason}`)}
+          message={t(
+            signOutReason === 'expired'
+              ? 'errors:UNAUTHENTICATED'
+              : `welcome.signOutReasons.${signOutReason}`
+          )}
         />
       )}
       <View style={styles.introduction}>

@@ -46,10 +46,10 @@ export function AccountDeletionScreen() {
       )}
       <AmountOwedCard account={account} />
       <Card title={t('deletion.erasedTitle')}>
-        <AppText color="secondaryText">{t('deletion.erasedMessage')}</AppText>
+        <AppText variant="detail">{t('deletion.erasedMessage')}</AppText>
       </Card>
       <Card title={t('deletion.keptTitle')}>
-        <AppText color="secondaryText">{t('deletion.keptMessage')}</AppText>
+        <AppText variant="detail">{t('deletion.keptMessage')}</AppText>
       </Card>
       <SupportLink />
       <DeletionModal

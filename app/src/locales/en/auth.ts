@@ -26,7 +26,6 @@ export const auth: typeof portuguese = {
     signInWithSms: 'Sign in with CPF and phone',
     signInWithPassword: 'Sign in with password',
     signOutReasons: {
-      expired: 'Your session has expired. Sign in again to continue.',
       accountDeleted: 'Your account was deleted.',
       signedInElsewhere:
         'Your account was opened on another phone. If that was not you, contact support now.',

@@ -113,6 +113,6 @@ export const profile: typeof portuguese = {
       'This cannot be undone. You will be signed out on every phone.',
     confirmOwed: 'You will still owe {{amount}}.',
     confirm: 'Delete permanently',
-    unconfirmed: 'We could not connect to confirm the deletion. Try again.',
+    unconfirmed: 'The deletion was not confirmed. {{reason}}',
   },
 };

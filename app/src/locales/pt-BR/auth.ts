@@ -24,7 +24,6 @@ export const auth = {
     signInWithSms: 'Entrar com CPF e celular',
     signInWithPassword: 'Entrar com e-mail e senha',
     signOutReasons: {
-      expired: 'Seu acesso expirou. Entre de novo para continuar.',
       accountDeleted: 'Seu cadastro foi excluído.',
       signedInElsewhere:
         'Seu cadastro foi aberto em outro celular. Se não foi você, fale agora com o suporte.',

@@ -112,7 +112,6 @@ export const profile = {
       'Não dá para desfazer. Você sai do Fôlego em todos os celulares.',
     confirmOwed: 'Você continua devendo {{amount}}.',
     confirm: 'Excluir de vez',
-    unconfirmed:
-      'Não foi possível conectar para confirmar a exclusão. Tente de novo.',
+    unconfirmed: 'A exclusão não foi confirmada. {{reason}}',
   },
 };

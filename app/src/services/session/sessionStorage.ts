@@ -16,7 +16,7 @@ export async function writeStoredSession(
   await keyValueStore.setItem(SESSION_MARKER_KEY, 'true');
 }
 
-/** Never rejects: if one store fails, `readStoredSession` finishes the job on the next launch. */
+/** Never rejects: if one store fails, `readStoredSession` clears it on the next launch. */
 export async function clearStoredSession(
   services: DeviceServices
 ): Promise<void> {

@@ -25,6 +25,8 @@ export function useAccountDeletion() {
     needsSmsVerification: hasErrorCode(error, 'SMS_VERIFICATION_REQUIRED'),
     errorMessage:
       error &&
-      (isRefusal(error) ? translateError(error) : t('deletion.unconfirmed')),
+      (isRefusal(error)
+        ? translateError(error)
+        : t('deletion.unconfirmed', { reason: translateError(error) })),
   };
 }
