@@ -16,7 +16,7 @@ export interface AdjustmentRow {
 export interface AdjustableWithdrawal {
   id: string;
   ledgerTotalCents: number;
-  isSettled: boolean;
+  hasPayout: boolean;
 }
 
 export async function findAdjustment(
@@ -85,7 +85,7 @@ export async function selectAdjustableWithdrawals(
   withdrawalId: string | null
 ): Promise<AdjustableWithdrawal[]> {
   const { rows } = await client.query<AdjustableWithdrawal>(
-    `SELECT id, ledger_total_cents AS "ledgerTotalCents", settled_at IS NOT NULL AS "isSettled"
+    `SELECT id, ledger_total_cents AS "ledgerTotalCents", auth_code IS NOT NULL AS "hasPayout"
      FROM withdrawals
      WHERE employer_id = $1 AND employment_id = $2
        AND (id = $3 OR ($3 IS NULL AND ledger_total_cents <> 0))

@@ -131,13 +131,17 @@ test("a coworker's withdrawal is not found", async () => {
   ).toBe(404);
 });
 
-test('a withdrawal that is still processing cannot be repaid', async () => {
-  server.paymentGateway.mode = 'slow';
-  const { id } = (await employee.requestAdvance({ type: 'thirteenth' })).body;
-  expect(
-    (await employer.putAdjustment({ ...REPAYMENT, withdrawalId: id })).body.code
-  ).toBe('LEDGER_CONFLICT');
-});
+test.each(['slow', 'refusing'])(
+  'a withdrawal sent to a %s gateway cannot be repaid',
+  async (mode) => {
+    server.paymentGateway.mode = mode;
+    const { id } = (await employee.requestAdvance({ type: 'thirteenth' })).body;
+    expect(
+      (await employer.putAdjustment({ ...REPAYMENT, withdrawalId: id })).body
+        .code
+    ).toBe('LEDGER_CONFLICT');
+  }
+);
 
 test('a misspelled withdrawalId is refused instead of adjusting the oldest withdrawal', async () => {
   const { body } = await employer.putAdjustment({

@@ -131,10 +131,10 @@ function assertAdjustable(
       'NOT_FOUND',
       `Employment "${employmentId}" has no withdrawal ${withdrawalId}`
     );
-  if (!withdrawal.isSettled)
+  if (!withdrawal.hasPayout)
     throw createLedgerConflict(
       'withdrawalId',
-      'is still processing; resolve it first'
+      'was not paid out; if it was, resolve it as paid first'
     );
 }
 

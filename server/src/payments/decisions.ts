@@ -1,4 +1,5 @@
 // The outcomes that the provider records when the gateway gave none, or the bank changed one.
+import { isDeepStrictEqual } from 'node:util';
 import { getNetPayout, isUnsettled } from '@folego/core';
 import type { Decision, PaymentDecision } from '@folego/core/provider';
 import type { EmployerTransaction } from '../employers/employerTransaction';
@@ -29,8 +30,7 @@ export async function reversePayment(
     reason,
     operator,
   } as const;
-  if (getOutcome(payment) === 'returned')
-    return assertRepeatedDecision(transaction, id, decision);
+  if (await isRepeatedDecision(transaction, payment, decision)) return;
   if (getOutcome(payment) !== 'paid')
     throw createLedgerConflict(
       'id',
@@ -46,8 +46,10 @@ export async function resolvePayment(
   decision: PaymentDecision & { outcome: 'paid' | 'failed' }
 ): Promise<void> {
   const payment = await requirePayment(transaction, id);
-  if (getOutcome(payment) === decision.outcome)
-    return assertRepeatedDecision(transaction, id, decision);
+  if (await isRepeatedDecision(transaction, payment, decision)) return;
+  await insertDecision(transaction, id, decision);
+  // The gateway has given this outcome meanwhile.
+  if (getOutcome(payment) === decision.outcome) return;
 
   if (decision.outcome === 'paid') {
     await recordPayout(transaction, payment, decision.reference, decision);
@@ -55,7 +57,6 @@ export async function resolvePayment(
     assertExpired(payment, transaction.now);
     await recordRejection(transaction, payment);
   }
-  await insertDecision(transaction, id, decision);
 }
 
 function getOutcome(payment: LockedPayment): PaymentDecision['outcome'] | null {
@@ -88,19 +89,32 @@ async function requirePayment(
   throw new ApiError('NOT_FOUND', `The employer has no withdrawal ${id}`);
 }
 
-/** The withdrawal already has the outcome. If the gateway gave it, there is no decision to compare. */
-async function assertRepeatedDecision(
+/** A decision has no id, so its body identifies it. A repeat must not undo a later decision. */
+async function isRepeatedDecision(
   { client }: EmployerTransaction,
-  id: string,
+  payment: LockedPayment,
   decision: PaymentDecision
-): Promise<void> {
+): Promise<boolean> {
   const { rows } = await client.query<PaymentDecision>(
     `SELECT outcome, reference, reason, operator FROM payment_decisions
-     WHERE withdrawal_id = $1 AND outcome = $2 ORDER BY id DESC LIMIT 1`,
-    [id, decision.outcome]
+     WHERE withdrawal_id = $1 AND outcome = $2 ORDER BY id DESC`,
+    [payment.id, decision.outcome]
   );
-  if (rows[0])
-    assertSameBody(rows[0], decision, `The outcome of withdrawal ${id}`);
+  if (rows[0] && getOutcome(payment) === decision.outcome) {
+    assertSameBody(
+      rows[0],
+      decision,
+      `The outcome of withdrawal ${payment.id}`
+    );
+    return true;
+  }
+  if (rows.some((row) => isDeepStrictEqual(row, decision))) {
+    throw createLedgerConflict(
+      'reason',
+      'repeats a decision that a later one has undone; a new decision needs its own reason'
+    );
+  }
+  return false;
 }
 
 async function insertDecision(

@@ -166,3 +166,39 @@ describe('a failed bill payment corrected to paid', () => {
     ).toMatchObject({ billId: null, outstandingCents: 14327 });
   });
 });
+
+test('a reversal repeated after its correction is a conflict', async () => {
+  const advance = await employee.drawAdvance();
+  await employer.reverseWithdrawal(advance);
+  await employer.resolveWithdrawal(advance, 'paid');
+
+  expect((await employer.requestReversal(advance)).body.code).toBe(
+    'LEDGER_CONFLICT'
+  );
+});
+
+test('a second reversal with its own reason is recorded', async () => {
+  const advance = await employee.drawAdvance();
+  await employer.reverseWithdrawal(advance);
+  await employer.resolveWithdrawal(advance, 'paid');
+
+  const { body } = await employer.requestReversal(advance, {
+    reason: 'Chamado 456',
+  });
+
+  expect(body.failureCode).toBe('PAYOUT_RETURNED');
+});
+
+test('resolving an advance that the gateway has paid stores the decision and no second payout', async () => {
+  const advance = await employee.drawAdvance();
+
+  const { body } = await employer.requestResolution(advance, {
+    status: 'paid',
+    reference: 'E2',
+  });
+
+  expect(body).toMatchObject({
+    entries: [{ kind: 'payout' }],
+    decisions: [{ reference: 'E2' }],
+  });
+});
