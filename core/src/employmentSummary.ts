@@ -19,17 +19,24 @@ export type EmploymentStatus = z.infer<typeof employmentStatusSchema>;
 export const destinationKindSchema = z.enum(['pix', 'bankAccount']);
 export type DestinationKind = z.infer<typeof destinationKindSchema>;
 
+const fingerprintSchema = z
+  .string()
+  .optional()
+  .describe('Tells apart two destinations with the same mask');
+
 export const maskedDestinationSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('pix'),
     keyType: z.enum(['cpf', 'cnpj', 'email', 'phone', 'evp']),
     maskedKey: z.string(),
+    fingerprint: fingerprintSchema,
   }),
   z.object({
     kind: z.literal('bankAccount'),
     bank: z.string(),
     branch: z.string(),
     maskedNumber: z.string(),
+    fingerprint: fingerprintSchema,
   }),
 ]);
 export type MaskedDestination = z.infer<typeof maskedDestinationSchema>;

@@ -144,6 +144,7 @@ describe('after the last batch on 10 September at 09:41', () => {
 test.each([
   ['ana@example.com', { status: 'requested' }],
   ['outra@example.com', { code: 'DESTINATION_CHANGED' }],
+  ['alberto@example.com', { code: 'DESTINATION_CHANGED' }],
 ])(
   'a request that expects the key ana@example.com, when payroll holds %s, gives %j',
   async (pixKey, expectedBody) => {

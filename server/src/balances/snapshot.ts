@@ -2,7 +2,7 @@ import type { EmploymentSummary } from '@folego/core';
 import type { Queryable } from '../database/pool';
 import {
   listDestinations,
-  maskDestination,
+  maskWithFingerprint,
   type AdvanceDestination,
 } from '../destinations/destinations';
 import {
@@ -62,7 +62,7 @@ function buildSnapshot(row: SnapshotRow, now: Date): EmploymentSnapshot {
   const { cpf, hasCpfPixKey } = row;
   const destinations = listDestinations(row, { cpf, hasCpfPixKey });
   return {
-    summary: buildSummary(row, destinations.map(maskDestination), now),
+    summary: buildSummary(row, destinations.map(maskWithFingerprint), now),
     destinations,
   };
 }

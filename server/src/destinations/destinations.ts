@@ -5,6 +5,7 @@ import {
   type BankAccount,
   type PixKey,
 } from '@folego/core/provider';
+import { computeSha256 } from '../hashing';
 
 export type AdvanceDestination =
   | { kind: 'pix'; keyType: PixKey['type']; key: string }
@@ -39,6 +40,18 @@ export function maskDestination(
   }
   const { kind, keyType, key } = destination;
   return { kind, keyType, maskedKey: maskPixKey(keyType, key) };
+}
+
+/** The fingerprint has 16 bits, too few to recover the masked part. */
+export function maskWithFingerprint(
+  destination: AdvanceDestination
+): MaskedDestination {
+  const maskedValue =
+    destination.kind === 'pix' ? destination.key : destination.number;
+  return {
+    ...maskDestination(destination),
+    fingerprint: computeSha256(maskedValue).toString('hex', 0, 2),
+  };
 }
 
 function maskPixKey(keyType: PixKey['type'], key: string): string {
