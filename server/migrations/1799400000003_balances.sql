@@ -30,7 +30,7 @@ ALTER TABLE employments
 UPDATE employments SET listed_phone = phone;
 CREATE INDEX employments_by_listed_phone ON employments (employer_id, listed_phone);
 
--- The holder of a placeholder number loses the employments that list it.
+-- The holder of a placeholder number loses the employments that list it, and any password.
 WITH placeholder AS (
   SELECT employer_id, phone FROM employments
   GROUP BY employer_id, phone
@@ -39,9 +39,14 @@ WITH placeholder AS (
   UPDATE employments SET phone = NULL
   FROM placeholder
   WHERE employments.employer_id = placeholder.employer_id AND employments.phone = placeholder.phone
-  RETURNING employments.id, placeholder.phone
+  RETURNING employments.cpf, placeholder.phone
 )
-UPDATE accounts SET linked_employment_id = NULL
-FROM cleared WHERE linked_employment_id = cleared.id AND accounts.phone = cleared.phone;
+UPDATE accounts SET email = NULL, password_salt = NULL, password_hash = NULL, credentials_set_at = NULL
+FROM cleared WHERE accounts.cpf = cleared.cpf AND accounts.phone = cleared.phone;
 
+UPDATE employments SET phone_before_hold = stale_links.phone
+FROM stale_links WHERE employments.id = stale_links.employment_id AND phone_before_hold IS NULL;
+
+-- Confirmed after its payroll closed, so that paycheck does not pay it.
+ALTER TABLE commissions ADD COLUMN is_late boolean NOT NULL DEFAULT false;
 CREATE INDEX commissions_pending ON commissions (employment_id) WHERE status = 'pending';

@@ -17,6 +17,8 @@ export interface CommissionEntry {
   payrollMonth: string;
   status: z.infer<typeof commissionStatusSchema>;
   amountCents: number;
+  /** Confirmed after its payroll closed. It counts again if that run is cancelled. */
+  isLate?: boolean;
 }
 
 /** A due commission counts toward the balance. */
@@ -39,6 +41,11 @@ export function summarizeCommissions(
   const lastMonth = getLastCommissionMonth(calendar.today);
   const confirmed = commissions
     .filter(({ status }) => status === 'confirmed')
+    .filter(
+      (sale) =>
+        !sale.isLate ||
+        sale.payrollMonth >= calendar.payroll.oldestUnclosedMonth
+    )
     .map(({ payrollMonth: month, amountCents }) => ({ month, amountCents }));
   return {
     dueCents: sumAmounts(

@@ -1,13 +1,12 @@
 import type { FieldError } from '../api/errors';
 import { createTextSchema } from '../api/fields';
-import { normalizePhone } from '../identifiers';
 import {
   bankAccountSchema,
   isPlaceholderAccount,
   type BankAccount,
 } from './bankAccount';
 import type { EmploymentRow } from './employmentRow';
-import { parsePixKey, type PixKey } from './pixKey';
+import { parsePixKey, readExportedPhone, type PixKey } from './pixKey';
 
 export interface Contacts {
   phone: string | null;
@@ -62,7 +61,7 @@ function readText<Value>(
 }
 
 function readPhone(text: string): ParsedField<string> {
-  const phone = normalizePhone(text);
+  const phone = readExportedPhone(text);
   if (!phone)
     return {
       value: null,
@@ -78,7 +77,12 @@ function readPixKey(
   employee: { cpf: string; phone: string | null }
 ): ParsedField<PixKey> {
   const key = parsePixKey(text, employee);
-  if ('reason' in key) return { value: null, reason: key.reason };
+  if (!key)
+    return {
+      value: null,
+      reason:
+        "is not the row's cpf or phone, a mobile number with +55, a CNPJ, an e-mail address or a random key",
+    };
   if (key.type === 'phone' && REPEATED_DIGIT_PATTERN.test(key.value))
     return { value: null, reason: 'is one digit repeated' };
   return { value: key };

@@ -14,10 +14,22 @@ import { externalIdSchema } from './fields';
 const MAX_NET_TO_GROSS_RATIO = 1.5;
 const MAX_UNKNOWN_FIELD_WARNINGS = 10;
 
-/** A spreadsheet drops a CPF's leading zeros. */
+/**
+ * A spreadsheet drops a CPF's leading zeros, and may append ".0". Punctuated text must end in both
+ * check digits, since a CPF that lost its last digit often passes as another when it is padded.
+ */
+function restoreLeadingZeros(value: string | number): string {
+  const text = String(value)
+    .trim()
+    .replace(/^(\d+)\.0$/, '$1');
+  return /^'?\d+$|-\d{2}$/.test(text)
+    ? extractDigits(text).padStart(11, '0')
+    : text;
+}
+
 export const payrollCpfSchema = z
   .union([z.string().max(200), z.int().min(0)], 'must be text or an integer')
-  .transform((value) => extractDigits(String(value)).padStart(11, '0'))
+  .transform(restoreLeadingZeros)
   .pipe(cpfSchema);
 
 /** `readContacts` reads these, so that a bad value is a warning and not a refusal. */

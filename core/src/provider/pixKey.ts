@@ -1,28 +1,22 @@
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
-import { extractDigits, normalizeCpf, normalizePhone } from '../identifiers';
+import { extractDigits, normalizePhone } from '../identifiers';
 
 export type PixKey = NonNullable<ReturnType<typeof getPixKeyInfo>>;
 
 const NUMERIC_PATTERN = /^[^a-z@]+$/i;
-/** A CPF ends in two separate check digits, or has groups of three. A phone ends in a group of four. */
-const CPF_PUNCTUATION_PATTERN = /\D\d{2}$|^\d{3}\D+\d{3}\D|^\d{3}\./;
+/** The country code, or an area code that is set apart. */
+const EXPLICIT_PHONE_PATTERN =
+  /\+|^55\D*(\d\D*){11}$|^\(0?\d{2}\)|^\d{2}[ -]9 ?\d{4}[ -]?\d{4}$/;
 
-/** Returns the key that `text` denotes, or the reason why paying it could reach another person. */
+/** Returns null if `text` is no key, or one that could be another person's. */
 export function parsePixKey(
   text: string,
   employee: { cpf: string; phone: string | null }
-): PixKey | { reason: string } {
+): PixKey | null {
   const key = NUMERIC_PATTERN.test(text)
     ? parseNumericKey(text, employee)
     : getPixKeyInfo(text);
-  if (!key)
-    return {
-      reason:
-        'is not a CPF, CNPJ, e-mail address, mobile number or random Pix key',
-    };
-  if ('type' in key && isAnotherPersonsCpf(key, employee.cpf))
-    return { reason: "is a CPF other than the row's cpf" };
-  return key;
+  return key && !isAnotherPersonsCpf(key, employee.cpf) ? key : null;
 }
 
 export function isAnotherPersonsCpf(key: PixKey, cpf: string): boolean {
@@ -32,26 +26,24 @@ export function isAnotherPersonsCpf(key: PixKey, cpf: string): boolean {
 function parseNumericKey(
   text: string,
   employee: { cpf: string; phone: string | null }
-): PixKey | { reason: string } | null {
+): PixKey | null {
   const digits = extractDigits(text);
-  const phone = normalizePhone(text);
-  if (/[+(]/.test(text)) return phone ? { type: 'phone', value: phone } : null;
+  const phone = readExportedPhone(text);
+  if (phone && EXPLICIT_PHONE_PATTERN.test(text))
+    return { type: 'phone', value: phone };
   if (digits.padStart(14, '0') === employee.cpf.padStart(14, '0'))
     return { type: 'cpf', value: employee.cpf };
+  if (phone && phone === employee.phone) return { type: 'phone', value: phone };
   // A CPF padded to 14 digits can have the check digits of a CNPJ.
   if (digits.length === 14 && !digits.startsWith('000'))
     return getPixKeyInfo(digits);
-  if (CPF_PUNCTUATION_PATTERN.test(text) || !phone) {
-    const cpf = normalizeCpf(digits);
-    return cpf ? { type: 'cpf', value: cpf } : null;
-  }
-
   // A mistyped CPF is often a valid mobile number.
-  const couldBeCpf = /^\D*0*\d{11}\D*$/.test(text);
-  return couldBeCpf && phone !== employee.phone
-    ? {
-        reason:
-          "has 11 digits that are neither the row's cpf nor its phone; write another mobile number with +55",
-      }
-    : { type: 'phone', value: phone };
+  return null;
+}
+
+/** Text punctuated as a CPF is never a phone, and the digits of a note such as "r2" are not part of one. */
+export function readExportedPhone(text: string): string | null {
+  return /\d{3}\.\d{3}\.\d{3}|\d.*[a-z].*\d/i.test(text.replace(/xx/i, ''))
+    ? null
+    : normalizePhone(text);
 }

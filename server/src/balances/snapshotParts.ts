@@ -61,11 +61,11 @@ export const SELECT_WORK_DAYS = `
   WHERE employment_id = employment.id AND month >= least(calendar.january, calendar.first_unpaid_month)`;
 
 export const SELECT_COMMISSIONS = `
-  SELECT payroll_month AS "payrollMonth", status, sum(amount_cents) AS "amountCents"
+  SELECT payroll_month AS "payrollMonth", status, is_late AS "isLate", sum(amount_cents) AS "amountCents"
   FROM commissions
-  WHERE employment_id = employment.id
+  WHERE employment_id = employment.id AND amount_cents <= employer.max_monthly_pay_cents
     AND (payroll_month >= calendar.first_unpaid_month OR status = 'pending')
-  GROUP BY payroll_month, status`;
+  GROUP BY payroll_month, status, is_late`;
 
 const SELECT_WITHDRAWAL_RUNS = `
   SELECT run.kind, run.month, frozen_cents AS "frozenCents", deducted_cents AS "deductedCents"

@@ -20,7 +20,7 @@ export async function selectCommissions(
              timezone(employer.time_zone, max(updated_at) OVER ())::date AS "lastReportedOn"
       FROM commissions commission
       JOIN employers employer ON employer.id = commission.employer_id
-      WHERE employment_id = $1 AND (
+      WHERE employment_id = $1 AND amount_cents <= employer.max_monthly_pay_cents AND (
         payroll_month >= $2
         OR status = 'pending'
         OR (status = 'cancelled' AND EXISTS (

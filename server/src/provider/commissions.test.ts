@@ -11,10 +11,12 @@ const SALE = {
   status: 'confirmed',
 };
 
+let employee;
 let employer;
 
 beforeEach(async () => {
-  ({ employer } = await createEmployee(server, { employment: { id: 'E1' } }));
+  employee = await createEmployee(server, { employment: { id: 'E1' } });
+  employer = employee.employer;
 });
 
 async function putSale(overrides) {
@@ -62,3 +64,32 @@ test.each([
     expect(await putSale()).toMatchObject({ storedCount: 1, warnings });
   }
 );
+
+test('a sale confirmed twice after its payroll closed does not raise that paycheck', async () => {
+  await employer.completeRun({ kind: 'monthly', month: '2027-09' });
+
+  await putSale();
+  await putSale();
+
+  expect((await employee.getHome()).upcomingPayments[0]).toEqual({
+    kind: 'monthly',
+    month: '2027-09',
+    estimatedCents: 300000,
+  });
+});
+
+test('a row with an equal updatedAt does not undo a cancellation', async () => {
+  const updatedAt = '2027-09-10T00:00:00-03:00';
+  await putSale({ updatedAt });
+  await putSale({ updatedAt, status: 'cancelled' });
+
+  expect((await putSale({ updatedAt })).ignoredCount).toBe(1);
+});
+
+test('a stored sale above a lowered maxMonthlyPayCents does not count', async () => {
+  await putSale({ amountCents: 2000000 });
+
+  await employer.updateAgreement({ maxMonthlyPayCents: 1000000 });
+
+  expect((await employee.getBalance('commission')).availableCents).toBe(0);
+});

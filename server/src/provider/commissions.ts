@@ -18,22 +18,24 @@ import {
   type IndexedRow,
 } from './batch';
 
+/** With an equal `updatedAt` the row may be a repeat of an earlier one, so it cannot undo a cancellation. */
 export const UPSERT_COMMISSIONS = `
-  INSERT INTO commissions (
-    employer_id, external_id, employment_id, sale_date, payroll_month, amount_cents, status, updated_at
+  INSERT INTO commissions AS stored (
+    employer_id, external_id, employment_id, sale_date, payroll_month, amount_cents, status, is_late, updated_at
   )
   SELECT $1, input.id,
          (SELECT id FROM employments WHERE employer_id = $1 AND external_id = "employmentId"),
-         "saleDate", "payrollMonth", "amountCents", status, "updatedAt"
+         "saleDate", "payrollMonth", "amountCents", status, "isLate" IS TRUE, "updatedAt"
   FROM json_to_recordset($2) AS input (
     id text, "employmentId" text, "saleDate" date, "payrollMonth" text, "amountCents" integer,
-    status commission_status, "updatedAt" timestamptz
+    status commission_status, "isLate" boolean, "updatedAt" timestamptz
   )
   ON CONFLICT (employer_id, external_id) DO UPDATE
   SET employment_id = excluded.employment_id, sale_date = excluded.sale_date,
       payroll_month = excluded.payroll_month, amount_cents = excluded.amount_cents,
-      status = excluded.status, updated_at = excluded.updated_at
-  WHERE commissions.updated_at <= excluded.updated_at`;
+      status = excluded.status, updated_at = excluded.updated_at,
+      is_late = excluded.is_late OR (stored.is_late AND stored.payroll_month = excluded.payroll_month)
+  WHERE (stored.updated_at, stored.status = 'cancelled') <= (excluded.updated_at, excluded.status = 'cancelled')`;
 
 export async function storeCommissions(
   transaction: EmployerTransaction,
@@ -49,15 +51,17 @@ export async function storeCommissions(
     ...errors,
   ]);
 
-  const warnings = [
-    ...(await findSalesOfClosedPayrolls(transaction, newestRows)),
-    ...findSalesOfDistantPayrolls(transaction, newestRows),
-  ];
+  const lateWarnings = await findLateSales(transaction, newestRows);
+  const lateIndexes = new Set(lateWarnings.map(({ index }) => index));
   const storedCount = await upsertRows(
     transaction,
     UPSERT_COMMISSIONS,
-    newestRows
+    newestRows.map((row) => ({ ...row, isLate: lateIndexes.has(row.index) }))
   );
+  const warnings = [
+    ...lateWarnings,
+    ...findSalesOfDistantPayrolls(transaction, newestRows),
+  ];
   return completeBatch(transaction, {
     rowCount: rows.length,
     storedCount,
@@ -88,7 +92,7 @@ async function validateCommissions(
 }
 
 /** Finds the rows that newly confirm a sale for a payroll that can no longer pay it. */
-async function findSalesOfClosedPayrolls(
+async function findLateSales(
   transaction: EmployerTransaction,
   rows: IndexedRow<CommissionRow>[]
 ): Promise<FieldError[]> {

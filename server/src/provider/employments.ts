@@ -26,9 +26,9 @@ import {
   type StoredVersion,
 } from './employmentRepository';
 import {
+  clearStoredPhones,
   findSharedPhones,
   removeSharedPhones,
-  unlinkSharedPhones,
 } from './sharedPhones';
 
 /** A refusal delays the dismissals in a batch, so only what cannot be stored safely is refused. */
@@ -62,12 +62,16 @@ export async function storeEmployments(
     currentRows,
     sharedPhones
   );
+  const clearings = await clearStoredPhones(transaction, sharedPhones);
   const storedCount = await upsertRows(transaction, UPSERT_EMPLOYMENTS, rows);
-  await unlinkSharedPhones(transaction, sharedPhones);
-  await applyContactChanges(
-    transaction,
-    rows.flatMap((row) => findContactChange(row, storedById.get(row.id)) ?? [])
+  const rowChanges = rows.flatMap(
+    (row) => findContactChange(row, storedById.get(row.id)) ?? []
   );
+  // A row's own change replaces the clearing of its stored phone.
+  const changeById = new Map(
+    [...clearings, ...rowChanges].map((change) => [change.employmentId, change])
+  );
+  await applyContactChanges(transaction, [...changeById.values()]);
 
   const warnings = [
     ...results.flatMap((result) => result.warnings),
@@ -86,6 +90,13 @@ function cleanRow(
   maxMonthlyPayCents: number
 ): { row: CleanEmployment; warnings: FieldError[] } {
   const { contacts, warnings } = readContacts(input);
+  const isBaseTooLow =
+    (input.thirteenthBaseCents ?? Infinity) < input.grossMonthlySalaryCents;
+  if (isBaseTooLow)
+    warnings.push({
+      field: 'thirteenthBaseCents',
+      reason: 'is below the gross, which is used instead',
+    });
   return {
     row: {
       id: input.id,
@@ -93,10 +104,11 @@ function cleanRow(
       name: input.name,
       grossMonthlySalaryCents: input.grossMonthlySalaryCents,
       netMonthlySalaryCents: input.netMonthlySalaryCents,
-      thirteenthBaseCents: input.thirteenthBaseCents,
+      thirteenthBaseCents: isBaseTooLow ? null : input.thirteenthBaseCents,
       admissionDate: input.admissionDate,
       status: input.status,
-      updatedAt: input.updatedAt,
+      // PostgreSQL would round the digits that a Date drops.
+      updatedAt: new Date(input.updatedAt).toISOString(),
       ...contacts,
     },
     warnings: [

@@ -1,7 +1,9 @@
 // A couple can share a phone. A number listed for more people is a manager's or a placeholder, and
 // its holder could draw from all of their balances.
 import type { FieldError } from '@folego/core';
+import { deleteCredentials } from '../accounts/repository';
 import type { EmployerScope } from '../employers/employerTransaction';
+import type { ContactChange } from '../employments/contactChanges';
 import type { IndexedRow } from './batch';
 import type { CleanEmployment } from './employmentRepository';
 
@@ -61,21 +63,33 @@ export function removeSharedPhones(
   return { rows: safeRows, warnings };
 }
 
-/** Does the same for the employments that earlier batches stored, and unlinks the holder's accounts. */
-export async function unlinkSharedPhones(
+/**
+ * Does the same for the stored employments, and returns their changes. The holder may have set a
+ * password, which must not pass to the account that links the employment next.
+ */
+export async function clearStoredPhones(
   { client, employerId }: EmployerScope,
   sharedPhones: Set<string>
-): Promise<void> {
-  await client.query(
-    `WITH cleared AS (
-       UPDATE employments
-       SET phone = NULL, pix_key = CASE WHEN pix_key ->> 'value' <> listed_phone THEN pix_key END
-       WHERE employer_id = $1 AND listed_phone = ANY($2)
-       RETURNING id, cpf, listed_phone
-     )
-     UPDATE accounts SET linked_employment_id = NULL
-     FROM cleared
-     WHERE accounts.cpf = cleared.cpf AND phone = cleared.listed_phone AND linked_employment_id = cleared.id`,
+): Promise<ContactChange[]> {
+  const { rows } = await client.query<{
+    employmentId: string;
+    previousPhone: string;
+    accountId: string | null;
+  }>(
+    `UPDATE employments employment
+     SET phone = NULL, pix_key = CASE WHEN pix_key ->> 'value' <> listed_phone THEN pix_key END
+     WHERE employer_id = $1 AND listed_phone = ANY($2) AND phone IS NOT NULL
+     RETURNING id AS "employmentId", listed_phone AS "previousPhone",
+               (SELECT account_id FROM account_employments WHERE employment_id = employment.id) AS "accountId"`,
     [employerId, [...sharedPhones]]
   );
+  for (const { accountId } of rows) {
+    if (accountId) await deleteCredentials(client, accountId);
+  }
+  return rows.map(({ employmentId, previousPhone }) => ({
+    employmentId,
+    previousPhone,
+    phone: null,
+    hasDestinationChanged: false,
+  }));
 }
