@@ -1,7 +1,10 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { HomeScreen } from '../../app/src/components/home';
 import { createEmployee } from '../support/factories';
 import { renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 export const AMOUNT_LABEL = 'Quanto você quer receber antes?';
 
@@ -18,8 +21,21 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+/** Launches the app and opens the explanation of the balance whose card matches `cardName`. */
+export async function openBalance(server, { tokens }, cardName) {
+  const app = await renderApp(server, { tokens });
+  await pressButton(cardName);
+  return app;
+}
+
 export async function openTab(name) {
   fireEvent.press(await screen.findByLabelText(name));
+}
+
+/** Leaves the screen at the top of the stack. */
+export function goBack() {
+  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
+  return act(async () => navigation.getParent().goBack());
 }
 
 export async function typeAmount(text) {
@@ -61,4 +77,20 @@ export async function expectRows(...rows) {
 export async function countWithdrawals(employee) {
   const { body } = await employee.http.get('/activity');
   return body.items.length;
+}
+
+/** Closes a first-instalment run of `month` that deducts nothing. */
+export function payFirstInstalment(employee, month, thirteenthPaidCents) {
+  return employee.employer.completeRun({ kind: 'thirteenthFirst', month }, [
+    {
+      employmentId: employee.externalId,
+      deductedCents: 0,
+      thirteenthPaidCents,
+    },
+  ]);
+}
+
+export function waitForIdleQueries() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  return waitUntil(() => client.isFetching() === 0);
 }

@@ -11,6 +11,8 @@ import {
   EmploymentSwitchScreen,
 } from '../components/employment';
 import { ArticleScreen, QuizScreen } from '../components/guidance';
+import { PersonalLimitScreen } from '../components/limit';
+import { UpcomingPaymentsScreen } from '../components/payments';
 import {
   AccountDeletionScreen,
   CredentialsScreen,
@@ -51,6 +53,11 @@ export function AppStack({ isLinked }: AppStackProps) {
             name="AdvanceConfirm"
             component={AdvanceConfirmScreen}
           />
+          <Stack.Screen
+            name="UpcomingPayments"
+            component={UpcomingPaymentsScreen}
+          />
+          <Stack.Screen name="PersonalLimit" component={PersonalLimitScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="BillEditor" component={BillEditorScreen} />
           <Stack.Screen name="PayBill" component={PayBillScreen} />

@@ -1,9 +1,7 @@
-import { checkEligibility, formatMoney } from '@folego/core';
-import { useNavigation } from '@react-navigation/native';
+import { checkEligibility, type Home } from '@folego/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorTranslator } from '../../hooks/useErrorTranslator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppScreenProps } from '../../navigation/routes';
 import {
@@ -13,10 +11,14 @@ import {
   useBalanceTexts,
   type LoadedBalance,
 } from '../balance';
-import { AppText, Banner, Button, Screen } from '../ui';
-import { useWithdrawalSubmission } from '../withdrawal';
-import { PaymentEstimateCard } from './components/PaymentEstimateCard';
+import { AppText, Button, Screen } from '../ui';
+import {
+  UnresolvedRequestBanner,
+  useWithdrawalSubmission,
+} from '../withdrawal';
+import { ConfirmationNotice } from './components/ConfirmationNotice';
 import { PayoutSummary } from './components/PayoutSummary';
+import { RepaymentPreview } from './components/RepaymentPreview';
 import {
   buildAdvanceRequest,
   type AdvanceSelection,
@@ -39,60 +41,28 @@ interface AdvanceConfirmationProps extends LoadedBalance {
 }
 
 function AdvanceConfirmation({
-  home,
+  home: latestHome,
   balance,
   homeQuery,
   selection,
 }: AdvanceConfirmationProps) {
   const { t } = useTranslation('advance');
-  const navigation = useNavigation();
-  const translateError = useErrorTranslator();
   const isOnline = useIsOnline();
-  const { restriction } = useBalanceTexts(home, balance);
-  const { submitWithdrawal, isSubmitting, errorMessage, serverRefusalCode } =
-    useWithdrawalSubmission();
+  const { restriction } = useBalanceTexts(latestHome, balance);
+  const submission = useWithdrawalSubmission();
+  const [confirmedHome, setConfirmedHome] = useState<Home>();
+  // During a submission, a refetched Home can already include this advance.
+  const home =
+    submission.isSubmitting && confirmedHome ? confirmedHome : latestHome;
 
-  // The same object is drawn and sent, so the confirmed fee is always the one on screen.
+  // The same object is rendered and sent, so the confirmed terms are always those on screen.
   const request = buildAdvanceRequest(home, selection);
-  const [initialFeeCents] = useState(request.expectedFeeCents);
-  // During a submission, a refetched balance can already include this advance.
-  const refusalCode = isSubmitting ? null : checkEligibility(home, request);
+  const [initialRequest] = useState(request);
+  const refusalCode = checkEligibility(home, request);
 
-  function renderNotice() {
-    if (refusalCode) {
-      const message =
-        refusalCode === 'INSUFFICIENT_BALANCE'
-          ? t('confirm.balanceChanged', {
-              available: formatMoney(balance.availableCents),
-            })
-          : translateError(refusalCode);
-      return (
-        <Banner
-          tone="error"
-          message={message}
-          action={{ label: t('confirm.edit'), onPress: navigation.goBack }}
-        />
-      );
-    }
-    const hasFeeChanged = request.expectedFeeCents !== initialFeeCents;
-    if (
-      errorMessage &&
-      !(hasFeeChanged && serverRefusalCode === 'FEE_CHANGED')
-    ) {
-      return <Banner tone="error" message={errorMessage} />;
-    }
-    if (!hasFeeChanged) return null;
-    const fees = {
-      previous: formatMoney(initialFeeCents),
-      current: formatMoney(request.expectedFeeCents),
-    };
-    return (
-      <Banner
-        tone="warning"
-        message={t('confirm.feeChanged', fees)}
-        announced
-      />
-    );
+  function confirmRequest() {
+    setConfirmedHome(home);
+    void submission.submitWithdrawal({ kind: 'advance', body: request });
   }
 
   if (refusalCode && restriction) return <UnavailableScreen {...restriction} />;
@@ -100,13 +70,19 @@ function AdvanceConfirmation({
     <Screen
       footer={
         <>
-          {renderNotice()}
+          <ConfirmationNotice
+            home={home}
+            request={request}
+            initialRequest={initialRequest}
+            refusalCode={refusalCode}
+            submission={submission}
+          />
           <Button
             label={t('confirm.button')}
             icon={Lock}
-            busy={isSubmitting}
-            disabled={refusalCode !== null || !isOnline}
-            onPress={() => submitWithdrawal({ kind: 'advance', body: request })}
+            busy={submission.isSubmitting}
+            disabled={refusalCode !== null || submission.isBlocked || !isOnline}
+            onPress={confirmRequest}
           />
           <AppText variant="detail" centered>
             {t('confirm.promptNote')}
@@ -115,8 +91,9 @@ function AdvanceConfirmation({
       }
     >
       <StaleBalancesBanner query={homeQuery} />
-      <PayoutSummary request={request} destinations={home.destinations} />
-      <PaymentEstimateCard home={home} request={request} />
+      <UnresolvedRequestBanner />
+      <PayoutSummary request={request} />
+      {!refusalCode && <RepaymentPreview home={home} request={request} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppNavigation, AppScreenProps } from '../../navigation/routes';
 import {
+  AmountField,
   BalanceLoader,
   StaleBalancesBanner,
   UnavailableScreen,
@@ -14,7 +15,6 @@ import {
 import { Button, InlineError, Screen, useHeaderTitle } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
 import { AdvanceTermsCard } from './components/AdvanceTermsCard';
-import { AmountField } from './components/AmountField';
 import { AmountShortcuts } from './components/AmountShortcuts';
 import { CpfPixKeyOffer } from './components/CpfPixKeyOffer';
 import { DestinationList } from './components/DestinationList';
@@ -71,6 +71,7 @@ function AdvanceForm({ home, balance, homeQuery }: LoadedBalance) {
       <UnresolvedRequestBanner />
       {home.destinations.length === 0 && <CpfPixKeyOffer />}
       <AmountField
+        label={t('amount.label')}
         value={form.amountText}
         onChangeText={form.setAmountText}
         feedback={feedback}

@@ -1,8 +1,13 @@
 export { BalanceDetailScreen } from './BalanceDetailScreen';
+export { AmountField, type AmountFeedback } from './components/AmountField';
 export { BalanceActionButton } from './components/BalanceActionButton';
 export { BalanceLoader, type LoadedBalance } from './components/BalanceLoader';
-export { BenefitsPausedBanner } from './components/BenefitsPausedBanner';
 export { BlockedBanner } from './components/BlockedBanner';
+export { DeductionList } from './components/DeductionList';
+export { PendingCreditBanner } from './components/PendingCreditBanner';
 export { StaleBalancesBanner } from './components/StaleBalancesBanner';
+export { SupportButton } from './components/SupportButton';
 export { UnavailableScreen } from './components/UnavailableScreen';
 export { useBalanceTexts } from './hooks/useBalanceTexts';
+export { usePayrollTexts } from './hooks/usePayrollTexts';
+export { findBalanceIncrease } from './utils/findBalanceIncrease';

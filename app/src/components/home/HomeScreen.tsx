@@ -5,10 +5,12 @@ import { BlockedBanner, StaleBalancesBanner } from '../balance';
 import { UpcomingBillsCard } from '../bills';
 import { ActiveEmploymentOffer } from '../employment';
 import { GuidanceCard } from '../guidance';
+import { NextPaymentCard } from '../payments';
 import { QueryPlaceholder, Screen } from '../ui';
 import { UnresolvedRequestBanner } from '../withdrawal';
 import { BalanceList } from './components/BalanceList';
 import { HomeGreeting } from './components/HomeGreeting';
+import { SettlementCards } from './components/SettlementCards';
 
 export function HomeScreen() {
   const query = useHome();
@@ -29,18 +31,25 @@ export function HomeScreen() {
       </Screen>
     );
   }
+
+  const { status } = home.employment;
   return (
     <Screen variant="tab" onRefresh={refreshQueries}>
       <HomeGreeting home={home} fetchedAt={query.dataUpdatedAt} />
       <StaleBalancesBanner query={query} />
-      {home.employment.status !== 'active' && (
+      {status !== 'active' && (
         <>
           <BlockedBanner home={home} type="salary" />
           <ActiveEmploymentOffer />
         </>
       )}
       <UnresolvedRequestBanner />
-      <BalanceList home={home} />
+      {status === 'terminated' ? (
+        <SettlementCards home={home} />
+      ) : (
+        <BalanceList home={home} />
+      )}
+      {status === 'active' && <NextPaymentCard home={home} />}
       <UpcomingBillsCard bills={home.nextBills} today={home.today} />
       {home.guidanceCard && <GuidanceCard card={home.guidanceCard} />}
     </Screen>

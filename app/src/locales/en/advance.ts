@@ -12,9 +12,14 @@ export const advance: typeof portuguese = {
     tooLow: 'The minimum amount is {{minimum}}',
     balanceTooLow: 'Your balance is still below the minimum of {{minimum}}',
     exceedsAvailable: 'Amount exceeds available balance ({{available}})',
+    exceedsPersonalLimit:
+      'Amount exceeds what is left of your monthly limit ({{available}})',
+    personalLimitTooLow:
+      'What is left of your monthly limit is below the minimum of {{minimum}}',
     availableOn: 'With no absences, you reach this amount on {{date}}.',
   },
   terms: {
+    personalLimit: 'Your monthly limit',
     fee: 'Fee per advance',
     usage: 'Advances this month',
     usageValue: '{{used}} of {{limit}}',
@@ -32,7 +37,14 @@ export const advance: typeof portuguese = {
     promptNote: "We'll ask for your biometrics or device PIN.",
     edit: 'Change request',
     feeChanged:
-      'The fee changed from {{previous}} to {{current}}. Check the new amount before you confirm.',
+      'The fee changed from {{previousFee}} to {{fee}}. Check the new amount before you confirm.',
+    minimumChanged:
+      'The fee changed to {{fee}}, and the minimum amount is now {{minimum}}.',
+    destinationChanged: {
+      pix: 'Your Pix key changed to {{destination}}. Check that it is yours before you confirm.',
+      bankAccount:
+        'Your bank account changed: {{destination}}. Check that it is yours before you confirm.',
+    },
     balanceChanged:
       'Your balance changed, and the amount now exceeds available balance ({{available}}).',
   },
@@ -45,34 +57,14 @@ export const advance: typeof portuguese = {
       pix: 'by Pix · {{destination}}',
       bankAccount: '{{destination}}',
     },
+    requested: 'Amount requested',
     amount: 'Amount advanced',
     fee: 'Fee ({{percentage}} of the amount)',
     net: 'You receive',
   },
-  estimate: {
-    paycheckTitle: 'Your next paycheck',
-    thirteenthTitle: 'Your next 13th instalment',
-    paycheckRepayment:
-      '{{amount}} will be deducted from next payroll ({{month}}).',
-    thirteenthRepayment: '{{amount}} will be deducted {{payroll}}.',
-    lines: {
-      commissionTaxes: 'INSS and income tax on commissions',
-      otherEarnings: 'Other earnings',
-      thirteenthHalf: 'Half of the 13th',
-      thirteenthRemainder: 'Rest of the 13th',
-      thirteenthTaxes: 'Taxes and deductions',
-      salary: 'Salary advanced',
-      thirteenth: '13th advanced',
-      commission: 'Commissions advanced',
-      billPayment: 'Bills paid',
-      carriedOver: 'From earlier months',
-      previousShortfall: 'Not covered by the previous payment',
-      netSalary: 'Net salary',
-      daysNotWorked: 'Days not worked',
-      prepaid: 'Mid-month or vacation pay',
-      commissions: 'Confirmed commissions',
-      thisWithdrawal: 'This advance',
-    },
+  repayment: {
+    nextPaycheck: '{{amount}} will be deducted from next payroll, {{dueDate}}.',
+    laterPayment: '{{amount}} will be deducted from this payment, {{dueDate}}.',
     total: 'Estimated pay',
   },
 };

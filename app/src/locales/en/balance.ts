@@ -15,42 +15,68 @@ export const balance: typeof portuguese = {
     salary: 'Salary available',
     thirteenth: '13th salary available',
     commission: 'Commissions available',
-    bills: 'Salary available for bills',
+    billPayment: 'Salary available for bills',
   },
   actions: {
     salary: 'Advance salary',
     thirteenth: 'Advance 13th salary',
     commission: 'Advance commissions',
     bills: 'View my bills',
+    personalLimit: 'View my limit',
   },
   calculation: 'How we calculate it',
   available: 'Available',
   lines: {
-    commissionDebt: 'Commissions advanced in excess',
-    otherDebt: 'Other amounts to deduct',
-    paycheckCoverage: 'Not covered by the expected pay',
-    instalmentCoverage: 'Kept for taxes and deductions',
-    personalLimit: 'Above your own limit',
     netSalary: 'Net salary',
     prepaid: 'Mid-month or vacation pay',
     accruedSalary: 'Earned ({{daysWorked}}/{{daysInMonth}} days)',
     grossSalary: 'Gross salary',
+    thirteenthBase: 'Gross with average variable pay',
     accruedThirteenth: 'Earned ({{months}}/12)',
     instalmentsPaid: 'Already paid by your employer',
-    commissionsDue: 'Confirmed for the next payroll',
+    commissionsDue: 'Sales that count',
     limit: "Employer's cap ({{capPct}}%)",
     advanced: 'Advanced in {{period}}',
-    outstanding: 'Advanced and not yet deducted',
+    outstanding: 'Already advanced from this cap',
     billsPaid: 'Bills paid in {{period}}',
     carriedOver: 'Left to deduct from earlier months',
-    overdrawn: 'Adjustment to stay at zero',
     unavailable: 'Unavailable now',
+    commissionDebt: 'Kept for advanced commissions',
+    otherDebt: 'Kept for other deductions',
+    paycheckCoverage: 'Not covered by the expected pay',
+    instalmentCoverage: 'Kept for taxes and deductions',
+    personalLimit: 'Above your monthly limit',
   },
-  repaymentNotes: {
-    salary: 'What you use is deducted from next payroll.',
-    thirteenth: 'An advance is deducted from the next 13th salary payroll.',
-    commission:
-      'An advance is deducted from the payroll that pays the commissions.',
+  lineNotes: {
+    overdrawn:
+      'What you have used exceeds the cap by {{amount}}, so nothing is available.',
+    commissionDebt:
+      "You advanced more commissions than this payroll's sales now unlock. That happens, for example, when a sale is cancelled or moves to another payroll.",
+    otherDebt:
+      'What is still to be deducted takes up {{amount}} of the cap on these sales.',
+    paycheckCoverage:
+      'We offer only what your pay should cover after absences, mid-month pay, taxes and other deductions.',
+    instalmentCoverage:
+      'Taxes and deductions on the whole 13th come out of the second instalment. We offer only what should be left after them.',
+    personalLimit:
+      'You chose to advance up to {{personalLimit}} a month, and have advanced {{advanced}} this month.',
+  },
+  availableForBills: 'For bills, {{amount}} is available.',
+  payrollNames: {
+    monthly: '{{month}} payroll',
+    thirteenthFirst: '13th, first instalment',
+    thirteenthFinal: '13th, second instalment',
+    termination: 'Severance',
+  },
+  pastDue: 'the expected date has passed',
+  deduction: '{{amount}} will be deducted {{payroll}}.',
+  pendingCredit:
+    'You no longer owe {{amount}} of the expected deductions, but your employer had already calculated payroll. Once deducted, that amount becomes your credit.',
+  repayment: {
+    title: 'When it is deducted',
+    newWithdrawal: 'What you use today is deducted {{payrolls}}.',
+    separator: ', then ',
+    showPayments: 'View upcoming payments',
   },
   reportedOn:
     'Your employer sent this data on {{date}}. If something is wrong, talk to HR.',
@@ -73,7 +99,7 @@ export const balance: typeof portuguese = {
     laterIncrease:
       'With no absences, {{month}} unlocks another {{amount}} on {{date}}.',
     coveredIncrease:
-      'With no absences, {{month}} counts from {{date}}, but you have already received its share.',
+      'With no absences, {{month}} counts from {{date}}, but does not raise the available amount yet.',
     admission: 'You joined the company on {{date}}.',
     notReported: 'Your employer has not reported the months marked "?".',
   },
@@ -87,11 +113,22 @@ export const balance: typeof portuguese = {
   },
   sales: {
     title: 'Your sales',
-    rule: 'Only confirmed commissions that the next payroll pays are counted.',
     empty: 'Your sales appear here once your employer reports them.',
+    stale: 'This list may differ from the balance above.',
     sale: 'Sale on {{date}}',
-    payroll: '{{month}} payroll',
-    notPaid: 'Will not be paid',
+    counted: 'Counts toward the balance',
+    notCounted: {
+      confirmed: 'Does not count',
+      pending: 'Awaits your employer',
+      cancelled: 'Will not be paid',
+    },
+    exclusionReasons: {
+      closed:
+        'This payroll has closed. A sale in it counts only if your employer confirms it and moves it to another payroll.',
+      closing: 'This payroll is closing. Its sales can no longer be advanced.',
+      tooFarAhead:
+        'These sales count once their payroll is at most 3 months away. If the date is wrong, talk to HR.',
+    },
     showMore: 'Show more sales',
     statuses: {
       confirmed: 'Confirmed',
@@ -136,17 +173,9 @@ export const balance: typeof portuguese = {
   cutoffEnd: {
     date: 'They should be back by {{date}}.',
     businessDay: 'They should be back by the 5th business day of {{month}}.',
-    overdue: 'The closing is late. If in doubt, talk to HR.',
+    overdue: 'We have no date for that. If in doubt, talk to HR.',
   },
   zeroTitles: {
-    NO_FIXED_PAY: 'No fixed salary',
-    DEBT_CARRIED_OVER: 'Deduction from earlier months',
-    COMMISSION_DEBT: 'Commissions to deduct',
-    OTHER_DEBT: 'Amounts to deduct',
-    PAYCHECK_INSUFFICIENT: 'Paycheck fully committed',
-    INSTALMENT_INSUFFICIENT: 'Instalment fully committed',
-    PERSONAL_LIMIT_REACHED: 'Your limit is reached',
-    PAYROLL_DATA_INVALID: 'Salary needs checking',
     BEFORE_FIRST_PAYROLL: 'Not started yet',
     PAYCHECK_FIXED: "This month's pay is final",
     THIRTEENTH_YEAR_ENDED: 'Closed for this year',
@@ -155,23 +184,19 @@ export const balance: typeof portuguese = {
     SALARY_PREPAID: 'Salary paid separately',
     NO_MONTH_COUNTED: 'Not unlocked yet',
     INSTALMENT_PAID: 'Instalment already paid',
-    NO_COMMISSION_DUE: 'None confirmed for this payroll',
+    NO_COMMISSION_DUE: 'No sales to advance',
     FULLY_DRAWN: 'Balance fully used',
+    NO_FIXED_PAY: 'No fixed salary',
+    DEBT_CARRIED_OVER: 'Deduction from earlier months',
+    COMMISSION_DEBT: 'Commissions to deduct',
+    OTHER_DEBT: 'Amounts to deduct',
+    PAYCHECK_INSUFFICIENT: 'Nothing left of your pay',
+    INSTALMENT_INSUFFICIENT: 'Nothing left of the 13th',
+    PERSONAL_LIMIT_REACHED: 'You reached your limit',
+    pausedByEmployee: 'Paused by you',
+    PAYROLL_DATA_INVALID: 'Salary needs checking',
   },
   zeroMessages: {
-    NO_FIXED_PAY: 'Your employer reported no fixed salary.',
-    DEBT_CARRIED_OVER:
-      'What is left to deduct from earlier months takes up your limit.',
-    COMMISSION_DEBT:
-      'You advanced commissions that this payroll will no longer pay.',
-    OTHER_DEBT:
-      'Your commissions will cover amounts that you already advanced.',
-    PAYCHECK_INSUFFICIENT: 'Your expected pay covers no further deduction.',
-    INSTALMENT_INSUFFICIENT:
-      'After taxes, your 13th covers no further deduction.',
-    PERSONAL_LIMIT_REACHED: 'You reached the monthly limit that you chose.',
-    PAYROLL_DATA_INVALID:
-      'The salary that your employer reported looks wrong. Contact HR.',
     BEFORE_FIRST_PAYROLL: 'Fôlego starts at your employer in {{firstMonth}}.',
     PAYCHECK_FIXED:
       'The {{month}} payroll can no longer change. Your balance grows again from {{renewalDate}}.',
@@ -188,9 +213,33 @@ export const balance: typeof portuguese = {
     INSTALMENT_PAID:
       'The instalment your employer paid covers all the 13th salary earned so far.',
     NO_COMMISSION_DUE:
-      'The balance appears once your employer confirms a commission for the next payroll.',
-    FULLY_DRAWN: 'You have used everything unlocked so far.',
+      'The balance appears once your employer confirms a sale for one of the next payrolls.',
+    FULLY_DRAWN: {
+      salary:
+        'You have used everything that your {{month}} salary has unlocked so far.',
+      thirteenth:
+        'Your {{year}} advances add up to everything that the 13th has unlocked so far.',
+      commission:
+        'You have advanced everything that your confirmed sales unlock.',
+    },
+    NO_FIXED_PAY:
+      'This balance comes from fixed salary, and your employer reported R$\u00a00,00.',
+    DEBT_CARRIED_OVER:
+      'What is left to deduct from earlier months takes up the cap that you have so far.',
+    COMMISSION_DEBT:
+      'Your salary is covering commissions that you already advanced.',
+    OTHER_DEBT: 'Your commissions are covering amounts that you already used.',
+    PAYCHECK_INSUFFICIENT:
+      'By our estimate, nothing is left of your pay for another deduction.',
+    INSTALMENT_INSUFFICIENT:
+      'By our estimate, nothing is left of the 13th earned so far for another deduction.',
+    PERSONAL_LIMIT_REACHED:
+      'Your {{month}} advances have reached the {{personalLimit}} limit that you chose. It renews on {{renewalDate}}.',
+    pausedByEmployee: 'You paused your advances in My limit.',
+    PAYROLL_DATA_INVALID:
+      'The salary that your employer reported looks wrong. Talk to HR.',
   },
+  limitIncrease: 'The increase that you asked for applies from {{time}}.',
   nextIncrease: 'With no absences, you unlock {{amount}} on {{date}}.',
   removed: {
     title: 'Benefit unavailable',

@@ -13,6 +13,7 @@ export const home: typeof portuguese = {
     pendingCommissions: '{{amount}} pending',
     confirmedCommissions: '{{amount}} confirmed',
     nextIncrease: 'Unlocks {{amount}} on {{date}}',
+    personalLimit: 'Set by your monthly limit',
   },
   blockedCaptions: {
     SECURITY_HOLD: 'Security hold',
@@ -21,6 +22,26 @@ export const home: typeof portuguese = {
     BENEFITS_PAUSED: 'Paused',
     PAYROLL_CUTOFF: 'Payroll is closing',
     LIMIT_REACHED: 'Limit reached',
+  },
+  debt: {
+    title: 'You still owe',
+    advanced: 'Advanced',
+    deducted: 'Deducted from your severance',
+    other: 'Other settlements',
+    contactSupport: 'Contact us to arrange how to pay.',
+    scheduled:
+      'There is nothing to do now. If the deduction does not cover it all, the rest appears here.',
+  },
+  settlement: {
+    expectedDeduction: 'Expected deduction',
+    nothingOwed: {
+      title: 'Nothing to pay',
+      message: 'You owe Fôlego nothing for this contract.',
+    },
+    credit: {
+      title: 'We owe you',
+      message: 'You paid more than you owed. Contact us to get it back.',
+    },
   },
   noBenefits: {
     title: 'No advances enabled',

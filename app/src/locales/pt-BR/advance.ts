@@ -10,9 +10,14 @@ export const advance = {
     tooLow: 'O valor mínimo é {{minimum}}',
     balanceTooLow: 'Seu saldo ainda não chegou ao mínimo de {{minimum}}',
     exceedsAvailable: 'O valor excede o disponível ({{available}})',
+    exceedsPersonalLimit:
+      'O valor passa do que resta do seu limite mensal ({{available}})',
+    personalLimitTooLow:
+      'O que resta do seu limite mensal não chega ao mínimo de {{minimum}}',
     availableOn: 'Sem faltas, você chega a esse valor em {{date}}.',
   },
   terms: {
+    personalLimit: 'Seu limite mensal',
     fee: 'Tarifa por antecipação',
     usage: 'Antecipações neste mês',
     usageValue: '{{used}} de {{limit}}',
@@ -30,7 +35,14 @@ export const advance = {
     promptNote: 'Vamos pedir a biometria ou a senha do celular.',
     edit: 'Alterar pedido',
     feeChanged:
-      'A tarifa mudou de {{previous}} para {{current}}. Confira o novo valor antes de confirmar.',
+      'A tarifa mudou de {{previousFee}} para {{fee}}. Confira o novo valor antes de confirmar.',
+    minimumChanged:
+      'A tarifa mudou para {{fee}}, e o valor mínimo agora é {{minimum}}.',
+    destinationChanged: {
+      pix: 'Sua chave Pix mudou para {{destination}}. Confira se ela é sua antes de confirmar.',
+      bankAccount:
+        'Sua conta salário mudou: {{destination}}. Confira se ela é sua antes de confirmar.',
+    },
     balanceChanged:
       'Seu saldo mudou, e o valor agora excede o disponível ({{available}}).',
   },
@@ -43,34 +55,14 @@ export const advance = {
       pix: 'por Pix · {{destination}}',
       bankAccount: '{{destination}}',
     },
+    requested: 'Valor pedido',
     amount: 'Valor antecipado',
     fee: 'Tarifa ({{percentage}} do valor)',
     net: 'Você recebe',
   },
-  estimate: {
-    paycheckTitle: 'Seu próximo pagamento',
-    thirteenthTitle: 'Sua próxima parcela do 13º',
-    paycheckRepayment:
-      '{{amount}} serão descontados na próxima folha, a de {{month}}.',
-    thirteenthRepayment: '{{amount}} serão descontados {{payroll}}.',
-    lines: {
-      commissionTaxes: 'INSS e IR das comissões',
-      otherEarnings: 'Outros ganhos',
-      thirteenthHalf: 'Metade do 13º',
-      thirteenthRemainder: 'Restante do 13º',
-      thirteenthTaxes: 'Impostos e descontos',
-      salary: 'Salário antecipado',
-      thirteenth: '13º antecipado',
-      commission: 'Comissões antecipadas',
-      billPayment: 'Contas pagas',
-      carriedOver: 'De meses anteriores',
-      previousShortfall: 'Não cabe no pagamento anterior',
-      netSalary: 'Salário líquido',
-      daysNotWorked: 'Dias não trabalhados',
-      prepaid: 'Vale ou férias, pagos à parte',
-      commissions: 'Comissões confirmadas',
-      thisWithdrawal: 'Esta antecipação',
-    },
+  repayment: {
+    nextPaycheck: '{{amount}} serão descontados na próxima folha, {{dueDate}}.',
+    laterPayment: '{{amount}} serão descontados nesse pagamento, {{dueDate}}.',
     total: 'Estimativa a receber',
   },
 };

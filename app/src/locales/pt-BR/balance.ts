@@ -13,42 +13,68 @@ export const balance = {
     salary: 'Salário disponível',
     thirteenth: 'Disponível do 13º',
     commission: 'Comissões disponíveis',
-    bills: 'Salário disponível para contas',
+    billPayment: 'Salário disponível para contas',
   },
   actions: {
     salary: 'Antecipar salário',
     thirteenth: 'Antecipar 13º',
     commission: 'Antecipar comissões',
     bills: 'Ver minhas contas',
+    personalLimit: 'Ver meu limite',
   },
   calculation: 'Como calculamos',
   available: 'Disponível',
   lines: {
-    commissionDebt: 'Comissões antecipadas a mais',
-    otherDebt: 'Outros valores a descontar',
-    paycheckCoverage: 'Não cabe no pagamento previsto',
-    instalmentCoverage: 'Reservado para impostos e descontos',
-    personalLimit: 'Acima do seu limite',
     netSalary: 'Salário líquido',
     prepaid: 'Vale ou férias, pagos à parte',
     accruedSalary: 'Acumulado ({{daysWorked}}/{{daysInMonth}} dias)',
     grossSalary: 'Salário bruto',
+    thirteenthBase: 'Bruto com a média dos variáveis',
     accruedThirteenth: 'Acumulado ({{months}}/12)',
     instalmentsPaid: 'Já pago pela empresa',
-    commissionsDue: 'Confirmadas para a próxima folha',
+    commissionsDue: 'Vendas que contam no saldo',
     limit: 'Limite da empresa ({{capPct}}%)',
     advanced: 'Já antecipado em {{period}}',
-    outstanding: 'Antecipado e ainda não descontado',
+    outstanding: 'Já antecipado desse limite',
     billsPaid: 'Contas pagas em {{period}}',
     carriedOver: 'Falta descontar de meses anteriores',
-    overdrawn: 'Ajuste para não ficar negativo',
     unavailable: 'Indisponível agora',
+    commissionDebt: 'Reservado para comissões antecipadas',
+    otherDebt: 'Reservado para outros descontos',
+    paycheckCoverage: 'Não cabe no pagamento previsto',
+    instalmentCoverage: 'Reservado para impostos e descontos',
+    personalLimit: 'Acima do seu limite mensal',
   },
-  repaymentNotes: {
-    salary: 'O valor que você usar é descontado na próxima folha.',
-    thirteenth: 'O valor antecipado é descontado na próxima folha do 13º.',
-    commission:
-      'O valor antecipado é descontado na mesma folha que paga as comissões.',
+  lineNotes: {
+    overdrawn:
+      'O que você já usou passa do limite em {{amount}}, por isso o disponível fica em zero.',
+    commissionDebt:
+      'Você antecipou mais comissões do que as vendas dessa folha liberam hoje. Isso acontece, por exemplo, quando uma venda é cancelada ou muda de folha.',
+    otherDebt:
+      'O que você ainda tem a descontar ocupa {{amount}} do limite dessas vendas.',
+    paycheckCoverage:
+      'Só liberamos o que o seu pagamento deve cobrir depois de faltas, vales, impostos e outros descontos.',
+    instalmentCoverage:
+      'Os impostos e descontos do 13º inteiro saem da 2ª parcela. Só liberamos o que deve sobrar depois deles.',
+    personalLimit:
+      'Você escolheu antecipar até {{personalLimit}} por mês, e antecipou {{advanced}} neste mês.',
+  },
+  availableForBills: 'Para pagar contas, o disponível é {{amount}}.',
+  payrollNames: {
+    monthly: 'Folha de {{month}}',
+    thirteenthFirst: '1ª parcela do 13º',
+    thirteenthFinal: '2ª parcela do 13º',
+    termination: 'Rescisão',
+  },
+  pastDue: 'a data prevista já passou',
+  deduction: '{{amount}} serão descontados {{payroll}}.',
+  pendingCredit:
+    'Você não deve mais {{amount}} dos descontos previstos, mas a empresa já tinha calculado a folha. Depois de descontado, esse valor vira um crédito seu.',
+  repayment: {
+    title: 'Quando é descontado',
+    newWithdrawal: 'O que você usar hoje é descontado {{payrolls}}.',
+    separator: ', depois ',
+    showPayments: 'Ver próximos pagamentos',
   },
   reportedOn:
     'Dados enviados pela sua empresa em {{date}}. Se algo estiver errado, fale com o RH.',
@@ -70,7 +96,7 @@ export const balance = {
       'Faltam {{count}} dias para {{month}} liberar mais {{amount}}, em {{date}}.',
     laterIncrease: 'Sem faltas, {{month}} libera mais {{amount}} em {{date}}.',
     coveredIncrease:
-      'Sem faltas, {{month}} passa a contar em {{date}}, mas você já recebeu o valor desse mês.',
+      'Sem faltas, {{month}} passa a contar em {{date}}, mas ainda sem aumentar o disponível.',
     admission: 'Você entrou na empresa em {{date}}.',
     notReported: 'Sua empresa ainda não informou os meses marcados com "?".',
   },
@@ -84,11 +110,23 @@ export const balance = {
   },
   sales: {
     title: 'Suas vendas',
-    rule: 'Só entram no cálculo as comissões confirmadas que a próxima folha vai pagar.',
     empty: 'Suas vendas aparecem aqui assim que a empresa informar.',
+    stale: 'Esta lista pode estar diferente do saldo acima.',
     sale: 'Venda de {{date}}',
-    payroll: 'Folha de {{month}}',
-    notPaid: 'Não será paga',
+    counted: 'Conta no saldo',
+    notCounted: {
+      confirmed: 'Não conta no saldo',
+      pending: 'Falta a empresa confirmar',
+      cancelled: 'Não será paga',
+    },
+    exclusionReasons: {
+      closed:
+        'Essa folha já fechou. Uma venda dela só conta se a empresa confirmar e passar para outra folha.',
+      closing:
+        'Essa folha está em fechamento. As vendas dela não podem mais ser antecipadas.',
+      tooFarAhead:
+        'Essas vendas só contam quando faltarem até 3 meses para a folha. Se a data estiver errada, fale com o RH.',
+    },
     showMore: 'Ver mais vendas',
     statuses: {
       confirmed: 'Confirmada',
@@ -134,17 +172,9 @@ export const balance = {
   cutoffEnd: {
     date: 'Elas devem voltar até {{date}}.',
     businessDay: 'Elas devem voltar até o 5º dia útil de {{month}}.',
-    overdue: 'O fechamento está atrasado. Em caso de dúvida, fale com o RH.',
+    overdue: 'Não temos uma data para isso. Em caso de dúvida, fale com o RH.',
   },
   zeroTitles: {
-    NO_FIXED_PAY: 'Sem salário fixo',
-    DEBT_CARRIED_OVER: 'Desconto de meses anteriores',
-    COMMISSION_DEBT: 'Comissões a descontar',
-    OTHER_DEBT: 'Valores a descontar',
-    PAYCHECK_INSUFFICIENT: 'Pagamento comprometido',
-    INSTALMENT_INSUFFICIENT: 'Parcela comprometida',
-    PERSONAL_LIMIT_REACHED: 'Seu limite foi atingido',
-    PAYROLL_DATA_INVALID: 'Salário em conferência',
     BEFORE_FIRST_PAYROLL: 'Ainda não começou',
     PAYCHECK_FIXED: 'Salário do mês já calculado',
     THIRTEENTH_YEAR_ENDED: 'Encerrado neste ano',
@@ -153,23 +183,19 @@ export const balance = {
     SALARY_PREPAID: 'Salário pago à parte',
     NO_MONTH_COUNTED: '13º ainda não liberado',
     INSTALMENT_PAID: 'Parcela já paga',
-    NO_COMMISSION_DUE: 'Nada confirmado nesta folha',
+    NO_COMMISSION_DUE: 'Sem vendas para antecipar',
     FULLY_DRAWN: 'Saldo todo usado',
+    NO_FIXED_PAY: 'Sem salário fixo',
+    DEBT_CARRIED_OVER: 'Desconto de meses anteriores',
+    COMMISSION_DEBT: 'Comissões a descontar',
+    OTHER_DEBT: 'Valores a descontar',
+    PAYCHECK_INSUFFICIENT: 'Sem sobra no pagamento',
+    INSTALMENT_INSUFFICIENT: 'Sem sobra no 13º',
+    PERSONAL_LIMIT_REACHED: 'Você chegou ao seu limite',
+    pausedByEmployee: 'Pausado por você',
+    PAYROLL_DATA_INVALID: 'Salário a conferir',
   },
   zeroMessages: {
-    NO_FIXED_PAY: 'Sua empresa não informou um salário fixo.',
-    DEBT_CARRIED_OVER:
-      'O que falta descontar de meses anteriores ocupa seu limite.',
-    COMMISSION_DEBT:
-      'Você antecipou comissões que essa folha não vai mais pagar.',
-    OTHER_DEBT: 'Suas comissões vão cobrir valores que você já antecipou.',
-    PAYCHECK_INSUFFICIENT:
-      'Seu pagamento previsto não cobre mais nenhum desconto.',
-    INSTALMENT_INSUFFICIENT:
-      'Depois dos impostos, seu 13º não cobre mais nenhum desconto.',
-    PERSONAL_LIMIT_REACHED: 'Você chegou ao limite mensal que escolheu.',
-    PAYROLL_DATA_INVALID:
-      'O salário que sua empresa informou parece incorreto. Fale com o RH.',
     BEFORE_FIRST_PAYROLL:
       'O Fôlego começa a valer na sua empresa em {{firstMonth}}.',
     PAYCHECK_FIXED:
@@ -187,9 +213,33 @@ export const balance = {
     INSTALMENT_PAID:
       'A parcela que a empresa já pagou cobre todo o 13º acumulado até agora.',
     NO_COMMISSION_DUE:
-      'O saldo aparece quando a empresa confirmar uma comissão para a próxima folha.',
-    FULLY_DRAWN: 'Você já usou tudo o que estava liberado até agora.',
+      'O saldo aparece quando a empresa confirmar uma venda para uma das próximas folhas.',
+    FULLY_DRAWN: {
+      salary:
+        'Você já usou tudo o que o salário de {{month}} liberou até agora.',
+      thirteenth:
+        'Suas antecipações de {{year}} já somam tudo o que o 13º liberou até agora.',
+      commission:
+        'Você já antecipou tudo o que suas vendas confirmadas liberam.',
+    },
+    NO_FIXED_PAY:
+      'Esse saldo vem do salário fixo, e sua empresa informou R$\u00a00,00.',
+    DEBT_CARRIED_OVER:
+      'O que falta descontar de meses anteriores ocupa o limite que você tem até agora.',
+    COMMISSION_DEBT:
+      'Seu salário está cobrindo comissões que você já antecipou.',
+    OTHER_DEBT: 'Suas comissões estão cobrindo valores que você já usou.',
+    PAYCHECK_INSUFFICIENT:
+      'Pela nossa estimativa, não sobra nada no seu pagamento para descontar um novo valor.',
+    INSTALMENT_INSUFFICIENT:
+      'Pela nossa estimativa, não sobra nada do 13º acumulado para descontar um novo valor.',
+    PERSONAL_LIMIT_REACHED:
+      'Suas antecipações de {{month}} chegaram ao limite de {{personalLimit}} que você escolheu. Ele renova em {{renewalDate}}.',
+    pausedByEmployee: 'Você pausou suas antecipações em Meu limite.',
+    PAYROLL_DATA_INVALID:
+      'O salário que sua empresa informou parece incorreto. Fale com o RH.',
   },
+  limitIncrease: 'O aumento que você pediu começa a valer em {{time}}.',
   nextIncrease: 'Sem faltas, você libera {{amount}} em {{date}}.',
   removed: {
     title: 'Benefício indisponível',

@@ -67,10 +67,6 @@ export const errors = {
     'O app não entendeu a resposta do Fôlego. Veja se há uma atualização na loja ou tente de novo mais tarde.',
   UNKNOWN_ERROR: 'Algo deu errado. Tente de novo.',
 } satisfies Record<
-  | RequestErrorCode
-  | 'PROVIDER_REJECTED'
-  | 'PAYOUT_RETURNED'
-  | 'INVALID_RESPONSE'
-  | 'UNKNOWN_ERROR',
+  RequestErrorCode | 'PROVIDER_REJECTED' | 'PAYOUT_RETURNED' | 'UNKNOWN_ERROR',
   string
 >;

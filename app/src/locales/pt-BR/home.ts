@@ -11,14 +11,36 @@ export const home = {
     pendingCommissions: '{{amount}} pendentes',
     confirmedCommissions: '{{amount}} confirmados',
     nextIncrease: 'Libera {{amount}} em {{date}}',
+    personalLimit: 'Pelo seu limite mensal',
   },
   blockedCaptions: {
     SECURITY_HOLD: 'Bloqueio de segurança',
     PAYROLL_DATA_STALE: 'Dados da folha atrasados',
-    PAYROLL_DATA_INVALID: 'Salário em conferência',
+    PAYROLL_DATA_INVALID: 'Salário a conferir',
     BENEFITS_PAUSED: 'Em pausa',
     PAYROLL_CUTOFF: 'Folha em fechamento',
     LIMIT_REACHED: 'Limite atingido',
+  },
+  debt: {
+    title: 'Falta pagar',
+    advanced: 'Antecipado',
+    deducted: 'Descontado na rescisão',
+    other: 'Outros acertos',
+    contactSupport: 'Fale com a gente para combinar como pagar.',
+    scheduled:
+      'Você não precisa fazer nada agora. Se o desconto não cobrir tudo, o restante aparece aqui.',
+  },
+  settlement: {
+    expectedDeduction: 'Desconto previsto',
+    nothingOwed: {
+      title: 'Nada a pagar',
+      message: 'Você não deve nada ao Fôlego por esse contrato.',
+    },
+    credit: {
+      title: 'Você tem a receber',
+      message:
+        'Você pagou mais do que devia. Fale com a gente para receber de volta.',
+    },
   },
   noBenefits: {
     title: 'Nenhuma antecipação liberada',

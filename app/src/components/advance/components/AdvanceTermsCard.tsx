@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { AppNavigation } from '../../../navigation/routes';
-import { Card, MoneyRow, TextLink, ValueRow } from '../../ui';
+import { Card, MoneyRow, SplitRow, TextLink, ValueRow } from '../../ui';
 
 interface AdvanceTermsCardProps {
   home: Home;
@@ -11,14 +11,18 @@ interface AdvanceTermsCardProps {
 }
 
 export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
-  const { t } = useTranslation(['advance', 'balance']);
+  const { t } = useTranslation(['advance', 'balance', 'common']);
   const navigation = useNavigation<AppNavigation>();
   const { formatDayAndMonth } = useDateFormatter();
   const { agreement, withdrawals } = home;
+  const { monthlyLimitCents } = home.personalLimit;
 
   return (
     <Card>
       <MoneyRow label={t('balance:available')} cents={balance.availableCents} />
+      {monthlyLimitCents !== null && (
+        <MoneyRow label={t('terms.personalLimit')} cents={monthlyLimitCents} />
+      )}
       <MoneyRow label={t('terms.fee')} cents={agreement.feePerAdvanceCents} />
       <ValueRow
         label={t('terms.usage')}
@@ -31,11 +35,20 @@ export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
         label={t('terms.lastDay')}
         value={formatDayAndMonth(getLastRequestDate(home, balance.type))}
       />
-      <TextLink
-        label={t('balance:calculation')}
-        onPress={() => navigation.push('BalanceDetail', { type: balance.type })}
-        compact
-      />
+      <SplitRow>
+        <TextLink
+          label={t('balance:calculation')}
+          onPress={() =>
+            navigation.push('BalanceDetail', { type: balance.type })
+          }
+          compact
+        />
+        <TextLink
+          label={t('common:routes.PersonalLimit')}
+          onPress={() => navigation.navigate('PersonalLimit')}
+          compact
+        />
+      </SplitRow>
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import {
   formatFeePercentage,
   getNetPayout,
   type AdvanceRequest,
-  type MaskedDestination,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { AmountHeadline, Card, MoneyRow } from '../../ui';
@@ -10,18 +9,29 @@ import { useWithdrawalTexts } from '../../withdrawal';
 
 interface PayoutSummaryProps {
   request: AdvanceRequest;
-  destinations: MaskedDestination[];
 }
 
-export function PayoutSummary({ request, destinations }: PayoutSummaryProps) {
+export function PayoutSummary({ request }: PayoutSummaryProps) {
   const { t } = useTranslation('advance');
   const { formatDestination } = useWithdrawalTexts();
-  const { amountCents, expectedFeeCents: feeCents } = request;
+  const {
+    amountCents,
+    expectedFeeCents: feeCents,
+    expectedDestination: destination,
+  } = request;
   const netCents = getNetPayout(amountCents, feeCents);
-  const destination = destinations.find(
-    ({ kind }) => kind === request.destination
-  );
 
+  // The fee can rise to the amount or above it while the confirmation is open.
+  if (netCents <= 0) {
+    return (
+      <>
+        <AmountHeadline label={t('payout.requested')} cents={amountCents} />
+        <Card>
+          <MoneyRow label={t('terms.fee')} cents={feeCents} />
+        </Card>
+      </>
+    );
+  }
   return (
     <>
       <AmountHeadline

@@ -9,14 +9,8 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import type { AmountFeedback } from '../../balance';
 import type { AdvanceFormError } from './useAdvanceForm';
-
-export interface AmountFeedback {
-  error?: string;
-  hint?: string;
-  /** More digits can clear the error, as "2" becomes "200". */
-  isProvisional?: boolean;
-}
 
 export function useAmountFeedback(
   home: Home,
@@ -42,7 +36,12 @@ export function useAmountFeedback(
   if (amountCents === null) {
     return balance.availableCents < getMinimumAdvance(home)
       ? {
-          error: t('amount.balanceTooLow', { minimum }),
+          error: t(
+            balance.limitedBy === 'personalLimit'
+              ? 'amount.personalLimitTooLow'
+              : 'amount.balanceTooLow',
+            { minimum }
+          ),
           hint: describeAvailability(getMinimumAdvance(home)),
         }
       : { hint: t('amount.range', { minimum, available }) };
@@ -53,6 +52,8 @@ export function useAmountFeedback(
       hint: describeAvailability(amountCents),
     };
   }
+  if (errorCode === 'PERSONAL_LIMIT_REACHED')
+    return { error: t('amount.exceedsPersonalLimit', { available }) };
 
   const feeCents = home.agreement.feePerAdvanceCents;
   return {

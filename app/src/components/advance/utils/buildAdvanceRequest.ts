@@ -1,4 +1,5 @@
 import type { AdvanceRequest, Home } from '@folego/core';
+import { AUTHORIZATION_VERSION } from '../../withdrawal';
 
 export type AdvanceSelection = Pick<
   AdvanceRequest,
@@ -13,5 +14,9 @@ export function buildAdvanceRequest(
     ...selection,
     employmentId: home.employment.id,
     expectedFeeCents: home.agreement.feePerAdvanceCents,
+    expectedDestination: home.destinations.find(
+      ({ kind }) => kind === selection.destination
+    ),
+    authorizationVersion: AUTHORIZATION_VERSION,
   };
 }

@@ -1,5 +1,6 @@
 import type { AdvanceType, Balance, Home } from '@folego/core';
 import type { UseQueryResult } from '@tanstack/react-query';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ interface BalanceLoaderProps {
   children: (loadedBalance: LoadedBalance) => ReactNode;
 }
 
-/** Draws a screen about one balance once it is loaded, for as long as the employer offers it. */
+/** Renders a screen about one balance once it is loaded, for as long as the employer offers it. */
 export function BalanceLoader({
   type,
   requiresAdvance = false,
@@ -34,6 +35,15 @@ export function BalanceLoader({
       <Screen>
         <QueryPlaceholder query={homeQuery} />
       </Screen>
+    );
+  }
+  if (home.employment.status === 'terminated') {
+    return (
+      <UnavailableScreen
+        icon={CirclePause}
+        title={t('blockedTitles.BENEFITS_PAUSED')}
+        message={t('blockedMessages.terminated')}
+      />
     );
   }
 

@@ -18,8 +18,8 @@ interface CommissionItemProps {
 
 export function CommissionItem({ commission }: CommissionItemProps) {
   const { t } = useTranslation('balance');
-  const { formatDayAndMonth, formatMonth } = useDateFormatter();
-  const { status, isDue, saleDate, payrollMonth, amountCents } = commission;
+  const { formatDayAndMonth } = useDateFormatter();
+  const { status, isDue, saleDate, amountCents } = commission;
 
   return (
     <View accessible style={styles.item}>
@@ -33,9 +33,7 @@ export function CommissionItem({ commission }: CommissionItemProps) {
       </SplitRow>
       <SplitRow>
         <AppText variant="detail">
-          {status === 'cancelled'
-            ? t('sales.notPaid')
-            : t('sales.payroll', { month: formatMonth(payrollMonth) })}
+          {isDue ? t('sales.counted') : t(`sales.notCounted.${status}`)}
         </AppText>
         <StatusBadge
           label={t(`sales.statuses.${status}`)}

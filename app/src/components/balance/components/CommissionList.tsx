@@ -1,18 +1,19 @@
+import type { Home } from '@folego/core';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../hooks/useApi';
 import { queryKeys } from '../../../services/queryKeys';
-import { AppText, Card, QueryPlaceholder, TextLink } from '../../ui';
-import { CommissionItem } from './CommissionItem';
+import { AppText, QueryPlaceholder, RefreshFailedBanner } from '../../ui';
+import { PayrollSalesCard } from './PayrollSalesCard';
 import { ReportDateNote } from './ReportDateNote';
 
-const PAGE_SIZE = 30;
+interface CommissionListProps {
+  home: Home;
+}
 
-export function CommissionList() {
+export function CommissionList({ home }: CommissionListProps) {
   const { t } = useTranslation('balance');
   const api = useApi();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const query = useQuery({
     queryKey: queryKeys.commissions,
     queryFn: () => api.callEndpoint('getCommissions'),
@@ -20,23 +21,28 @@ export function CommissionList() {
   if (!query.data) return <QueryPlaceholder query={query} />;
 
   const { commissions, reportedOn } = query.data;
+  const months = [
+    ...new Set(commissions.map(({ payrollMonth }) => payrollMonth)),
+  ].sort();
   return (
     <>
-      <Card title={t('sales.title')}>
-        <AppText variant="detail">
-          {t(commissions.length > 0 ? 'sales.rule' : 'sales.empty')}
-        </AppText>
-        {commissions.slice(0, visibleCount).map((commission) => (
-          <CommissionItem key={commission.id} commission={commission} />
-        ))}
-        {commissions.length > visibleCount && (
-          <TextLink
-            label={t('sales.showMore')}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-            centered
-          />
-        )}
-      </Card>
+      <AppText variant="heading" role="heading">
+        {t('sales.title')}
+      </AppText>
+      <RefreshFailedBanner query={query} message={t('sales.stale')} />
+      {months.length === 0 && (
+        <AppText variant="detail">{t('sales.empty')}</AppText>
+      )}
+      {months.map((month) => (
+        <PayrollSalesCard
+          key={month}
+          home={home}
+          month={month}
+          commissions={commissions.filter(
+            ({ payrollMonth }) => payrollMonth === month
+          )}
+        />
+      ))}
       <ReportDateNote reportedOn={reportedOn} />
     </>
   );

@@ -6,10 +6,15 @@ import { OfflineBanner, RefreshFailedBanner } from '../../ui';
 
 interface StaleBalancesBannerProps {
   query: UseQueryResult<Home>;
+  /** What being offline means on a screen that moves no money. */
+  offlineMessage?: string;
 }
 
 /** Gives the time of cached balances while offline or after a failed refetch. */
-export function StaleBalancesBanner({ query }: StaleBalancesBannerProps) {
+export function StaleBalancesBanner({
+  query,
+  offlineMessage,
+}: StaleBalancesBannerProps) {
   const { t } = useTranslation('home');
   const { formatDateTime } = useDateFormatter();
   if (!query.data) return null;
@@ -19,7 +24,9 @@ export function StaleBalancesBanner({ query }: StaleBalancesBannerProps) {
   });
   return (
     <>
-      <OfflineBanner message={`${lastUpdate} ${t('offline')}`} />
+      <OfflineBanner
+        message={`${lastUpdate} ${offlineMessage ?? t('offline')}`}
+      />
       <RefreshFailedBanner query={query} message={lastUpdate} />
     </>
   );

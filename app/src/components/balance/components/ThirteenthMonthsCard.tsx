@@ -3,8 +3,8 @@ import {
   countMonthsWorked,
   formatMoney,
   getMonth,
-  getNextThirteenthIncrease,
   listThirteenthMonths,
+  type Balance,
   type Home,
   type ThirteenthIncrease,
 } from '@folego/core';
@@ -13,17 +13,22 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { spacing } from '../../../theme';
 import { AppText, Card } from '../../ui';
+import { findBalanceIncrease } from '../utils/findBalanceIncrease';
 import { ThirteenthMonthItem } from './ThirteenthMonthItem';
 
 interface ThirteenthMonthsCardProps {
   home: Home;
+  balance: Balance;
 }
 
-export function ThirteenthMonthsCard({ home }: ThirteenthMonthsCardProps) {
+export function ThirteenthMonthsCard({
+  home,
+  balance,
+}: ThirteenthMonthsCardProps) {
   const { t } = useTranslation('balance');
   const { formatDate, formatDayAndMonth, formatMonth } = useDateFormatter();
   const months = listThirteenthMonths(home);
-  const increase = getNextThirteenthIncrease(home);
+  const increase = findBalanceIncrease(home, balance);
   const { admissionDate } = home.employment;
 
   function describeIncrease({

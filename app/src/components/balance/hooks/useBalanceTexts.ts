@@ -1,20 +1,13 @@
-import {
-  buildDate,
-  formatMoney,
-  getMonth,
-  getNextThirteenthIncrease,
-  getYear,
-  shiftMonth,
-  type Balance,
-  type Home,
-} from '@folego/core';
+import type { Balance, Home } from '@folego/core';
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import type { AppNavigation } from '../../../navigation/routes';
 import type { Tone } from '../../ui';
 import { useBlockDescriber } from './useBlockDescriber';
+import { useZeroExplanation } from './useZeroExplanation';
 
 /** Why nothing can be drawn from a balance, and when that ends if it is known. */
 interface Restriction {
@@ -22,70 +15,52 @@ interface Restriction {
   message: string;
   tone: Tone;
   icon: LucideIcon;
+  action?: { label: string; onPress: () => void };
 }
 
-export function useBalanceTexts(
-  home: Home,
-  { type, blockedReason, zeroReason }: Balance
-) {
+export function useBalanceTexts(home: Home, balance: Balance) {
   const { t } = useTranslation('balance');
-  const { formatDayAndMonth, formatMonth, formatMonthAndYear } =
-    useDateFormatter();
+  const navigation = useNavigation<AppNavigation>();
   const describeBlock = useBlockDescriber(home);
-  const { today, agreement } = home;
-  const withdrawalType = agreement.benefits.includes(type)
+  const zeroExplanation = useZeroExplanation(home, balance);
+  const { type, blockedReason, zeroReason } = balance;
+  const withdrawalType = home.agreement.benefits.includes(type)
     ? type
     : 'billPayment';
-  const values = {
-    month: formatMonth(today),
-    year: getYear(today),
-    firstMonth: formatMonthAndYear(agreement.firstPayrollMonth),
-    renewalDate: formatDayAndMonth(
-      buildDate(shiftMonth(getMonth(today), 1), 1)
-    ),
-  };
-
-  function listZeroBalanceSentences(): string[] {
-    // During a pause, a date on which the balance grows again would be a false promise.
-    if (!zeroReason || blockedReason === 'BENEFITS_PAUSED') return [];
-
-    const sentences: string[] = [t(`zeroMessages.${zeroReason}`, values)];
-    const increase =
-      type === 'thirteenth' ? getNextThirteenthIncrease(home) : null;
-    if (increase && increase.amountCents > 0) {
-      sentences.push(
-        t('nextIncrease', {
-          amount: formatMoney(increase.amountCents),
-          date: formatDayAndMonth(increase.date),
-        })
-      );
-    }
-    return sentences;
-  }
 
   function describeRestriction(): Restriction | null {
     if (blockedReason) {
-      const blockedMessage = describeBlock(blockedReason, withdrawalType);
+      const sentences = [describeBlock(blockedReason, withdrawalType)];
+      // During a pause, a date on which the balance grows again would be false.
+      if (
+        zeroExplanation &&
+        blockedReason !== 'BENEFITS_PAUSED' &&
+        blockedReason !== zeroReason
+      )
+        sentences.push(zeroExplanation.message);
       return {
         title: t(`blockedTitles.${blockedReason}`),
-        message: [blockedMessage, ...listZeroBalanceSentences()].join(' '),
+        message: sentences.join(' '),
         tone: 'warning',
         icon: CirclePause,
       };
     }
-    if (!zeroReason) return null;
+    if (!zeroExplanation) return null;
+
+    const limitAction = {
+      label: t('actions.personalLimit'),
+      onPress: () => navigation.navigate('PersonalLimit'),
+    };
     return {
-      title: t(`zeroTitles.${zeroReason}`),
-      message: listZeroBalanceSentences().join(' '),
+      ...zeroExplanation,
       tone: 'info',
       icon: Info,
+      action: zeroReason === 'PERSONAL_LIMIT_REACHED' ? limitAction : undefined,
     };
   }
 
   return {
-    label: t(
-      `availableLabels.${agreement.benefits.includes(type) ? type : 'bills'}`
-    ),
+    label: t(`availableLabels.${withdrawalType}`),
     restriction: describeRestriction(),
   };
 }

@@ -10,13 +10,15 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useHomeToday } from '../../../hooks/useHome';
 import { getRenewalDate } from '../utils/getRenewalDate';
 
 /** Returns a function that gives the cause of a `BlockedReason`, and when it ends if that is known. */
 export function useBlockDescriber(home: Home) {
   const { t } = useTranslation('balance');
   const { formatDateTime, formatDayAndMonth, formatMonth } = useDateFormatter();
-  const { today, agreement, employment, payroll, securityHold } = home;
+  const today = useHomeToday(home);
+  const { agreement, employment, payroll, securityHold } = home;
   const unclosedMonth = payroll.oldestUnclosedMonth;
 
   function describeCutoffEnd(type: WithdrawalType): string | null {

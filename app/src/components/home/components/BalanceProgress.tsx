@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useHomeToday } from '../../../hooks/useHome';
 import { AppText, ProgressBar, SplitRow } from '../../ui';
 import { useBalanceCaption } from '../hooks/useBalanceCaption';
 
@@ -20,7 +21,9 @@ export function BalanceProgress({ home, balance }: BalanceProgressProps) {
   const { t } = useTranslation('home');
   const { formatDayAndMonth } = useDateFormatter();
   const caption = useBalanceCaption(home, balance);
+  const today = useHomeToday(home);
   const { type } = balance;
+  const lastRequestDate = getLastRequestDate(home, type);
   const { daysWorked, daysInMonth } = home.workDays;
 
   return (
@@ -35,11 +38,9 @@ export function BalanceProgress({ home, balance }: BalanceProgressProps) {
         <AppText variant="detail" style={styles.caption}>
           {caption}
         </AppText>
-        {home.agreement.benefits.includes(type) && (
+        {home.agreement.benefits.includes(type) && lastRequestDate >= today && (
           <AppText variant="detail">
-            {t('requestBy', {
-              date: formatDayAndMonth(getLastRequestDate(home, type)),
-            })}
+            {t('requestBy', { date: formatDayAndMonth(lastRequestDate) })}
           </AppText>
         )}
       </SplitRow>

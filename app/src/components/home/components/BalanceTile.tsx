@@ -7,6 +7,7 @@ import { spacing, typography } from '../../../theme';
 import { AppText, Card, estimateAmountWidth } from '../../ui';
 import { useBalanceCaption } from '../hooks/useBalanceCaption';
 import { BalanceLabel } from './BalanceLabel';
+import { PersonalLimitCaption } from './PersonalLimitCaption';
 
 /** The largest scale at which R$ 99.999,99 fits a 320 pt screen. */
 const MAX_AMOUNT_SCALE = 1.75;
@@ -17,7 +18,7 @@ interface BalanceTileProps {
 }
 
 export function BalanceTile({ home, balance }: BalanceTileProps) {
-  const { t } = useTranslation(['home', 'balance']);
+  const { t } = useTranslation('balance');
   const navigation = useNavigation<AppNavigation>();
   const { fontScale, width } = useWindowDimensions();
   const caption = useBalanceCaption(home, balance);
@@ -37,7 +38,7 @@ export function BalanceTile({ home, balance }: BalanceTileProps) {
       onPress={() => navigation.navigate('BalanceDetail', { type })}
       style={[styles.tile, { minWidth }]}
     >
-      <BalanceLabel label={t(`balance:names.${type}`)} />
+      <BalanceLabel label={t(`names.${type}`)} />
       <AppText
         variant="subtitle"
         maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
@@ -45,9 +46,8 @@ export function BalanceTile({ home, balance }: BalanceTileProps) {
       >
         {amount}
       </AppText>
-      <AppText variant="detail">
-        {blockedReason ? t(`blockedCaptions.${blockedReason}`) : caption}
-      </AppText>
+      <PersonalLimitCaption balance={balance} />
+      <AppText variant="detail">{caption}</AppText>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { BalanceActionButton, useBalanceTexts } from '../../balance';
 import { AppText, Card, LargeAmount, StatusBadge } from '../../ui';
 import { BalanceLabel } from './BalanceLabel';
 import { BalanceProgress } from './BalanceProgress';
+import { PersonalLimitCaption } from './PersonalLimitCaption';
 
 interface MainBalanceCardProps {
   home: Home;
@@ -33,6 +34,7 @@ export function MainBalanceCard({ home, balance }: MainBalanceCardProps) {
           cents={balance.availableCents}
           color={blockedReason ? 'secondaryText' : 'text'}
         />
+        <PersonalLimitCaption balance={balance} />
         {!restriction && <BalanceProgress home={home} balance={balance} />}
         {/* A pause affects everything on Home, which has its own banner for it. */}
         {restriction && blockedReason !== 'BENEFITS_PAUSED' && (

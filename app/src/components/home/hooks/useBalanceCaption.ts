@@ -1,37 +1,39 @@
 import {
   countMonthsWorked,
   formatMoney,
-  getNextThirteenthIncrease,
+  sumAmounts,
   type Balance,
   type Home,
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { findBalanceIncrease, useBalanceTexts } from '../../balance';
 
-/** Returns the short line under a balance: what it comes from, or why it is zero. */
-export function useBalanceCaption(
-  home: Home,
-  { type, zeroReason }: Balance
-): string {
+/** Returns the short line under a balance: what restricts it, or else what it comes from. */
+export function useBalanceCaption(home: Home, balance: Balance): string {
   const { t } = useTranslation(['home', 'balance']);
   const { formatDayAndMonth } = useDateFormatter();
+  const { restriction } = useBalanceTexts(home, balance);
+  const { type, blockedReason, breakdown } = balance;
 
-  if (zeroReason) {
-    const increase =
-      type === 'thirteenth' ? getNextThirteenthIncrease(home) : null;
+  if (blockedReason) return t(`blockedCaptions.${blockedReason}`);
+  if (restriction) {
+    const increase = findBalanceIncrease(home, balance);
     return increase && increase.amountCents > 0
       ? t('captions.nextIncrease', {
           amount: formatMoney(increase.amountCents),
           date: formatDayAndMonth(increase.date),
         })
-      : t(`balance:zeroTitles.${zeroReason}`);
+      : restriction.title;
   }
   if (type === 'salary') return t('balance:workDays.title', home.workDays);
   if (type === 'thirteenth')
     return t('captions.thirteenth', { months: countMonthsWorked(home) });
 
-  const { pendingCents, dueCents } = home.commissions;
+  const { pendingCents } = home.commissions;
   return pendingCents > 0
     ? t('captions.pendingCommissions', { amount: formatMoney(pendingCents) })
-    : t('captions.confirmedCommissions', { amount: formatMoney(dueCents) });
+    : t('captions.confirmedCommissions', {
+        amount: formatMoney(sumAmounts(breakdown.basis)),
+      });
 }

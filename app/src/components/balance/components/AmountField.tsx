@@ -1,32 +1,45 @@
 import { formatDecimal, parseMoney } from '@folego/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../../theme';
-import { AppText, InlineError, useAmountFontSize } from '../../ui';
-import type { AmountFeedback } from '../hooks/useAmountFeedback';
-
-const PLACEHOLDER = 'R$ 0,00';
+import {
+  AppText,
+  AppTextInput,
+  InlineError,
+  useAmountFontSize,
+} from '../../ui';
 
 /** The field's own "R$ ", whole or partly deleted, and one that was pasted with the amount. */
 const CURRENCY_SYMBOL_PATTERN = /r?\$\s*|^r\s*/gi;
 
+export interface AmountFeedback {
+  error?: string;
+  hint?: string;
+  /** More digits can clear the error, as "2" becomes "200". */
+  isProvisional?: boolean;
+}
+
 interface AmountFieldProps {
+  label: string;
+  placeholder?: string;
   /** The amount as typed, with no currency symbol. */
   value: string;
   onChangeText: (text: string) => void;
   feedback: AmountFeedback;
+  selectTextOnFocus?: boolean;
 }
 
 export function AmountField({
+  label,
+  placeholder = 'R$ 0,00',
   value,
   onChangeText,
   feedback,
+  selectTextOnFocus,
 }: AmountFieldProps) {
-  const { t } = useTranslation('advance');
   const [isFocused, setIsFocused] = useState(false);
   const displayText = value && `R$ ${value}`;
-  const fontSize = useAmountFontSize(displayText.padEnd(PLACEHOLDER.length));
+  const fontSize = useAmountFontSize(displayText.padEnd(placeholder.length));
   const { error, hint }: AmountFeedback =
     isFocused && feedback.isProvisional ? { hint: feedback.error } : feedback;
 
@@ -39,10 +52,10 @@ export function AmountField({
   return (
     <View style={styles.field}>
       <AppText variant="detail" centered>
-        {t('amount.label')}
+        {label}
       </AppText>
-      <TextInput
-        aria-label={t('amount.label')}
+      <AppTextInput
+        aria-label={label}
         accessibilityHint={error ?? hint}
         value={displayText}
         onChangeText={(text) =>
@@ -50,12 +63,10 @@ export function AmountField({
         }
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        placeholder={PLACEHOLDER}
+        placeholder={placeholder}
         placeholderTextColor={colors.outline}
-        selectionColor={colors.accent}
         inputMode="decimal"
-        enterKeyHint="done"
-        keyboardAppearance="dark"
+        selectTextOnFocus={selectTextOnFocus}
         autoComplete="off"
         allowFontScaling={false}
         style={[styles.input, { fontSize }, isFocused && styles.focusedInput]}
@@ -80,8 +91,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.outline,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     color: colors.text,
     fontWeight: typography.balance.fontWeight,
     textAlign: 'center',

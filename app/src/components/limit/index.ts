@@ -1,0 +1,1 @@
+export { PersonalLimitScreen } from './PersonalLimitScreen';
