@@ -11,8 +11,7 @@ import type { FormulaResult, ZeroReason } from './breakdown';
 import { getPayableSalary, getSalaryLimit, listCapacities } from './capacity';
 
 export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
-  const { salaryAdvancedCents, billsPaidCents, carriedOverCents } =
-    summary.withdrawals;
+  const { salaryAdvancedCents, billsPaidCents } = summary.withdrawals;
   const { daysWorked, daysInMonth, prepaidCents } = summary.workDays;
   const paycheck = listCapacities(summary)[0]!;
   const isPaycheckFixed =
@@ -38,10 +37,7 @@ export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
       { kind: 'limit', amountCents: getSalaryLimit(summary) },
       createSubtraction('advanced', salaryAdvancedCents),
       ...createOptionalSubtraction('billsPaid', billsPaidCents),
-      ...createOptionalSubtraction(
-        'carriedOver',
-        carriedOverCents + getEarlierShortfall(summary)
-      ),
+      ...createOptionalSubtraction('carriedOver', getCarriedOverCents(summary)),
     ],
     bounds: [
       { kind: 'commissionDebt', maxCents: paycheck.unusedSharedLimitCents },
@@ -52,12 +48,17 @@ export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
   };
 }
 
-/** Returns the debt that the unclosed paychecks before today's cannot cover. */
-function getEarlierShortfall(summary: EmploymentSummary): number {
+/** Returns the earlier debt that this month's paycheck deducts, with what unclosed ones before it cannot cover. */
+function getCarriedOverCents(summary: EmploymentSummary): number {
+  const currentMonth = getMonth(summary.today);
+  if (getPayrollMonth(summary) > currentMonth) return 0;
   const earlierPaychecks = listUnclosedPaychecks(summary).filter(
-    ({ month }) => month < getPayrollMonth(summary)
+    ({ month }) => month < currentMonth
   );
-  return earlierPaychecks.at(-1)?.shortfallCents ?? 0;
+  return (
+    summary.withdrawals.carriedOverCents +
+    (earlierPaychecks.at(-1)?.shortfallCents ?? 0)
+  );
 }
 
 function getExhaustedReason(summary: EmploymentSummary): ZeroReason {

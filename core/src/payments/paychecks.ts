@@ -15,7 +15,11 @@ import type {
   WorkDays,
 } from '../employmentSummary';
 import { createOptionalSubtraction, prorateCents, sumAmounts } from '../money';
-import { estimateDueDate, getPayrollMonth } from '../payroll/calendar';
+import {
+  estimateDueDate,
+  getLastCommissionMonth,
+  getPayrollMonth,
+} from '../payroll/calendar';
 import {
   buildPayment,
   listDeductionLines,
@@ -42,7 +46,7 @@ export function listClosedPaychecks(
     );
 }
 
-/** Lists the paychecks from the oldest unclosed one to today's, or to the last with a commission or a deduction. */
+/** Lists the paychecks from the oldest unclosed one to today's, or to the last with a commission, a deduction or a shortfall to cover. */
 export function listUnclosedPaychecks(
   summary: EmploymentSummary
 ): UpcomingPayment[] {
@@ -55,11 +59,14 @@ export function listUnclosedPaychecks(
   ].reduce(getLater, getPayrollMonth(summary));
 
   const paychecks: UpcomingPayment[] = [];
+  const horizon = getLater(lastMonth, getLastCommissionMonth(summary.today));
   for (const month of listMonths(
     summary.payroll.oldestUnclosedMonth,
-    lastMonth
+    horizon
   )) {
-    paychecks.push(buildPaycheck(summary, month, deductions, paychecks.at(-1)));
+    const previousPaycheck = paychecks.at(-1);
+    if (month > lastMonth && !previousPaycheck?.shortfallCents) break;
+    paychecks.push(buildPaycheck(summary, month, deductions, previousPaycheck));
   }
   return paychecks;
 }
