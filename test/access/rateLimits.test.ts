@@ -13,12 +13,12 @@ import { setUpProductionEnvironment } from './productionEnvironment';
 const environment = setUpProductionEnvironment();
 let servers;
 
-beforeAll(async () => {
+beforeEach(async () => {
+  await environment.pool.query('TRUNCATE rate_limits');
   const startServer = () =>
     environment.startServer({ TRUSTED_PROXY_COUNT: '1' });
   servers = await Promise.all([startServer(), startServer()]);
 });
-beforeEach(() => environment.pool.query('TRUNCATE rate_limits'));
 
 /** `index` selects the process and, by default, a distinct client address. */
 function postThroughProxy(

@@ -13,6 +13,7 @@ import { createAccount } from '../../../test/support/factories';
 import { requireSuccess } from '../../../test/support/httpClient';
 import { setUpTestServer } from '../../../test/support/testServer';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { runInTransaction } from '../database/pool';
 
 const server = setUpTestServer();
 
@@ -98,6 +99,31 @@ test('a bill whose payment the bank returned is erased', async () => {
   expect(await findTablesContaining(server.pool, employee.paidBill.id)).toEqual(
     []
   );
+});
+
+test('a deletion that waits for a ledger write holds no lock on the bill that the write needs', async () => {
+  const { billPayment, paidBill } = employee;
+  await employee.employer.reverseWithdrawal(billPayment);
+  let deletion;
+
+  await runInTransaction(server.pool, async (client) => {
+    await client.query(
+      'SELECT FROM withdrawals WHERE id = $1 FOR NO KEY UPDATE',
+      [billPayment.id]
+    );
+    deletion = employee.http.delete('/account').then(({ status }) => status);
+    await waitUntil(async () => {
+      const { rowCount } = await server.pool.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+      );
+      return rowCount > 0;
+    });
+    await client.query('SELECT FROM bills WHERE id = $1 FOR KEY SHARE NOWAIT', [
+      paidBill.id,
+    ]);
+  });
+
+  expect(await deletion).toBe(204);
 });
 
 test('a bill payment in progress still settles', async () => {

@@ -109,11 +109,18 @@ export async function deleteCredentials(
   );
 }
 
-/** Waits for the account's payments and new bills, in the order in which a settlement locks. */
+/** Locks in the order of a settlement or a ledger write: withdrawals, bills, then the account. */
 export async function lockAccountForDeletion(
   client: PoolClient,
   accountId: string
 ): Promise<void> {
+  // Deleting a bill clears bill_id in its failed payments.
+  await client.query(
+    `SELECT FROM withdrawals
+     WHERE status = 'failed' AND bill_id IN (SELECT id FROM bills WHERE account_id = $1)
+     ORDER BY sequence_number FOR NO KEY UPDATE`,
+    [accountId]
+  );
   await client.query('SELECT FROM bills WHERE account_id = $1 FOR UPDATE', [
     accountId,
   ]);
