@@ -3,6 +3,7 @@ export { AmountField, type AmountFeedback } from './components/AmountField';
 export { BalanceActionButton } from './components/BalanceActionButton';
 export { BalanceLoader, type LoadedBalance } from './components/BalanceLoader';
 export { BlockedBanner } from './components/BlockedBanner';
+export { CardAmount, MAX_CARD_AMOUNT_SCALE } from './components/CardAmount';
 export { DeductionList } from './components/DeductionList';
 export { PendingCreditBanner } from './components/PendingCreditBanner';
 export { StaleBalancesBanner } from './components/StaleBalancesBanner';

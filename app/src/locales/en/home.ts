@@ -40,7 +40,8 @@ export const home: typeof portuguese = {
     },
     credit: {
       title: 'We owe you',
-      message: 'You paid more than you owed. Contact us to get it back.',
+      message:
+        'We received this amount in excess and will return it. Contact us to arrange how.',
     },
   },
   noBenefits: {

@@ -39,7 +39,7 @@ export const home = {
     credit: {
       title: 'Você tem a receber',
       message:
-        'Você pagou mais do que devia. Fale com a gente para receber de volta.',
+        'Recebemos esse valor a mais e vamos devolver a você. Fale com a gente para combinar como.',
     },
   },
   noBenefits: {

@@ -1,9 +1,11 @@
 import { getLastRequestDate, type Balance, type Home } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { AppNavigation } from '../../../navigation/routes';
-import { Card, MoneyRow, SplitRow, TextLink, ValueRow } from '../../ui';
+import { spacing } from '../../../theme';
+import { Card, MoneyRow, TextLink, ValueRow } from '../../ui';
 
 interface AdvanceTermsCardProps {
   home: Home;
@@ -35,7 +37,7 @@ export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
         label={t('terms.lastDay')}
         value={formatDayAndMonth(getLastRequestDate(home, balance.type))}
       />
-      <SplitRow>
+      <View style={styles.links}>
         <TextLink
           label={t('balance:calculation')}
           onPress={() =>
@@ -48,7 +50,17 @@ export function AdvanceTermsCard({ home, balance }: AdvanceTermsCardProps) {
           onPress={() => navigation.navigate('PersonalLimit')}
           compact
         />
-      </SplitRow>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The gap keeps the touch targets of the compact links apart when they wrap.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+  },
+});

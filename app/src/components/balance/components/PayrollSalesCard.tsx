@@ -31,19 +31,12 @@ export function PayrollSalesCard({
   const exclusionReason = getExclusionReason(home, month);
 
   return (
-    <Card
-      title={formatPayrollName(payroll)}
-      action={
-        !exclusionReason && (
-          <AppText variant="detail">{formatDueDate(payroll)}</AppText>
-        )
-      }
-    >
-      {exclusionReason && (
-        <AppText variant="detail">
-          {t(`sales.exclusionReasons.${exclusionReason}`)}
-        </AppText>
-      )}
+    <Card title={formatPayrollName(payroll)}>
+      <AppText variant="detail">
+        {exclusionReason
+          ? t(`sales.exclusionReasons.${exclusionReason}`)
+          : t('sales.dueDate', { dueDate: formatDueDate(payroll) })}
+      </AppText>
       {commissions.slice(0, visibleCount).map((commission) => (
         <CommissionItem key={commission.id} commission={commission} />
       ))}

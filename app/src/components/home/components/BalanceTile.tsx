@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { AppNavigation } from '../../../navigation/routes';
 import { spacing, typography } from '../../../theme';
+import { CardAmount, MAX_CARD_AMOUNT_SCALE } from '../../balance';
 import { AppText, Card, estimateAmountWidth } from '../../ui';
 import { useBalanceCaption } from '../hooks/useBalanceCaption';
 import { BalanceLabel } from './BalanceLabel';
 import { PersonalLimitCaption } from './PersonalLimitCaption';
-
-/** The largest scale at which R$ 99.999,99 fits a 320 pt screen. */
-const MAX_AMOUNT_SCALE = 1.75;
 
 interface BalanceTileProps {
   home: Home;
@@ -23,12 +21,11 @@ export function BalanceTile({ home, balance }: BalanceTileProps) {
   const { fontScale, width } = useWindowDimensions();
   const caption = useBalanceCaption(home, balance);
   const { type, blockedReason } = balance;
-  const amount = formatMoney(balance.availableCents);
   // A tile takes a row of its own rather than break its amount.
   const contentWidth =
     estimateAmountWidth(
-      amount,
-      typography.subtitle.fontSize * Math.min(fontScale, MAX_AMOUNT_SCALE)
+      formatMoney(balance.availableCents),
+      typography.subtitle.fontSize * Math.min(fontScale, MAX_CARD_AMOUNT_SCALE)
     ) +
     2 * spacing.lg;
   const minWidth = Math.min(contentWidth, width - 2 * spacing.page);
@@ -39,13 +36,10 @@ export function BalanceTile({ home, balance }: BalanceTileProps) {
       style={[styles.tile, { minWidth }]}
     >
       <BalanceLabel label={t(`names.${type}`)} />
-      <AppText
-        variant="subtitle"
-        maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
+      <CardAmount
+        cents={balance.availableCents}
         color={blockedReason ? 'secondaryText' : 'text'}
-      >
-        {amount}
-      </AppText>
+      />
       <PersonalLimitCaption balance={balance} />
       <AppText variant="detail">{caption}</AppText>
     </Card>

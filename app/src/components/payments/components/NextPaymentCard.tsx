@@ -1,9 +1,9 @@
-import { formatMoney, type Home } from '@folego/core';
+import type { Home } from '@folego/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AppNavigation } from '../../../navigation/routes';
-import { usePayrollTexts } from '../../balance';
+import { CardAmount, usePayrollTexts } from '../../balance';
 import { AppText, Card, SplitRow, TextLink } from '../../ui';
 import { useUpcomingPayments } from '../hooks/useUpcomingPayments';
 import { capitalizeText } from '../utils/capitalizeText';
@@ -38,9 +38,7 @@ export function NextPaymentCard({ home }: NextPaymentCardProps) {
         <AppText variant="detail" style={styles.caption}>
           {capitalizeText(caption)}
         </AppText>
-        <AppText variant="subtitle">
-          {formatMoney(nextPayment.estimatedCents)}
-        </AppText>
+        <CardAmount cents={nextPayment.estimatedCents} />
       </SplitRow>
     </Card>
   );

@@ -1,5 +1,5 @@
-import { formatMoney, type Home, type UpcomingPayment } from '@folego/core';
-import { usePayrollTexts } from '../../balance';
+import type { Home, UpcomingPayment } from '@folego/core';
+import { CardAmount, usePayrollTexts } from '../../balance';
 import { AppText, Card, Divider } from '../../ui';
 import { capitalizeText } from '../utils/capitalizeText';
 import { PaymentLines } from './PaymentLines';
@@ -14,11 +14,7 @@ export function PaymentCard({ home, payment }: PaymentCardProps) {
   return (
     <Card
       title={formatPayrollName(payment)}
-      action={
-        <AppText variant="subtitle">
-          {formatMoney(payment.estimatedCents)}
-        </AppText>
-      }
+      action={<CardAmount cents={payment.estimatedCents} />}
     >
       <AppText variant="detail">
         {capitalizeText(formatDueDate(payment))}
