@@ -2,61 +2,63 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { test } from './fixtures';
 
-test('the main login signs in by SMS, draws R$ 200,00 and receives R$ 195,00', async ({
+test('an advance of R$ 200,00 pays R$ 195,00 and leaves R$ 300,00', async ({
+  app,
   page,
 }) => {
-  const pageErrors = [];
-  page.on('pageerror', (error) => pageErrors.push(error.message));
-  const app = page.frameLocator('iframe');
-  const pressButton = (name) =>
-    app.getByRole('button', { name, exact: true }).click();
-  const getVisibleText = (text) =>
-    app.getByText(text, { exact: true }).filter({ visible: true });
   const paymentMode = page.getByRole('combobox', { name: 'Payments' });
-  await page.goto('/');
 
-  await test.step('sign in with the code that the panel shows', async () => {
-    await pressButton('Entrar com CPF e celular');
-    await app.getByRole('textbox', { name: 'CPF' }).fill(TEST_LOGINS.main.cpf);
-    await app
-      .getByRole('textbox', { name: 'Celular' })
-      .fill(TEST_LOGINS.main.phone);
-    await pressButton('Receber código');
-    const code = await page
-      .getByRole('region', { name: 'Latest SMS' })
-      .getByRole('button')
-      .innerText();
-    await app.getByRole('textbox', { name: 'Código de 6 números' }).fill(code);
-  });
-
-  await test.step('link the employer', async () => {
-    await pressButton('Confirmar empresa');
-    await expect(getVisibleText('R$ 500,00')).toBeVisible();
+  await test.step('sign in', async () => {
+    await app.signInAs(TEST_LOGINS.main);
+    await expect(app.getVisibleText('R$ 500,00')).toBeVisible();
   });
 
   await test.step('confirm an advance while payments are slow', async () => {
     await paymentMode.selectOption('slow');
     await expect(paymentMode).toHaveValue('slow');
-    await pressButton('Antecipar salário');
-    await app
-      .getByRole('textbox', { name: 'Quanto você quer receber antes?' })
-      .fill('200');
-    await pressButton('Continuar');
-    await pressButton('Confirmar');
-    await expect(getVisibleText('Processando seu pedido')).toBeVisible();
-    await expect(getVisibleText('R$ 195,00')).toBeVisible();
+    await app.confirmSalaryAdvance('200');
+    await expect(app.getVisibleText('Processando seu pedido')).toBeVisible();
+    await expect(app.getVisibleText('R$ 195,00')).toBeVisible();
   });
 
   await test.step('let the payment settle', async () => {
     await paymentMode.selectOption('accepting');
-    await expect(getVisibleText('Pix enviado')).toBeVisible();
-    await pressButton('Voltar ao início');
-    await expect(getVisibleText('R$ 300,00')).toBeVisible();
+    await expect(app.getVisibleText('Pix enviado')).toBeVisible();
+    await app.pressButton('Voltar ao início');
+    await expect(app.getVisibleText('R$ 300,00')).toBeVisible();
   });
 
   const response = await page.request.get('/api/dev/payments');
   expect(await response.json()).toMatchObject({
     payments: [{ amountCents: 19500 }],
   });
-  expect(pageErrors).toEqual([]);
+});
+
+test('after an advance of R$ 200,00, the payments screen estimates R$ 3.503,09', async ({
+  app,
+}) => {
+  await app.signInAs(TEST_LOGINS.main);
+  await app.confirmSalaryAdvance('200');
+  await app.pressButton('Voltar ao início');
+  await app.pressLink('Ver todos');
+
+  await expect(
+    app.getVisibleText('Folha de setembro · em 05/10')
+  ).toBeVisible();
+  await expect(app.getVisibleText('R$ 3.503,09')).toBeVisible();
+});
+
+test('a limit saved from Profile caps all three balances after a restart', async ({
+  app,
+  page,
+}) => {
+  await app.signInAs(TEST_LOGINS.main);
+  await app.openTab('Perfil');
+  await app.pressButton(/Meu limite/);
+  await app.fillField('Quanto você quer poder antecipar por mês?', '150');
+  await app.pressButton('Salvar limite');
+  await app.getVisibleText(/^Pronto/).waitFor();
+  await page.reload();
+
+  await expect(app.getVisibleText('R$ 150,00')).toHaveCount(3);
 });

@@ -1,11 +1,12 @@
-import { test as baseTest } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database';
 import { startPreview } from '../../dev/preview/startPreview';
 import { prepareDemoDatabase } from '../../dev/server/demoDatabase';
 import { startDevServer } from '../../dev/server/devServer';
+import { createAppSteps } from './appSteps';
 
-/** Points `baseURL` at a preview with its own dev server and database. */
 export const test = baseTest.extend({
+  /** A preview with its own dev server and database. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async baseURL({}, provide) {
     const databaseUrl = await createTemporaryDatabase();
@@ -23,5 +24,14 @@ export const test = baseTest.extend({
     } finally {
       await dropDatabase(databaseUrl);
     }
+  },
+
+  /** Opens the preview. An uncaught error in the page fails the test. */
+  async app({ page }, provide) {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await page.goto('/');
+    await provide(createAppSteps(page));
+    expect(pageErrors).toEqual([]);
   },
 });
