@@ -87,6 +87,20 @@ export async function updateBill(
   );
 }
 
+/** Deleting a bill updates its payments. Lock them before the bill, as a ledger write does. */
+export async function lockBillPayments(
+  client: PoolClient,
+  accountId: string,
+  billId: string
+): Promise<void> {
+  await client.query(
+    `SELECT FROM withdrawals
+     WHERE bill_id = (SELECT id FROM bills WHERE account_id = $1 AND id = $2)
+     ORDER BY sequence_number FOR NO KEY UPDATE`,
+    [accountId, billId]
+  );
+}
+
 export async function deleteBill(
   client: PoolClient,
   id: string

@@ -17,6 +17,7 @@ import { assertBillLimit, assertBillOpen, lockOwnBill } from './guards';
 import {
   deleteBill,
   insertBill,
+  lockBillPayments,
   selectListedBills,
   updateBill,
   type BillRow,
@@ -98,6 +99,7 @@ export async function removeBill(
 ): Promise<void> {
   requireLinkedEmployment(session);
   await runInTransaction(pool, async (client) => {
+    await lockBillPayments(client, session.accountId, id);
     assertBillOpen(await lockOwnBill(client, session, id), 'BILL_NOT_EDITABLE');
     await deleteBill(client, id);
   });
