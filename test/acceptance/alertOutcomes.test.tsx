@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { generateUniqueLine, LINE_300 } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
 import {
@@ -15,18 +16,31 @@ import { expectScheduledTitles } from './billSteps';
 
 const server = setUpTestServer();
 
-test('a payment seen on the Receipt cancels the reminders and shows no notification', async () => {
-  const { app, employee } = await launchBeforeReminder(server, {
-    boletoLine: generateUniqueLine(LINE_300),
-    amountCents: 30000,
+describe('a bill payment seen on the Receipt', () => {
+  async function payBillInApp() {
+    const context = await launchBeforeReminder(server, {
+      boletoLine: generateUniqueLine(LINE_300),
+      amountCents: 30000,
+    });
+    await pressButton(/Energia/);
+    await pressButton('Confirmar pagamento');
+    await screen.findByText('Conta paga');
+    await pressButton('Voltar ao início');
+    return context;
+  }
+
+  test('cancels the reminders', async () => {
+    const { app } = await payBillInApp();
+
+    await expectScheduledTitles(app, []);
   });
-  await pressButton(/Energia/);
-  await pressButton('Confirmar pagamento');
-  await expectText('Conta paga');
-  await pressButton('Voltar ao início');
-  await expectScheduledTitles(app, []);
-  await synchronizeAlerts({ app, employee });
-  expect(listDisplayedTitles(app)).toEqual([]);
+
+  test('is not notified', async () => {
+    const context = await payBillInApp();
+    await synchronizeAlerts(context);
+
+    expect(listDisplayedTitles(context.app)).toEqual([]);
+  });
 });
 
 describe('an outcome that no Receipt showed', () => {
@@ -56,7 +70,7 @@ describe('after the Receipt showed an outcome', () => {
   async function completeAdvance(expectedHeadline) {
     const context = await launchAsNewEmployee(server);
     await confirmAdvance();
-    await expectText(expectedHeadline);
+    await screen.findByText(expectedHeadline);
     await pressButton('Voltar ao início');
     await synchronizeAlerts(context);
     const { body } = await context.employee.http.get('/activity');

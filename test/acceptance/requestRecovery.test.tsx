@@ -25,12 +25,12 @@ async function confirmUndeliveredAdvance() {
   app.network.dropNextRequest('createAdvance');
   app.network.dropNextRequest('getAdvance');
   await confirmAdvance('200');
-  await expectText('Não precisa pedir de novo');
+  await screen.findByText('Não precisa pedir de novo');
   await waitUntil(() => app.network.getRequests('getAdvance').length);
   return { app, employee };
 }
 
-test('a double tap prompts once and ends in one receipt', async () => {
+test('a double tap counts as one confirmation', async () => {
   const { app, employee } = await launchAsNewEmployee(server);
   await openConfirmation();
   const button = screen.getByRole('button', { name: 'Confirmar' });

@@ -26,7 +26,7 @@ describe('slow mode', () => {
     });
     await launchApp();
     await waitUntil(() => server.getRequests('getHome').length);
-    expect(await screen.findByLabelText('Carregando')).toBeOnTheScreen();
+    await screen.findByLabelText('Carregando');
 
     await advanceTime(10_000);
     await expectText('R$ 500,00');
@@ -48,14 +48,14 @@ describe('unreachable mode', () => {
   test('Home with no cache offers a retry', async () => {
     server.endpointModes.getHome = 'unreachable';
     await launchApp();
-    await expectText('Não deu para carregar');
+    await screen.findByText('Não deu para carregar');
 
     server.endpointModes = {};
     await pressButton('Tentar de novo');
     await expectText('R$ 500,00');
   });
 
-  test('a failed refresh keeps the balances and gives their time', async () => {
+  test('a failed refresh shows the cached balances with their time', async () => {
     await launchApp();
     await expectText('R$ 500,00');
     server.mode = 'unreachable';

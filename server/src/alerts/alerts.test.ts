@@ -113,7 +113,7 @@ describe('withdrawal outcomes', () => {
     ]);
   });
 
-  test('a rejected bill payment is listed as failed, and the reminder stays', async () => {
+  test('a rejected bill payment is listed as failed', async () => {
     server.paymentGateway.mode = 'refusing';
     await payBill(
       employee,

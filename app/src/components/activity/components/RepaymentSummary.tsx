@@ -15,7 +15,8 @@ interface RepaymentSummaryProps {
 export function RepaymentSummary({ withdrawal }: RepaymentSummaryProps) {
   const { t } = useTranslation('withdrawal');
   const { formatPayrollPhrase } = useWithdrawalTexts();
-  const { rows: upcomingRows, excessNote } = useUpcomingDeductions(withdrawal);
+  const { rows: upcomingRows, pendingCreditNote } =
+    useUpcomingDeductions(withdrawal);
 
   function buildEntryRow(kind: LedgerEntryKind) {
     const entries = withdrawal.entries.filter((entry) => entry.kind === kind);
@@ -51,7 +52,9 @@ export function RepaymentSummary({ withdrawal }: RepaymentSummaryProps) {
           <MoneyRow key={index} {...row} />
         )
       )}
-      {excessNote && <AppText variant="detail">{excessNote}</AppText>}
+      {pendingCreditNote && (
+        <AppText variant="detail">{pendingCreditNote}</AppText>
+      )}
     </>
   );
 }

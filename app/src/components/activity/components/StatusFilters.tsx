@@ -19,6 +19,7 @@ export function StatusFilters({
       {ACTIVITY_FILTERS.map((filter) => (
         <Chip
           key={filter}
+          compact
           label={t(`filters.${filter}`)}
           selected={filter === selectedFilter}
           onPress={() => onSelect(filter)}

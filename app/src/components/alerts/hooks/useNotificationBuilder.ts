@@ -38,13 +38,8 @@ export function useNotificationBuilder() {
     alert: WithdrawalAlert
   ): LocalNotification {
     const kind = getRequestKind(alert.type);
-    const [textKey, cents] =
-      alert.kind === 'credit'
-        ? (['credit', alert.creditCents] as const)
-        : ([
-            `${kind}.${alert.isCorrection ? CORRECTIONS[alert.outcome] : alert.outcome}`,
-            alert.netCents,
-          ] as const);
+    const textKey = getTextKey(alert);
+    const cents = alert.kind === 'credit' ? alert.creditCents : alert.netCents;
     return {
       id: alert.id,
       title: t(`${textKey}.title`),
@@ -54,6 +49,14 @@ export function useNotificationBuilder() {
   }
 
   return { buildReminder, buildWithdrawalNotification };
+}
+
+function getTextKey(alert: WithdrawalAlert) {
+  if (alert.kind === 'credit') return 'credit';
+  const outcome = alert.isCorrection
+    ? CORRECTIONS[alert.outcome]
+    : alert.outcome;
+  return `${getRequestKind(alert.type)}.${outcome}` as const;
 }
 
 /** A trigger that the device dropped can be shown days after `timestamp`. */

@@ -7,7 +7,7 @@ interface DeductionsCardProps {
 }
 
 export function DeductionsCard({ withdrawal }: DeductionsCardProps) {
-  const { rows, excessNote } = useUpcomingDeductions(withdrawal);
+  const { rows, pendingCreditNote } = useUpcomingDeductions(withdrawal);
   if (rows.length === 0) return null;
 
   return (
@@ -15,7 +15,9 @@ export function DeductionsCard({ withdrawal }: DeductionsCardProps) {
       {rows.map((row, index) => (
         <MoneyRow key={index} {...row} />
       ))}
-      {excessNote && <AppText variant="detail">{excessNote}</AppText>}
+      {pendingCreditNote && (
+        <AppText variant="detail">{pendingCreditNote}</AppText>
+      )}
     </Card>
   );
 }

@@ -20,7 +20,7 @@ export function ReceiptDetails({ withdrawal, isDelayed }: ReceiptDetailsProps) {
   const { t } = useTranslation('withdrawal');
   const translateError = useErrorTranslator();
   const rows = useReceiptRows(withdrawal);
-  const { failureCode, unscheduledCents } = withdrawal;
+  const { failureCode, outstandingCents, unscheduledCents } = withdrawal;
   const status = getPaymentStatus(withdrawal);
   const title =
     status === 'paid'
@@ -42,7 +42,8 @@ export function ReceiptDetails({ withdrawal, isDelayed }: ReceiptDetailsProps) {
       />
       {status === 'processing' && <OfflineBanner message={t('offline')} />}
       {status === 'processing' && isDelayed && <DelayBanner state="accepted" />}
-      {failureCode && (
+      {/* The text says that nothing is owed, which a correction after a refund can make false. */}
+      {failureCode && outstandingCents === 0 && (
         <Banner
           tone="error"
           title={translateError(failureCode)}

@@ -1,9 +1,4 @@
-import {
-  formatMoney,
-  isUnsettled,
-  sumAmounts,
-  type Withdrawal,
-} from '@folego/core';
+import { formatMoney, type Withdrawal } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useWithdrawalTexts } from './useWithdrawalTexts';
 
@@ -11,12 +6,9 @@ import { useWithdrawalTexts } from './useWithdrawalTexts';
 export function useUpcomingDeductions(withdrawal: Withdrawal) {
   const { t } = useTranslation('withdrawal');
   const { formatDatedPayrollPhrase } = useWithdrawalTexts();
-  const { deductions, upcomingDeductions, paySchedule } = withdrawal;
+  const { deductions, upcomingDeductions, paySchedule, pendingCreditCents } =
+    withdrawal;
   const labelKey = deductions.length > 0 ? 'remainder' : 'next';
-  // An open run withholds its frozen amount even after a reversal or a repayment.
-  const excessCents = isUnsettled(withdrawal)
-    ? 0
-    : sumAmounts(upcomingDeductions) - withdrawal.outstandingCents;
 
   return {
     rows: upcomingDeductions.map((deduction) => ({
@@ -25,9 +17,9 @@ export function useUpcomingDeductions(withdrawal: Withdrawal) {
       }),
       cents: deduction.amountCents,
     })),
-    excessNote:
-      excessCents > 0
-        ? t('deductions.excess', { amount: formatMoney(excessCents) })
+    pendingCreditNote:
+      pendingCreditCents > 0
+        ? t('deductions.excess', { amount: formatMoney(pendingCreditCents) })
         : null,
   };
 }
