@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { setUpTestServer } from '../support/testServer';
+import { pressLink } from './accountSteps';
 import {
   AMOUNT_LABEL,
   countWithdrawals,
@@ -29,16 +30,12 @@ async function confirmDuringChange(applyChange) {
   return { app, employee };
 }
 
-/** Runs `applyChange` and refetches Home before the confirm button is pressed. */
-async function changeBeforeConfirming(applyChange) {
-  const { employee } = await launchAsNewEmployee(server);
-  await openConfirmation('200');
-  await applyChange(employee);
-  await pullToRefresh();
-}
-
 const raiseFee = ({ employer }) =>
   employer.updateAgreement({ feePerAdvanceCents: 800 });
+const lowerCap = ({ employer }) =>
+  employer.updateAgreement({ advanceCapPct: 10 });
+const removeAdvances = ({ employer }) =>
+  employer.updateAgreement({ benefits: ['billPay'] });
 const changePixKey = (employee) =>
   employee.updateEmployment({ pixKey: 'nova@example.com' });
 
@@ -78,7 +75,10 @@ test('a Pix key that changes after the tap is pointed out, and no advance is cre
 });
 
 test('a Pix key that changes before the tap is pointed out', async () => {
-  await changeBeforeConfirming(changePixKey);
+  const { employee } = await launchAsNewEmployee(server);
+  await openConfirmation('200');
+  await changePixKey(employee);
+  await pullToRefresh();
 
   await expectText(/^Sua chave Pix mudou para E-mail n.*@example.com/);
 });
@@ -112,41 +112,54 @@ test('a new fee is announced to screen readers', async () => {
   );
 });
 
-test('a lower cap shows the new balance and leads back to the typed amount', async () => {
-  await confirmDuringChange(({ employer }) =>
-    employer.updateAgreement({ advanceCapPct: 10 })
-  );
+test('a lower cap disables confirmation with the new balance', async () => {
+  await confirmDuringChange(lowerCap);
+
   await expectText(
     'Seu saldo mudou, e o valor agora excede o disponível (R$ 100,00).'
   );
   expect(screen.getByRole('button', { name: 'Confirmar' })).toBeDisabled();
+});
 
-  fireEvent.press(screen.getByRole('link', { name: 'Alterar pedido' }));
+test('after a refusal, "Alterar pedido" returns to the typed amount', async () => {
+  await confirmDuringChange(lowerCap);
+  await pressLink('Alterar pedido');
+
   expect(await screen.findByLabelText(AMOUNT_LABEL)).toHaveDisplayValue(
     'R$ 200'
   );
 });
 
-test('a removed benefit is explained and disappears from Home', async () => {
-  await confirmDuringChange(({ employer }) =>
-    employer.updateAgreement({ benefits: ['billPay'] })
-  );
-  await expectText('Benefício indisponível');
+test('a removed benefit replaces the confirmation with its explanation', async () => {
+  await confirmDuringChange(removeAdvances);
 
+  await expectText('Benefício indisponível');
+});
+
+test('a removed benefit disappears from Home', async () => {
+  await confirmDuringChange(removeAdvances);
   await pressButton('Voltar ao início');
+
   await expectText('Salário disponível para contas');
   expect(screen.queryByText('Antecipar salário')).toBeNull();
 });
 
-test('a suspension shows the paused message and keeps the history', async () => {
+test('a suspension replaces the confirmation with the paused message', async () => {
+  await confirmDuringChange((employee) =>
+    employee.updateEmployment({ status: 'suspended' })
+  );
+
+  await expectText('Benefícios pausados pela sua empresa');
+});
+
+test('after a suspension, Activity still lists earlier advances', async () => {
   await confirmDuringChange(async (employee) => {
     await employee.drawAdvance({ amountCents: 7000 });
     await employee.updateEmployment({ status: 'suspended' });
   });
   await pressButton('Voltar ao início');
-  await expectText('Benefícios pausados pela sua empresa');
-
   await openTab('Extrato');
+
   expect(
     await screen.findByRole('button', { name: /Antecipação de salário/ })
   ).toHaveTextContent(/R\$ 70,00/);
