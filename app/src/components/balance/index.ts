@@ -11,4 +11,5 @@ export { SupportButton } from './components/SupportButton';
 export { UnavailableScreen } from './components/UnavailableScreen';
 export { useBalanceTexts } from './hooks/useBalanceTexts';
 export { usePayrollTexts } from './hooks/usePayrollTexts';
+export { capitalizeText } from './utils/capitalizeText';
 export { findBalanceIncrease } from './utils/findBalanceIncrease';

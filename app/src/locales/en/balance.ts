@@ -115,7 +115,6 @@ export const balance: typeof portuguese = {
     title: 'Your sales',
     empty: 'Your sales appear here once your employer reports them.',
     stale: 'This list may differ from the balance above.',
-    dueDate: 'Payment: {{dueDate}}',
     sale: 'Sale on {{date}}',
     counted: 'Counts toward the balance',
     notCounted: {

@@ -112,7 +112,6 @@ export const balance = {
     title: 'Suas vendas',
     empty: 'Suas vendas aparecem aqui assim que a empresa informar.',
     stale: 'Esta lista pode estar diferente do saldo acima.',
-    dueDate: 'Pagamento: {{dueDate}}',
     sale: 'Venda de {{date}}',
     counted: 'Conta no saldo',
     notCounted: {

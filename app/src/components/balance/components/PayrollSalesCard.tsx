@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, TextLink } from '../../ui';
 import { usePayrollTexts } from '../hooks/usePayrollTexts';
+import { capitalizeText } from '../utils/capitalizeText';
 import { CommissionItem } from './CommissionItem';
 
 const PAGE_SIZE = 20;
@@ -35,7 +36,7 @@ export function PayrollSalesCard({
       <AppText variant="detail">
         {exclusionReason
           ? t(`sales.exclusionReasons.${exclusionReason}`)
-          : t('sales.dueDate', { dueDate: formatDueDate(payroll) })}
+          : capitalizeText(formatDueDate(payroll))}
       </AppText>
       {commissions.slice(0, visibleCount).map((commission) => (
         <CommissionItem key={commission.id} commission={commission} />

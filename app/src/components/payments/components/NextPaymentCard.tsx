@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AppNavigation } from '../../../navigation/routes';
-import { CardAmount, usePayrollTexts } from '../../balance';
+import { capitalizeText, CardAmount, usePayrollTexts } from '../../balance';
 import { AppText, Card, SplitRow, TextLink } from '../../ui';
 import { useUpcomingPayments } from '../hooks/useUpcomingPayments';
-import { capitalizeText } from '../utils/capitalizeText';
 
 interface NextPaymentCardProps {
   home: Home;

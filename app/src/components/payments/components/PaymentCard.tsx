@@ -1,7 +1,6 @@
 import type { Home, UpcomingPayment } from '@folego/core';
-import { CardAmount, usePayrollTexts } from '../../balance';
+import { capitalizeText, CardAmount, usePayrollTexts } from '../../balance';
 import { AppText, Card, Divider } from '../../ui';
-import { capitalizeText } from '../utils/capitalizeText';
 import { PaymentLines } from './PaymentLines';
 
 interface PaymentCardProps {
