@@ -6,7 +6,12 @@ import {
   type BankAccount,
 } from './bankAccount';
 import type { EmploymentRow } from './employmentRow';
-import { parsePixKey, readExportedPhone, type PixKey } from './pixKey';
+import {
+  isRepeatedDigitPhone,
+  parsePixKey,
+  readExportedPhone,
+  type PixKey,
+} from './pixKey';
 
 export interface Contacts {
   phone: string | null;
@@ -20,7 +25,6 @@ interface ParsedField<Value> {
   reason?: string;
 }
 
-const REPEATED_DIGIT_PATTERN = /(\d)\1{7}$/;
 const contactTextSchema = createTextSchema(200);
 
 /** Reads a row's phone and destinations as a payroll export writes them. */
@@ -67,7 +71,7 @@ function readPhone(text: string): ParsedField<string> {
       value: null,
       reason: 'is not a Brazilian mobile number with its area code',
     };
-  if (REPEATED_DIGIT_PATTERN.test(phone))
+  if (isRepeatedDigitPhone(phone))
     return { value: null, reason: 'is one digit repeated' };
   return { value: phone };
 }
@@ -83,8 +87,6 @@ function readPixKey(
       reason:
         "is not the row's cpf or phone, a mobile number with +55, a CNPJ, an e-mail address or a random key",
     };
-  if (key.type === 'phone' && REPEATED_DIGIT_PATTERN.test(key.value))
-    return { value: null, reason: 'is one digit repeated' };
   return { value: key };
 }
 

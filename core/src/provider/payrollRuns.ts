@@ -94,9 +94,7 @@ export type PayrollRun = z.infer<typeof payrollRunSchema>;
 
 const closedRunSchema = runHeaderSchema.extend({
   deductedCents: z.int(),
-  remainderCents: z
-    .int()
-    .describe('Frozen and not deducted; it stays outstanding'),
+  remainderCents: z.int().describe('Frozen and not deducted'),
 });
 export type ClosedRun = z.infer<typeof closedRunSchema>;
 

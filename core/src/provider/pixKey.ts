@@ -16,10 +16,15 @@ export function parsePixKey(
   const key = NUMERIC_PATTERN.test(text)
     ? parseNumericKey(text, employee)
     : getPixKeyInfo(text);
-  return key && !isAnotherPersonsCpf(key, employee.cpf) ? key : null;
+  return key && !isUnsafePixKey(key, employee.cpf) ? key : null;
 }
 
-export function isAnotherPersonsCpf(key: PixKey, cpf: string): boolean {
+export function isRepeatedDigitPhone(phone: string): boolean {
+  return /(\d)\1{7}$/.test(phone);
+}
+
+export function isUnsafePixKey(key: PixKey, cpf: string): boolean {
+  if (key.type === 'phone') return isRepeatedDigitPhone(key.value);
   return key.type === 'cpf' && key.value !== cpf;
 }
 
@@ -41,9 +46,12 @@ function parseNumericKey(
   return null;
 }
 
-/** Text punctuated as a CPF is never a phone, and the digits of a note such as "r2" are not part of one. */
+/** Stricter than `normalizePhone`, since no SMS code confirms a number from payroll. */
 export function readExportedPhone(text: string): string | null {
-  return /\d{3}\.\d{3}\.\d{3}|\d.*[a-z].*\d/i.test(text.replace(/xx/i, ''))
-    ? null
-    : normalizePhone(text);
+  const isPunctuatedAsCpf = /\d{3}\.\d{3}\.\d{3}/.test(text);
+  const phone = isPunctuatedAsCpf ? null : normalizePhone(text);
+  // An old 8-digit number followed by ".0" or an extension also has 9 digits.
+  return phone && /^\+55\d\d9/.test(phone) && !/[.a-z]\s*\d$/i.test(text)
+    ? phone
+    : null;
 }

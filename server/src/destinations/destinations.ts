@@ -1,6 +1,6 @@
 import { maskCpf, type MaskedDestination } from '@folego/core';
 import {
-  isAnotherPersonsCpf,
+  isUnsafePixKey,
   isPlaceholderAccount,
   type BankAccount,
   type PixKey,
@@ -22,7 +22,7 @@ export function listDestinations(
   const { pixKey, bankAccount } = employment;
   const destinations: AdvanceDestination[] = [];
   // Version 1.0 stored destinations without these checks.
-  if (pixKey && !isAnotherPersonsCpf(pixKey, account.cpf))
+  if (pixKey && !isUnsafePixKey(pixKey, account.cpf))
     destinations.push({ kind: 'pix', keyType: pixKey.type, key: pixKey.value });
   else if (account.hasCpfPixKey)
     destinations.push({ kind: 'pix', keyType: 'cpf', key: account.cpf });
@@ -42,7 +42,6 @@ export function maskDestination(
   return { kind, keyType, maskedKey: maskPixKey(keyType, key) };
 }
 
-/** The fingerprint has 16 bits, too few to recover the masked part. */
 export function maskWithFingerprint(
   destination: AdvanceDestination
 ): MaskedDestination {

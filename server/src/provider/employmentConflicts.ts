@@ -57,26 +57,32 @@ export async function findDuplicateEmployments(
     [employerId, newRows.map(({ cpf }) => cpf)]
   );
 
-  const idByContract = new Map(
-    [...stored.rows, ...updatedRows].map((row) => [getContractKey(row), row.id])
-  );
-  const errors: FieldError[] = [];
-  for (const row of newRows) {
-    const otherId = idByContract.get(getContractKey(row));
-    if (otherId === undefined) {
-      idByContract.set(getContractKey(row), row.id);
-    } else {
-      const reason = `"${row.id}" is new, but has the cpf, admissionDate and gross of employment "${otherId}"`;
-      errors.push({ index: row.index, field: 'id', reason });
-    }
-  }
-  return errors;
+  const contractsByCpf = new Map<string, Contract[]>();
+  const addContract = (contract: Contract) =>
+    contractsByCpf.set(contract.cpf, [
+      ...(contractsByCpf.get(contract.cpf) ?? []),
+      contract,
+    ]);
+  [...stored.rows, ...updatedRows].forEach(addContract);
+
+  return newRows.flatMap((row) => {
+    const original = contractsByCpf
+      .get(row.cpf)
+      ?.find((other) => isSameContract(row, other));
+    addContract(row);
+    if (!original) return [];
+    const reason = `"${row.id}" is new, but repeats employment "${original.id}", with the same cpf and admissionDate`;
+    return { index: row.index, field: 'id', reason };
+  });
 }
 
-function getContractKey({
-  cpf,
-  admissionDate,
-  grossMonthlySalaryCents,
-}: Contract): string {
-  return `${cpf} ${admissionDate} ${grossMonthlySalaryCents}`;
+function isSameContract(first: Contract, second: Contract): boolean {
+  const hasSameGross =
+    first.grossMonthlySalaryCents === second.grossMonthlySalaryCents;
+  const hasSameNumber =
+    first.id.replace(/^0+/, '') === second.id.replace(/^0+/, '');
+  return (
+    first.admissionDate === second.admissionDate &&
+    (hasSameGross || hasSameNumber)
+  );
 }

@@ -131,7 +131,7 @@ test('raising maxMonthlyPayCents unblocks a high salary', async () => {
 describe('a new id for an existing contract', () => {
   const row = buildEmployment({ id: '000123' });
   const REASON =
-    '"123" is new, but has the cpf, admissionDate and gross of employment "000123"';
+    '"123" is new, but repeats employment "000123", with the same cpf and admissionDate';
 
   test('is refused with the stored id', async () => {
     const employer = await createEmployer(server);
@@ -141,6 +141,17 @@ describe('a new id for an existing contract', () => {
 
     expect(body.errors).toEqual([{ index: 0, field: 'id', reason: REASON }]);
   });
+
+  test.each([{ id: 'A-7' }, { id: '123', grossMonthlySalaryCents: 380000 }])(
+    'is refused as %j',
+    async (changes) => {
+      const employer = await createEmployer(server);
+      await employer.putEmployments([row]);
+      expect(
+        (await employer.putEmployments([{ ...row, ...changes }])).body.errors
+      ).toMatchObject([{ field: 'id' }]);
+    }
+  );
 
   test('is refused within one batch', async () => {
     const employer = await createEmployer(server);
