@@ -1,5 +1,5 @@
 import { pino, type LevelWithSilent, type Logger } from 'pino';
-import { serializeError } from './errors/serializeError';
+import { serializeError } from './serializeError';
 
 /** Log an error as `logger.error({ error }, 'Fixed text')`. */
 export function createLogger(level: LevelWithSilent = 'info'): Logger {

@@ -1,3 +1,5 @@
+import { isConnectionFailure } from './database/errors';
+
 /** These signal a defect in the code, which is hard to find without the message. */
 const PROGRAMMING_ERROR_NAMES = ['TypeError', 'RangeError', 'ReferenceError'];
 
@@ -17,9 +19,7 @@ const NUMBER_OR_EMAIL = /\S*(\d{3}|@)\S*/g;
 export function serializeError(error: Error & Record<string, unknown>): object {
   return {
     name: error.name,
-    message: PROGRAMMING_ERROR_NAMES.includes(error.name)
-      ? redactValues(error.message)
-      : undefined,
+    message: isMessageLogged(error) ? redactValues(error.message) : undefined,
     code: error.code,
     gatewayStatus: error.gatewayStatus,
     constraint: error.constraint,
@@ -28,6 +28,12 @@ export function serializeError(error: Error & Record<string, unknown>): object {
       ? serializeError(error.cause as typeof error)
       : undefined,
   };
+}
+
+function isMessageLogged(error: Error): boolean {
+  return (
+    PROGRAMMING_ERROR_NAMES.includes(error.name) || isConnectionFailure(error)
+  );
 }
 
 function redactValues(message: string): string {

@@ -61,6 +61,12 @@ test('an unquoted CPF, phone or e-mail address in a TypeError is redacted', () =
   );
 });
 
+test('a connection failure keeps its message', () => {
+  expect(serializeError(new Error('Query read timeout')).message).toBe(
+    'Query read timeout'
+  );
+});
+
 test('the message of a SyntaxError appears in no field', () => {
   const serialized = serializeThrownError(() => JSON.parse('Ana Souza'));
 
