@@ -121,6 +121,18 @@ test.each([
   }
 );
 
+test('an employee admitted in December needs no first instalment', () => {
+  const summary = {
+    today: '2027-12-16',
+    employment: { admissionDate: '2027-12-01' },
+    daysWorkedByMonth: [],
+    workDays: { daysWorked: 16 },
+  };
+  expect(
+    checkRequest(summary, { type: 'thirteenth', amountCents: 15000 })
+  ).toBeNull();
+});
+
 test('a blocked balance keeps its available amount', () => {
   expect(listBalances(buildSummary({ today: '2027-09-25' }))[0]).toMatchObject({
     availableCents: 50000,

@@ -17,12 +17,12 @@ export interface PaymentGatewayStandIn extends PaymentGateway {
 }
 
 /**
- * An idempotent gateway: an id keeps its first final outcome, whatever the mode becomes. With a
- * `clock`, it rejects an order that it first receives after `expiresAt`.
+ * An idempotent gateway: an id keeps its first final outcome, whatever the mode becomes. It
+ * rejects an order that it first receives after `expiresAt`.
  */
 export function createPaymentGatewayStandIn(
-  latencyMs = 0,
-  clock?: Clock
+  latencyMs: number,
+  clock: Clock
 ): PaymentGatewayStandIn {
   const outcomes = new Map<string, PaymentOutcome>();
   const firstSubmissionTimes = new Map<string, number>();
@@ -43,7 +43,7 @@ export function createPaymentGatewayStandIn(
     order: PaymentOrder,
     mode: PaymentMode
   ): PaymentOutcome {
-    const isExpired = clock && clock.getTime() >= new Date(order.expiresAt);
+    const isExpired = clock.getTime() >= new Date(order.expiresAt);
     if (isExpired && !firstSubmissionTimes.has(order.id)) {
       outcomes.set(order.id, { status: 'rejected' });
       return { status: 'rejected' };

@@ -86,12 +86,14 @@ export function hasThirteenthYearEnded({
 
 /** By law the first instalment is paid by 30 November, so from then on its amount must be known. */
 export function isFirstInstalmentUnreported(
-  calendar: PayrollCalendar
+  summary: EmploymentSummary
 ): boolean {
+  const { today, employment, payroll } = summary;
   return (
-    getMonthNumber(calendar.today) === DECEMBER &&
-    !calendar.payroll.hasThirteenthFirstRun &&
-    !hasThirteenthYearEnded(calendar)
+    getMonthNumber(today) === DECEMBER &&
+    getMonth(employment.admissionDate) < getMonth(today) &&
+    !payroll.hasThirteenthFirstRun &&
+    !hasThirteenthYearEnded(summary)
   );
 }
 
