@@ -1,6 +1,6 @@
 import { sumCents, type ActivityPage } from '@folego/core';
 import { useTranslation } from 'react-i18next';
-import { SupportLink } from '../../auth';
+import { SupportButton } from '../../balance';
 import { AppText, Card, LargeAmount } from '../../ui';
 import { CreditBanner } from '../../withdrawal';
 import { UpcomingDeductionsCard } from './UpcomingDeductionsCard';
@@ -33,7 +33,7 @@ export function DebtOverview({ overview, showsEmployer }: DebtOverviewProps) {
             </AppText>
             <LargeAmount cents={unscheduledCents} />
             <AppText variant="detail">{t('debt.settlementAdvice')}</AppText>
-            <SupportLink />
+            <SupportButton />
           </Card>
         )
       )}
