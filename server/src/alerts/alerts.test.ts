@@ -113,7 +113,7 @@ describe('withdrawal outcomes', () => {
     ]);
   });
 
-  test('a rejected bill payment is listed as failed', async () => {
+  test('a rejected bill payment is listed as failed, beside the reminder of its bill', async () => {
     server.paymentGateway.mode = 'refusing';
     await payBill(
       employee,

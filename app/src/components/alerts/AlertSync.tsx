@@ -19,7 +19,12 @@ import {
 } from './utils/applyLocalChanges';
 
 /** The routes that have an `UnsavedChangesGuard`. */
-const GUARDED_ROUTES = ['BillEditor', 'PayBill', 'Quiz'] as const;
+const GUARDED_ROUTES = [
+  'BillEditor',
+  'PayBill',
+  'PersonalLimit',
+  'Quiz',
+] as const;
 
 interface AlertSyncProps {
   billDrafts: PendingBillDraft[];

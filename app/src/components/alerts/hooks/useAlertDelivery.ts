@@ -27,18 +27,19 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
 
   function isAlertSeen(alert: WithdrawalAlert) {
     if (getVisibleReceiptId(navigation) === alert.withdrawalId) return true;
+    const request = requests.find(({ id }) => id === alert.withdrawalId);
     return (
       alert.kind === 'withdrawalOutcome' &&
       !alert.isCorrection &&
-      requests.some(({ id, isSeen }) => id === alert.withdrawalId && isSeen)
+      request?.state === alert.outcome &&
+      request.isSeen
     );
   }
 
   async function displayAlert(alert: WithdrawalAlert) {
-    void queryClient.invalidateQueries(
-      { queryKey: queryKeys.withdrawal(alert.withdrawalId) },
-      { cancelRefetch: false }
-    );
+    void queryClient.invalidateQueries({
+      queryKey: queryKeys.withdrawal(alert.withdrawalId),
+    });
     if (isAlertSeen(alert)) return;
     void invalidateDependentQueries(queryClient);
     await notifications.displayNotification(buildWithdrawalNotification(alert));
