@@ -109,9 +109,12 @@ test('a resend that the server refuses is shown as not sent, with the reason', a
   const { app, employee } = await confirmUndeliveredAdvance();
   await app.terminateApp();
   await employee.employer.updateAgreement({ monthlyAdvanceLimit: 0 });
+  jest.setSystemTime(Date.now() + 50_000);
   await app.restartApp();
   await screen.findByText('Não precisa pedir de novo');
-  await advanceSeconds(55);
+  await advanceSeconds(1);
+  await app.setAppState('background');
+  await app.setAppState('active');
 
   await expectText('Pedido não enviado');
   await expectText(/Limite atingido/);

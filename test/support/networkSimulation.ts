@@ -70,6 +70,7 @@ export class NetworkSimulation {
     });
     const queryClient = createQueryClient();
     queryClient.mount();
+    this.queryClient = queryClient;
     this.tracker = createRequestTracker({ api, services, queryClient });
     const stopPolling = this.tracker.startPolling();
 

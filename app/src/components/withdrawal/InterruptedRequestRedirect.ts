@@ -13,9 +13,13 @@ export function InterruptedRequestRedirect() {
   const tracker = useRequestTracker();
 
   useEffect(() => {
-    void tracker.restoration.then(() => {
-      const request = tracker.getRequests().find(isUnacknowledgedRequest);
-      if (request)
+    void tracker.restoration.then((restoredRequests) => {
+      const interruptedId = restoredRequests.find(isUnacknowledgedRequest)?.id;
+      const request = tracker
+        .getRequests()
+        .find(({ id }) => id === interruptedId);
+      // This runs again when the linked employment changes.
+      if (request && !request.isSeen)
         navigation.navigate('Receipt', getWithdrawalReference(request));
     });
   }, [navigation, tracker]);

@@ -49,8 +49,7 @@ function Receipt(reference: WithdrawalReference) {
 
   return (
     <Screen
-      // A second GET in flight could deliver the statuses out of order.
-      onRefresh={() => query.refetch({ cancelRefetch: false })}
+      onRefresh={query.refetch}
       footer={
         <>
           {query.data && <ShareReceiptButton withdrawal={query.data} />}

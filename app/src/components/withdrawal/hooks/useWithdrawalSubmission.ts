@@ -1,6 +1,7 @@
 import { formatMoney } from '@folego/core';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import {
+  focusManager,
   useIsMutating,
   useMutation,
   useQueryClient,
@@ -52,8 +53,9 @@ export function useWithdrawalSubmission() {
   }
 
   function reportRefusal(id: string, code: RequestErrorCode) {
-    // If the employee has left the screen, Home's banner reports the refusal.
-    if (navigation.isFocused()) tracker.markOutcomeSeen(id);
+    // If the employee has left the screen or the app, Home's banner reports the refusal.
+    if (navigation.isFocused() && focusManager.isFocused())
+      tracker.markOutcomeSeen(id);
     if (code === 'SMS_VERIFICATION_REQUIRED') return;
     haptics.triggerFeedback('error');
     setErrorMessage(translateError(code));

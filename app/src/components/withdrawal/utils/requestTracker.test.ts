@@ -68,6 +68,16 @@ describe('an unacknowledged request', () => {
     ]);
   });
 
+  test('has one resend in flight when its query is removed from the cache', async () => {
+    await submitWithModes({ post: 'dropsRequest', get: 'dropsRequest' });
+    simulation.modes = { post: 'arrivesAfterTimeout', get: 'normal' };
+    await simulation.advanceTime(10_000);
+    simulation.queryClient.removeQueries();
+    await simulation.advanceTime(30_000);
+
+    expect(listCallSeconds('post')).toEqual([0, 10, 35]);
+  });
+
   test('is not resent when the server has it', async () => {
     await submitWithModes({ post: 'dropsResponse' });
     await simulation.advanceTime(60_000);

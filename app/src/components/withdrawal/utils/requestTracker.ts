@@ -47,6 +47,7 @@ export function createRequestTracker({
   // Refetches on an interval, on reconnection and on return to the foreground.
   const poller = new QueriesObserver(queryClient, []);
   const listeners = new Set<() => void>();
+  const activePolls = new Map<string, Promise<Withdrawal>>();
   let requests: TrackedRequest[] = [];
 
   function setRequests(nextRequests: TrackedRequest[]) {
@@ -144,10 +145,20 @@ export function createRequestTracker({
     }
   }
 
+  /** The poll of a cancelled query keeps running, and a second one could finish before it. */
+  function joinOrStartPoll(reference: WithdrawalReference) {
+    const { id } = reference;
+    const poll =
+      activePolls.get(id) ??
+      pollWithdrawal(reference).finally(() => activePolls.delete(id));
+    activePolls.set(id, poll);
+    return poll;
+  }
+
   function getQueryOptions(reference: WithdrawalReference) {
     return queryOptions({
       queryKey: queryKeys.withdrawal(reference.id),
-      queryFn: () => pollWithdrawal(reference),
+      queryFn: () => joinOrStartPoll(reference),
       retry: false,
       refetchInterval: ({ state }) =>
         getPollingInterval(findRequest(reference.id), state.data),
@@ -163,12 +174,13 @@ export function createRequestTracker({
           : request
       )
     );
+    return requests;
   }
 
   const restoration = restoreRequests();
 
   return {
-    /** Resolves once `getRequests` includes the requests of earlier launches. */
+    /** Resolves with the requests of earlier launches, as they were before the first poll. */
     restoration,
     /** Oldest first. A seen request stays in this list until the process ends. */
     getRequests: () => requests,
