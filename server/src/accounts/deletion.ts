@@ -8,7 +8,7 @@ import {
 import { requireSmsSignIn, type Session } from '../sessions/session';
 import { mergePreviousAccounts } from './merge';
 import { lockAccountForDeletion } from './repository';
-import { assertNoSecurityHold } from './securityHold';
+import { assertNoSecurityHold } from '../sessions/securityHold';
 
 export function deleteAccount(
   { pool, clock }: ServerContext,

@@ -18,7 +18,7 @@ import {
   updateNotificationSettings,
   type AccountRow,
 } from './repository';
-import { selectSecurityHold } from './securityHold';
+import { selectSecurityHold } from '../sessions/securityHold';
 
 export function registerAccountRoutes(
   routes: RouteRegistry,

@@ -1,5 +1,5 @@
 import type { Tokens } from '@folego/core';
-import { assertNoSecurityHold } from '../accounts/securityHold';
+import { assertNoSecurityHold } from '../sessions/securityHold';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
 import { ApiError } from '../errors/apiError';
