@@ -11,6 +11,10 @@ import {
   markPaid,
   UTILITY_LINE,
 } from '../../../test/support/billFactories';
+import {
+  blockEmployment,
+  linkWithPhone,
+} from '../../../test/support/employeeWithHistory';
 import { createAccount, createEmployee } from '../../../test/support/factories';
 import { requireSuccess } from '../../../test/support/httpClient';
 import { setUpTestServer } from '../../../test/support/testServer';
@@ -207,4 +211,34 @@ describe('a password session', () => {
     });
     expect(status).toBe(200);
   });
+});
+
+describe.each([
+  ['a phone change', () => linkWithPhone(server, employee)],
+  [
+    'a block',
+    () => blockEmployment(employee).then(() => createAccount(server, employee)),
+  ],
+])('after %s', (_cause, signInDuringHold) => {
+  test.each([
+    ['a line', 'SECURITY_HOLD', LINE_143],
+    ['no line', 201, null],
+  ])('a new bill with %s gives %s', async (_line, expectedOutcome, boletoLine) => {
+    const { http } = await signInDuringHold();
+    const { body, status } = await http.post('/bills', buildBill({ boletoLine }));
+    expect(body.code ?? status).toBe(expectedOutcome);
+  });
+
+  test.each(['put', 'delete'])(
+    '%s on a bill gives SECURITY_HOLD',
+    async (method) => {
+      const bill = await createBill(employee);
+      const { http } = await signInDuringHold();
+      const { body } = await http[method](`/bills/${bill.id}`, {
+        ...bill,
+        boletoLine: LINE_143,
+      });
+      expect(body.code).toBe('SECURITY_HOLD');
+    }
+  );
 });

@@ -1,4 +1,5 @@
 import {
+  MAX_AMOUNT_CENTS,
   parseBoleto,
   type BillFields,
   type Boleto,
@@ -14,10 +15,12 @@ const FAILURE_DESCRIPTIONS: Record<BoletoFailureReason, string> = {
 
 export function requireValidBoleto(boletoLine: string, today: string): Boleto {
   const result = parseBoleto(boletoLine, today);
-  if (result.valid) return result;
-  throw createFieldError([
-    { field: 'boletoLine', reason: FAILURE_DESCRIPTIONS[result.reason] },
-  ]);
+  if (result.valid && (result.amountCents ?? 0) <= MAX_AMOUNT_CENTS)
+    return result;
+  const reason = result.valid
+    ? `encodes more than ${MAX_AMOUNT_CENTS} cents`
+    : FAILURE_DESCRIPTIONS[result.reason];
+  throw createFieldError([{ field: 'boletoLine', reason }]);
 }
 
 /** Returns `fields` with the normalized line and its due date. Refuses a contradicting amount. */

@@ -2,7 +2,7 @@ import {
   createBill,
   generateUniqueLine,
   insertBills,
-  LINE_143,
+  LINE_300,
   LINE_WITH_WRONG_DIGIT,
   listBills,
   listRecentlyPaidBills,
@@ -39,17 +39,30 @@ describe('POST /bills/:id/mark-paid', () => {
     expect((await employee.getBalance()).availableCents).toBe(50000);
   });
 
-  test('an invalid line gives VALIDATION_FAILED', async () => {
+  test('records the amount that the given line encodes', async () => {
+    await markPaid(employee, bill, { boletoLine: LINE_300 });
+    expect(await listRecentlyPaidBills(employee)).toMatchObject([
+      { amountCents: 30000, boletoLine: LINE_300 },
+    ]);
+  });
+
+  test.each([
+    ['a wrong check digit', LINE_WITH_WRONG_DIGIT],
+    [
+      'an amount of R$ 20,000,000',
+      '34191091233456788005871234570068619352000000000',
+    ],
+  ])('a line with %s gives VALIDATION_FAILED', async (_fault, boletoLine) => {
     const { body } = await employee.http.post(`/bills/${bill.id}/mark-paid`, {
-      boletoLine: LINE_WITH_WRONG_DIGIT,
+      boletoLine,
     });
     expect(body.code).toBe('VALIDATION_FAILED');
   });
 });
 
 describe('POST /bills/:id/mark-unpaid', () => {
-  test('restores the bill, without the line that came with the mark', async () => {
-    await markPaid(employee, bill, { boletoLine: LINE_143 });
+  test('restores the bill, without the line and the amount that came with the mark', async () => {
+    await markPaid(employee, bill, { boletoLine: LINE_300 });
     await requestMarkUnpaid();
     expect((await employee.http.get('/bills')).body).toMatchObject({
       bills: [bill],

@@ -5,10 +5,10 @@ import { runInTransaction } from '../database/pool';
 import { requireLinkedEmployment, type Session } from '../sessions/session';
 import { requireValidBoleto } from './boletoValidation';
 import { assertBillLimit, assertBillOpen, lockOwnBill } from './guards';
-import { recordBillPaid, reopenBill } from './paymentOutcome';
+import { attachBoleto, recordBillPaid, reopenBill } from './paymentOutcome';
 import { serializeBill } from './serialization';
 
-/** A non-null `requestedLine` replaces the bill's line for as long as the mark lasts. */
+/** A non-null `requestedLine` replaces the bill's line and amount for as long as the mark lasts. */
 export async function markBillPaid(
   { pool, clock }: ServerContext,
   session: Session,
@@ -22,9 +22,7 @@ export async function markBillPaid(
     const bill = await lockOwnBill(client, session, id);
     assertBillOpen(bill, 'BILL_NOT_PAYABLE');
     await recordBillPaid(client, {
-      ...bill,
-      boletoLine: boleto?.line ?? bill.boletoLine,
-      replacedFields: { boletoLine: bill.boletoLine },
+      ...attachBoleto(bill, boleto),
       isMarkedPaid: true,
       paidAt: clock.getTime(),
     });

@@ -12,6 +12,7 @@ import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
 import { assertBoletoUnpaid, getSingleUseKey } from './boletoReuse';
 import { requireValidBoleto } from './boletoValidation';
 import { assertBillOpen, lockOwnBill } from './guards';
+import { attachBoleto } from './paymentOutcome';
 import { updateBill } from './repository';
 
 type PayBillRequest = BillPaymentRequest & { billId: string };
@@ -51,7 +52,8 @@ async function authorizeBillPayment(
   assertBillOpen(bill, 'BILL_NOT_PAYABLE');
   const line = request.boletoLine ?? bill.boletoLine;
   const boleto = line === null ? null : requireValidBoleto(line, summary.today);
-  const amountCents = boleto?.amountCents ?? bill.amountCents;
+  const payableBill = attachBoleto(bill, boleto);
+  const { amountCents } = payableBill;
 
   if (boleto) await assertBoletoUnpaid(client, session, boleto, now);
   assertEligible(summary, { type: 'billPayment', employmentId, amountCents });
@@ -68,16 +70,7 @@ async function authorizeBillPayment(
     );
   }
 
-  await updateBill(client, {
-    ...bill,
-    amountCents,
-    boletoLine: boleto.line,
-    replacedFields: {
-      amountCents: bill.amountCents,
-      boletoLine: bill.boletoLine,
-    },
-    status: 'paying',
-  });
+  await updateBill(client, { ...payableBill, status: 'paying' });
   return {
     type: 'billPayment',
     amountCents,

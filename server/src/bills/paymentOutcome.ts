@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getNextDueDate } from '@folego/core';
+import { getNextDueDate, type Boleto } from '@folego/core';
 import type { PoolClient } from 'pg';
 import {
   insertBill,
@@ -24,6 +24,17 @@ export async function applyPaymentOutcome(
   if (!payment && !bill.isMarkedPaid) await reopenBill(client, bill);
 }
 
+/** Returns `bill` with the line and the amount of `boleto`, until `reopenBill` restores its own. */
+export function attachBoleto(bill: BillRow, boleto: Boleto | null): BillRow {
+  const { amountCents, boletoLine } = bill;
+  return {
+    ...bill,
+    amountCents: boleto?.amountCents ?? amountCents,
+    boletoLine: boleto?.line ?? boletoLine,
+    replacedFields: { amountCents, boletoLine },
+  };
+}
+
 /** Sets the locked `bill`, which has `paidAt`, to paid. A monthly bill creates its successor once. */
 export async function recordBillPaid(
   client: PoolClient,
@@ -39,6 +50,7 @@ export async function recordBillPaid(
 
   await insertBill(client, {
     ...bill,
+    ...bill.replacedFields,
     id: randomUUID(),
     dueDate: getNextDueDate(bill.scheduledDate ?? bill.dueDate, bill.dueDay),
     boletoLine: null,

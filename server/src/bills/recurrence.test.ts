@@ -1,6 +1,7 @@
 import {
   createBill,
   LINE_143,
+  LINE_300,
   listBills,
   markPaid,
 } from '../../../test/support/billFactories';
@@ -43,6 +44,12 @@ test('a bill that is marked again after mark-unpaid creates no second successor'
   expect(await listBills(employee)).toMatchObject([{ dueDate: '2027-10-20' }]);
 });
 
+test('a successor has the saved amount, whatever the line given with the mark encodes', async () => {
+  const bill = await createMonthlyBill('2027-09-20');
+  const successor = await markPaid(employee, bill, { boletoLine: LINE_300 });
+  expect(successor.amountCents).toBe(14327);
+});
+
 test.each([
   [{ amountCents: 15000 }, '2027-03-31'],
   [{ dueDate: '2027-02-15' }, '2027-03-15'],
@@ -71,6 +78,16 @@ describe('after an edit that adds a boleto due 2027-09-10', () => {
       expect((await markPaid(employee, bill)).dueDate).toBe(expectedDate);
     }
   );
+
+  test('a bill of the 31st that returns to 30 September is next due 31 October', async () => {
+    const bill = await markPaid(
+      employee,
+      await createMonthlyBill('2027-08-31')
+    );
+    await editBill(bill, { boletoLine: LINE_143 });
+    await editBill(bill, { boletoLine: null, dueDate: '2027-09-30' });
+    expect((await markPaid(employee, bill)).dueDate).toBe('2027-10-31');
+  });
 
   test('a date typed later sets the day of the successor', async () => {
     const bill = await createMonthlyBill('2027-08-31');

@@ -19,14 +19,14 @@ export function registerBillRoutes(
   routes.addEmployeeRoute(
     employeeEndpoints.createBill,
     ({ session, body: { id, ...fields } }) =>
-      createBill(pool, session, id, fields)
+      createBill(context, session, id, fields)
   );
   routes.addEmployeeRoute(
     employeeEndpoints.updateBill,
-    ({ session, params, body }) => editBill(pool, session, params.id, body)
+    ({ session, params, body }) => editBill(context, session, params.id, body)
   );
   routes.addEmployeeRoute(employeeEndpoints.deleteBill, ({ session, params }) =>
-    removeBill(pool, session, params.id)
+    removeBill(context, session, params.id)
   );
   routes.addEmployeeRoute(
     employeeEndpoints.markBillPaid,

@@ -4,9 +4,9 @@ import {
   type BillFields,
   type BillLists,
 } from '@folego/core';
-import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
+import { assertNoSecurityHold } from '../sessions/securityHold';
 import {
   requireLinkedEmployment,
   requireSmsSignIn,
@@ -48,7 +48,7 @@ export async function listBills(
 }
 
 export async function createBill(
-  pool: Pool,
+  { pool, clock }: ServerContext,
   session: Session,
   id: string,
   requestedFields: BillFields
@@ -64,6 +64,7 @@ export async function createBill(
     });
     if (isNew) {
       authorizeLineChange(session, null, fields.boletoLine);
+      if (fields.boletoLine !== null) await assertNoSecurityHold(client, session.accountId, clock.getTime());
       await assertBillLimit(client, session);
     }
     return serializeBill(await lockOwnBill(client, session, id), today);
@@ -71,12 +72,13 @@ export async function createBill(
 }
 
 export async function editBill(
-  pool: Pool,
+  { pool, clock }: ServerContext,
   session: Session,
   id: string,
   requestedFields: BillFields
 ): Promise<Bill> {
   const { today } = requireLinkedEmployment(session);
+  await assertNoSecurityHold(pool, session.accountId, clock.getTime());
   const { fields, hasEncodedDate } = reconcileWithBoleto(
     requestedFields,
     today
@@ -93,11 +95,12 @@ export async function editBill(
 }
 
 export async function removeBill(
-  pool: Pool,
+  { pool, clock }: ServerContext,
   session: Session,
   id: string
 ): Promise<void> {
   requireLinkedEmployment(session);
+  await assertNoSecurityHold(pool, session.accountId, clock.getTime());
   await runInTransaction(pool, async (client) => {
     await lockBillPayments(client, session.accountId, id);
     assertBillOpen(await lockOwnBill(client, session, id), 'BILL_NOT_EDITABLE');
@@ -122,6 +125,7 @@ function getEditedSchedule(
 ): Pick<BillRow, 'dueDay' | 'scheduledDate'> {
   const { dueDate, dueDay, scheduledDate, recurrence } = bill;
   if (newDueDate === dueDate) return { dueDay, scheduledDate };
+  if (newDueDate === scheduledDate) return { dueDay, scheduledDate: null };
   if (isEncodedDate && recurrence === 'monthly')
     return { dueDay, scheduledDate: scheduledDate ?? dueDate };
   return { dueDay: getDayOfMonth(newDueDate), scheduledDate: null };
