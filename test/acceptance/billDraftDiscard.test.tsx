@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listBills } from '../support/billFactories';
+import { createBill, LINE_143, listBills } from '../support/billFactories';
+import { createAccount, createEmployee } from '../support/factories';
+import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
-import { expectText, pressButton } from './advanceSteps';
+import { CODE_LABEL, fillField, pressLink, readSmsCode } from './accountSteps';
+import { expectText, openTab, pressButton } from './advanceSteps';
 import {
   launchWithBills,
   loseSaveResponse,
+  openBillEditor,
   renameBill,
+  saveBill,
   saveRentDraft,
   waitForSync,
 } from './billSteps';
@@ -93,14 +98,52 @@ describe('a new bill discarded offline after its response was lost', () => {
   });
 });
 
-test('an edit discarded after its response was lost is reverted on the server', async () => {
-  ({ app, employee } = await launchWithBills(server, [{}]));
-  await loseSaveResponse(app, 'updateBill', () =>
-    renameBill(/Energia/, 'Luz de casa')
-  );
+describe('an edit discarded offline after its response was lost and the list was refetched', () => {
+  beforeEach(async () => {
+    ({ app, employee } = await launchWithBills(server, [{}]));
+    await loseSaveResponse(app, 'updateBill', () =>
+      renameBill(/Energia/, 'Luz de casa')
+    );
+    await waitFor(() =>
+      expect(app.storage.get('queryCache')).toContain(
+        '"payee":"Luz de casa","amountCents"'
+      )
+    );
+    await app.setOnline(false);
+    await discardDraft(/Luz de casa/);
+  });
 
-  await discardDraft(/Luz de casa/);
+  test('is reverted in the editor', async () => {
+    await openBillEditor(/Energia/);
+    expect(await screen.findByDisplayValue('Energia')).toBeOnTheScreen();
+  });
+
+  test('is reverted on Home', async () => {
+    await openTab('Início');
+    await expectText('Energia · 20/09');
+  });
+
+  test('is reverted on the server on reconnection', async () => {
+    await screen.findByText('Energia');
+    await app.setOnline(true);
+    await waitForSync(app);
+    expect(await listBills(employee)).toMatchObject([{ payee: 'Energia' }]);
+  });
+});
+
+test('in a password session, a discarded removal of the line is reverted after the SMS step', async () => {
+  employee = await createEmployee(server);
+  await createBill(employee, { boletoLine: LINE_143 });
+  const account = await createAccount(server, employee, 'password');
+  app = await renderApp(server, { tokens: account.tokens });
+  await openBillEditor(/Energia/);
+  await pressLink('Apagar código');
+  await loseSaveResponse(app, 'updateBill', saveBill);
+  await discardDraft(/Energia/);
+
+  await pressLink('Confirmar por SMS');
+  await fillField(CODE_LABEL, await readSmsCode(server, employee.phone));
 
   await waitForSync(app);
-  expect(await listBills(employee)).toMatchObject([{ payee: 'Energia' }]);
+  expect(await listBills(account)).toMatchObject([{ boletoLine: LINE_143 }]);
 });

@@ -223,11 +223,17 @@ describe.each([
   test.each([
     ['a line', 'SECURITY_HOLD', LINE_143],
     ['no line', 201, null],
-  ])('a new bill with %s gives %s', async (_line, expectedOutcome, boletoLine) => {
-    const { http } = await signInDuringHold();
-    const { body, status } = await http.post('/bills', buildBill({ boletoLine }));
-    expect(body.code ?? status).toBe(expectedOutcome);
-  });
+  ])(
+    'a new bill with %s gives %s',
+    async (_line, expectedOutcome, boletoLine) => {
+      const { http } = await signInDuringHold();
+      const { body, status } = await http.post(
+        '/bills',
+        buildBill({ boletoLine })
+      );
+      expect(body.code ?? status).toBe(expectedOutcome);
+    }
+  );
 
   test.each(['put', 'delete'])(
     '%s on a bill gives SECURITY_HOLD',

@@ -64,7 +64,8 @@ export async function createBill(
     });
     if (isNew) {
       authorizeLineChange(session, null, fields.boletoLine);
-      if (fields.boletoLine !== null) await assertNoSecurityHold(client, session.accountId, clock.getTime());
+      if (fields.boletoLine !== null)
+        await assertNoSecurityHold(client, session.accountId, clock.getTime());
       await assertBillLimit(client, session);
     }
     return serializeBill(await lockOwnBill(client, session, id), today);

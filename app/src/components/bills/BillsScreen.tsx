@@ -22,9 +22,8 @@ import {
 } from './components/DeleteBillModal';
 import { DraftList } from './components/DraftList';
 import { PaidBillList } from './components/PaidBillList';
-import { useBillDrafts, useStoredDrafts } from './hooks/useBillDrafts';
+import { useBillDrafts, usePendingDrafts } from './hooks/useBillDrafts';
 import { useBills } from './hooks/useBills';
-import { hidesSavedBill } from './utils/draftStorage';
 
 export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
   const { t } = useTranslation('bills');
@@ -32,9 +31,7 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
   const query = useBills();
   useRefetchOnScreenFocus(query.refetch);
   const drafts = useBillDrafts();
-  const hiddenBillIds = useStoredDrafts()
-    .filter(hidesSavedBill)
-    .map(({ id }) => id);
+  const pendingIds = usePendingDrafts().map(({ id }) => id);
   const paidBills = query.data?.recentlyPaidBills ?? [];
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(
     null
@@ -45,9 +42,7 @@ export function BillsScreen({ navigation }: TabScreenProps<'Bills'>) {
 
   function renderBills() {
     if (!query.data) return <QueryPlaceholder query={query} />;
-    const bills = query.data.bills.filter(
-      ({ id }) => !hiddenBillIds.includes(id)
-    );
+    const bills = query.data.bills.filter(({ id }) => !pendingIds.includes(id));
     if (bills.length === 0 && drafts.length === 0) {
       return (
         <EmptyState

@@ -84,7 +84,11 @@ export function BillOverview({ bill, home, homeQuery }: BillOverviewProps) {
       )}
       {isMarkingPaid && (
         <MarkPaidModal
-          bill={{ ...bill, boletoLine: payment.boleto?.line ?? null }}
+          bill={{
+            ...bill,
+            amountCents: payment.amountCents,
+            boletoLine: payment.boleto?.line ?? null,
+          }}
           onMarked={navigation.goBack}
           onCancel={() => setIsMarkingPaid(false)}
         />

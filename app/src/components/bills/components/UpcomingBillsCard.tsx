@@ -7,6 +7,8 @@ import type { TabScreenProps } from '../../../navigation/routes';
 import { queryKeys } from '../../../services/queryKeys';
 import { pressedStyle, sizes, spacing } from '../../../theme';
 import { AppText, Card, TextLink } from '../../ui';
+import { useStoredDrafts } from '../hooks/useBillDrafts';
+import { undoDiscardedDrafts } from '../utils/draftStorage';
 import { DueDateText } from './DueDateText';
 
 interface UpcomingBillsCardProps {
@@ -15,12 +17,13 @@ interface UpcomingBillsCardProps {
 }
 
 export function UpcomingBillsCard({
-  bills,
+  bills: fetchedBills,
   today: fetchedDate,
 }: UpcomingBillsCardProps) {
   const { t } = useTranslation('bills');
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const today = useToday(fetchedDate, queryKeys.home);
+  const bills = undoDiscardedDrafts(fetchedBills, useStoredDrafts());
 
   if (bills.length === 0) {
     return (

@@ -25,7 +25,7 @@ export async function cacheBillChange(
 }
 
 /** Applies a change even if the connection drops before the refetch. A null `bill` is deleted. */
-export function replaceCachedBill(
+function replaceCachedBill(
   queryClient: QueryClient,
   id: string,
   bill: Bill | PaidBill | null

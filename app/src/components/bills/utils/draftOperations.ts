@@ -1,5 +1,5 @@
 import type { Session } from '../../../services/session/session';
-import { findCachedBill, replaceCachedBill } from './billCache';
+import { findCachedBill } from './billCache';
 import {
   isEditOfDeletedBill,
   loadDrafts,
@@ -70,7 +70,6 @@ export async function discardDraft(
       },
     ];
   });
-  if (isNew) replaceCachedBill(session.queryClient, id, null);
   void syncDrafts(session);
 }
 

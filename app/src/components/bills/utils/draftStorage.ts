@@ -1,4 +1,4 @@
-import { billFieldsSchema, uuidSchema } from '@folego/core';
+import { billFieldsSchema, uuidSchema, type UpcomingBill } from '@folego/core';
 import { queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { KeyValueStore } from '../../../services/deviceServices';
@@ -72,9 +72,16 @@ export function needsSync(draft: BillDraft): boolean {
   return draft.refusalCode === null;
 }
 
-/** Returns true if the sync will replace or delete the server's version of the bill. */
-export function hidesSavedBill(draft: BillDraft): boolean {
-  return draft.isDiscarded ? draft.isNew : needsSync(draft);
+/** Returns `bills` as they will be once the server has undone the discarded `drafts`. */
+export function undoDiscardedDrafts<Item extends UpcomingBill>(
+  bills: Item[],
+  drafts: BillDraft[]
+): Item[] {
+  return bills.flatMap((bill) => {
+    const draft = drafts.find(({ id }) => id === bill.id);
+    if (!draft?.isDiscarded) return bill;
+    return draft.isNew ? [] : { ...bill, ...draft.fields, status: bill.status };
+  });
 }
 
 export function needsSmsCode(draft: BillDraft): boolean {

@@ -6,6 +6,7 @@ import { cacheBillChange } from './billCache';
 import { requestDeletion } from './billOperations';
 import {
   loadDrafts,
+  needsSmsCode,
   needsSync,
   updateDrafts,
   type BillDraft,
@@ -47,16 +48,21 @@ async function sendDraft(session: Session, draft: BillDraft): Promise<void> {
     await replaceDraft(session, sentDraft, null);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    const refusedDraft = {
-      ...draft,
-      refusalCode: (error as RequestError).code,
-    };
+    const refusalCode = (error as RequestError).code;
     await replaceDraft(
       session,
       sentDraft,
-      draft.isDiscarded ? null : refusedDraft
+      getDraftToKeep({ ...draft, refusalCode })
     );
   }
+}
+
+/** A refused undo is dropped, unless the SMS step can complete it: it then becomes an edit. */
+function getDraftToKeep(refusedDraft: BillDraft): BillDraft | null {
+  if (!refusedDraft.isDiscarded) return refusedDraft;
+  return needsSmsCode(refusedDraft)
+    ? { ...refusedDraft, isDiscarded: false, mayHaveArrived: false }
+    : null;
 }
 
 async function requestChange(
