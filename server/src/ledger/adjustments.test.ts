@@ -222,6 +222,17 @@ describe('after R$ 200 are written off and R$ 150 of them repaid', () => {
     });
   });
 
+  test('voiding the repayment after another of R$ 200 restores no write-off', async () => {
+    await employee.recordAdjustment('repayment', 20000, olderAdvance.id);
+
+    await employer.requestVoid(repayment.id);
+
+    expect(await employee.getAdvance(olderAdvance.id)).toMatchObject({
+      status: 'repaid',
+      creditCents: 0,
+    });
+  });
+
   test('voiding both makes all R$ 200 outstanding', async () => {
     await employer.requestVoid(writeOff.id);
     await employer.requestVoid(repayment.id);

@@ -53,7 +53,7 @@ export async function appendEntries(
   await announceCredits(client, creditedIds);
 }
 
-/** Returns the ids of the withdrawals that the entries put in credit, or further in credit. */
+/** Returns the ids of the withdrawals in credit whose total the entries lowered or wrote off. */
 async function insertEntries(
   client: PoolClient,
   { run, adjustmentId, decision }: EntrySource,
@@ -91,9 +91,9 @@ async function insertEntries(
              ELSE 'repaid'
            END
        FROM change WHERE id = withdrawal_id
-       RETURNING id, ledger_total_cents, total_change
+       RETURNING id, ledger_total_cents, total_change, write_off_change
      )
-     SELECT id FROM updated WHERE ledger_total_cents < 0 AND total_change < 0`,
+     SELECT id FROM updated WHERE ledger_total_cents < 0 AND (total_change < 0 OR write_off_change > 0)`,
     [
       entries.map((entry) => entry.withdrawalId),
       entries.map((entry) => entry.kind),
