@@ -5,6 +5,7 @@ import { createOptionalSubtraction, prorateCents } from '../money';
 import {
   getInstalmentPayroll,
   getNextThirteenthPayroll,
+  isFirstInstalmentUnreported,
 } from '../payroll/calendar';
 import {
   buildPayment,
@@ -25,9 +26,12 @@ export function listInstalments(summary: EmploymentSummary): UpcomingPayment[] {
     12
   );
   const first = buildFirstInstalment(summary, yearCents);
+  const paidCents = isFirstInstalmentUnreported(summary)
+    ? prorateCents(yearCents, 1, 2)
+    : payroll.thirteenthPaidCents;
   const remainderCents = Math.max(
     0,
-    yearCents - payroll.thirteenthPaidCents - (first?.expectedCents ?? 0)
+    yearCents - paidCents - (first?.expectedCents ?? 0)
   );
   const taxCents = Math.min(
     remainderCents,

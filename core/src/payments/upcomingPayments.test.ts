@@ -140,6 +140,25 @@ test('a closed paycheck deducts what its run withheld, and the next one the rest
   ]);
 });
 
+test.each([
+  [false, 120000],
+  [true, 300000],
+])(
+  'in December with nothing reported as paid and hasThirteenthFirstRun %s, the final instalment is %i cents',
+  (hasThirteenthFirstRun, expectedCents) => {
+    const overrides = {
+      today: '2027-12-10',
+      daysWorkedByMonth: Array(11).fill(30),
+      payroll: { hasThirteenthFirstRun },
+    };
+    expect(listEstimates(overrides)[0]).toEqual([
+      'thirteenthFinal',
+      '2027-12',
+      expectedCents,
+    ]);
+  }
+);
+
 describe('a disabled benefit', () => {
   test('hides the instalments', () => {
     expect(listEstimates(SALARY_ONLY)).toEqual([
