@@ -8,13 +8,17 @@ SELECT account.id AS account_id, employment.id AS employment_id, employment.empl
 FROM accounts account
 JOIN employments employment USING (cpf, phone);
 
+-- The employment whose phone payroll last changed. Unlike the link, it survives a switch.
+ALTER TABLE accounts ADD COLUMN lost_employment_id uuid REFERENCES employments;
+
 -- The links that payroll broke by changing or clearing the employment's phone.
 CREATE VIEW stale_links AS
 SELECT account.id AS account_id, employment.id AS employment_id, account.phone
 FROM accounts account
-JOIN employments employment
-  ON employment.id = account.linked_employment_id AND employment.cpf = account.cpf
-WHERE employment.phone IS DISTINCT FROM account.phone;
+JOIN employments employment USING (cpf)
+WHERE account.linked_employment_id IS NOT NULL
+  AND employment.id IN (account.linked_employment_id, account.lost_employment_id)
+  AND employment.phone IS DISTINCT FROM account.phone;
 CREATE INDEX accounts_by_linked_employment ON accounts (linked_employment_id);
 
 -- The accounts to which an employment's hold or block applies. An account with a stale link is
@@ -41,8 +45,15 @@ FROM stale_links WHERE employments.id = stale_links.employment_id;
 ALTER TABLE accounts
   -- The e-mail address and password came from a merged account.
   ADD COLUMN has_inherited_credentials boolean NOT NULL DEFAULT false,
+  -- An account of another CPF has had the same e-mail address and password.
+  ADD COLUMN has_shared_credentials boolean NOT NULL DEFAULT false,
   -- Only the settings that the employee has set, so that a merge can tell them from defaults.
   ADD COLUMN notification_choices jsonb NOT NULL DEFAULT '{}';
+
+UPDATE accounts SET has_shared_credentials = true
+FROM accounts other
+WHERE other.email = accounts.email AND other.password_hash = accounts.password_hash
+  AND other.cpf <> accounts.cpf;
 
 UPDATE accounts
 SET notification_choices = jsonb_build_object('billReminders', bill_reminders_enabled,
@@ -55,6 +66,9 @@ ALTER TABLE accounts
     GENERATED ALWAYS AS (coalesce((notification_choices -> 'billReminders')::boolean, true)) STORED,
   ADD COLUMN payment_updates_enabled boolean NOT NULL
     GENERATED ALWAYS AS (coalesce((notification_choices -> 'paymentUpdates')::boolean, true)) STORED;
+
+-- Like a password session, it needs the SMS step: a thief may have held the number.
+ALTER TYPE sign_in_method ADD VALUE 'smsDuringBlock';
 
 CREATE TYPE session_end_reason AS ENUM (
   'accountDeleted', 'signedInElsewhere', 'passwordChanged', 'phoneChanged', 'blocked'

@@ -212,7 +212,7 @@ describe('e-mail and password', () => {
     await signInWithPassword(credentials);
 
     await expectText(
-      'Esse e-mail e essa senha estão em mais de um cadastro. Entre com um código por SMS.'
+      'Esse e-mail e essa senha foram salvos em mais de um cadastro. Entre com um código por SMS e crie outra senha.'
     );
   });
 });

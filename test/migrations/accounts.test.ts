@@ -68,6 +68,11 @@ const server = setUpMigratedServer(async (client) => {
   );
   for (const employee of [LINKED, NOT_RELINKED, TO_RESTORE, SPLIT])
     await insertEmployee(client, employee);
+  await client.query(
+    `INSERT INTO accounts (cpf, phone, email, password_salt, password_hash, credentials_set_at, created_at)
+     SELECT unnest($1::text[]), '+5511990000005', 'casal@example.com', $2, $3, '2027-08-01', '2027-08-01'`,
+    [['23456789092', '34567890175'], PASSWORD_SALT, PASSWORD_HASH]
+  );
 });
 let auth;
 
@@ -145,4 +150,19 @@ test('accounts that were already split stay so', async () => {
   const { phone } = await auth.openAccount(buildCredentials(SPLIT));
 
   expect(phone).toBe('+5511990000004');
+});
+
+test("credentials that two people had stored do not open the other's account after a deletion", async () => {
+  const { http } = await createAccount(server, {
+    cpf: '23456789092',
+    phone: '+5511990000005',
+  });
+  await requireSuccess(http.delete('/account'));
+
+  const response = await auth.submitPassword({
+    email: 'casal@example.com',
+    password: PASSWORD,
+  });
+
+  expect(response.body.code).toBe('SMS_VERIFICATION_REQUIRED');
 });

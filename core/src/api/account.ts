@@ -42,7 +42,7 @@ const accountSchema = z.object({
   securityHold: securityHoldSchema
     .nullable()
     .describe(
-      'While set, the account can neither set a password nor be deleted'
+      'While set, no password or boleto line can be saved, and no bill or account deleted'
     ),
   outstandingCents: z
     .int()

@@ -62,7 +62,7 @@ export const authEndpoints = {
     method: 'post',
     path: '/auth/sms/step-up',
     summary:
-      "Give a password session the rights of an SMS sign-in, and end the account's other sessions. Safe to repeat.",
+      "Give the session the rights of an SMS sign-in, and end the account's other sessions. Safe to repeat.",
     body: z.object({ code: smsCodeSchema }),
     status: 204,
   },
@@ -70,7 +70,7 @@ export const authEndpoints = {
     method: 'post',
     path: '/auth/login',
     summary:
-      'Exchange an e-mail address and password for tokens. If they match several accounts, the answer is SMS_VERIFICATION_REQUIRED.',
+      'Exchange an e-mail address and password for tokens. If several accounts have saved them, the answer is SMS_VERIFICATION_REQUIRED.',
     isPublic: true,
     body: z.object({
       email: emailSchema,

@@ -184,6 +184,19 @@ test.each([
   }
 );
 
+test('a deletion after a phone change leaves the old number in no table', async () => {
+  const account = await linkWithPhone(server, employee);
+  await waitUntil(
+    async () =>
+      (await server.pool.query('SELECT FROM sms_outbox')).rowCount === 0
+  );
+  server.clock.setTime('2027-09-12T12:00:00Z');
+
+  await requireSuccess(account.http.delete('/account'));
+
+  expect(await findTablesContaining(server.pool, employee.phone)).toEqual([]);
+});
+
 test.each([
   ['active', 403],
   ['suspended', 204],

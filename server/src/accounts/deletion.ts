@@ -5,10 +5,10 @@ import {
   lockSessionAccount,
   revokeAccountSessions,
 } from '../sessions/revocation';
+import { assertNoSecurityHold } from '../sessions/securityHold';
 import { requireSmsSignIn, type Session } from '../sessions/session';
 import { mergePreviousAccounts } from './merge';
 import { lockAccountForDeletion } from './repository';
-import { assertNoSecurityHold } from '../sessions/securityHold';
 
 export function deleteAccount(
   { pool, clock }: ServerContext,
@@ -16,18 +16,31 @@ export function deleteAccount(
 ): Promise<void> {
   const { accountId } = session;
   return runInTransaction(pool, async (client) => {
+    // First, because a batch and a withdrawal lock the employment before the account or its bills.
+    await clearPreviousPhones(client, accountId);
+    await lockAccountForDeletion(client, accountId);
     await lockSessionAccount(client, session);
     await assertNoSecurityHold(client, accountId, clock.getTime());
     if (await hasActiveEmployment(client, accountId)) requireSmsSignIn(session);
 
     // An account that has not linked yet would leave the one with the previous phone behind.
     await mergePreviousAccounts(client, accountId);
-    await lockAccountForDeletion(client, accountId);
     await revokeAccountSessions(client, accountId, {
       reason: 'accountDeleted',
     });
     await deleteAccountRows(client, session);
   });
+}
+
+async function clearPreviousPhones(
+  client: PoolClient,
+  accountId: string
+): Promise<void> {
+  await client.query(
+    `UPDATE employments SET phone_before_hold = NULL FROM protected_accounts
+     WHERE id = employment_id AND account_id = $1 AND phone_before_hold IS NOT NULL`,
+    [accountId]
+  );
 }
 
 async function hasActiveEmployment(

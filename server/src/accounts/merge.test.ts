@@ -233,17 +233,32 @@ describe('accounts that stay separate', () => {
   });
 });
 
-test('a terminated employment that still holds the old phone does not prevent the merge', async () => {
-  await createEmployee(server, {
-    employment: {
-      cpf: employee.cpf,
-      phone: employee.phone,
-      status: 'terminated',
-    },
+test.each([false, true])(
+  'a terminated employment with the old phone (linked: %s) does not prevent the merge',
+  async (isLinked) => {
+    await createEmployee(server, {
+      employment: {
+        cpf: employee.cpf,
+        phone: employee.phone,
+        status: 'terminated',
+      },
+      isLinked,
+    });
+
+    const account = await linkWithPhone(server, employee);
+
+    expect(await listPayees(account)).toEqual(['Curso']);
+  }
+);
+
+test('a second active employment that follows to the linked new phone completes the merge', async () => {
+  const secondJob = await createEmployee(server, {
+    employment: { cpf: employee.cpf, phone: employee.phone },
     isLinked: false,
   });
-
   const account = await linkWithPhone(server, employee);
+
+  await secondJob.updateEmployment({ phone: account.phone });
 
   expect(await listPayees(account)).toEqual(['Curso']);
 });

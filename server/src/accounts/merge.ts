@@ -29,6 +29,22 @@ export async function mergePreviousAccounts(
   }
 }
 
+/** Retries the merges that were omitted at a link because one of `employmentIds` had the old phone. */
+export async function retryDeferredMerges(
+  client: PoolClient,
+  employmentIds: string[]
+): Promise<void> {
+  const { rows } = await client.query<{ id: string }>(
+    `SELECT DISTINCT account.id
+     FROM account_employments own
+     JOIN accounts account ON account.id = own.account_id
+     JOIN stale_links ON stale_links.employment_id = account.linked_employment_id
+     WHERE own.employment_id = ANY($1) AND stale_links.account_id <> account.id`,
+    [employmentIds]
+  );
+  for (const { id } of rows) await mergePreviousAccounts(client, id);
+}
+
 /** Omits an account whose phone an active employment still holds. */
 async function selectPreviousAccounts(
   client: PoolClient,
@@ -67,6 +83,8 @@ async function mergeAccountRow(
          credentials_set_at = coalesce(account.credentials_set_at, previous.credentials_set_at),
          has_inherited_credentials = account.has_inherited_credentials
            OR (account.email IS NULL AND previous.email IS NOT NULL),
+         has_shared_credentials = account.has_shared_credentials
+           OR (account.email IS NULL AND previous.has_shared_credentials),
          has_cpf_pix_key = account.has_cpf_pix_key OR previous.has_cpf_pix_key,
          profile_type = coalesce(nullif(account.profile_type, 'unknown'), previous.profile_type),
          article_reads = account.article_reads || previous.article_reads,

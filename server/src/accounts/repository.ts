@@ -103,7 +103,7 @@ export async function deleteCredentials(
   await database.query(
     `UPDATE accounts
      SET email = NULL, password_salt = NULL, password_hash = NULL, credentials_set_at = NULL,
-         has_inherited_credentials = false
+         has_inherited_credentials = false, has_shared_credentials = false
      WHERE id = $1`,
     [accountId]
   );

@@ -10,6 +10,7 @@ import {
 } from '../destinations/destinations';
 import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
+import { selectSecurityHold } from '../sessions/securityHold';
 import type { Session } from '../sessions/session';
 import { deleteAccount } from './deletion';
 import {
@@ -18,7 +19,6 @@ import {
   updateNotificationSettings,
   type AccountRow,
 } from './repository';
-import { selectSecurityHold } from '../sessions/securityHold';
 
 export function registerAccountRoutes(
   routes: RouteRegistry,

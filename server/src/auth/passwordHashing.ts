@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { argon2id, hash } from 'argon2';
 import pLimit from 'p-limit';
+import type { Pool } from 'pg';
 import type { Queryable } from '../database/pool';
 import { ApiError } from '../errors/apiError';
 
@@ -8,11 +9,24 @@ import { ApiError } from '../errors/apiError';
  * In the notation of a stored hash: memory in KiB, passes and lanes. This is OWASP's minimum.
  * After it rises, each stored hash is replaced at its next sign-in.
  */
-export const CURRENT_COST = 'm=19456,t=2,p=1';
+const CURRENT_COST = 'm=19456,t=2,p=1';
 const SALT_BYTES = 16;
 /** Half of libuv's threads. A new database connection needs one for DNS and authentication. */
 const MAX_RUNNING_TASKS = 2;
 const MAX_WAITING_TASKS = 500;
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface HashedCredentials {
+  email: string;
+  salt: Buffer;
+  currentHash: string;
+  /** `currentHash`, and the hash at each other cost that is stored for `email`. */
+  hashes: string[];
+}
 
 const hashingQueue = pLimit(MAX_RUNNING_TASKS);
 
@@ -42,14 +56,27 @@ export async function selectHashParameters(
   return { salt: rows[0]?.salt, costs: rows.map(({ cost }) => cost) };
 }
 
-export function generateSalt(): Buffer {
-  return randomBytes(SALT_BYTES);
+/** An unknown `email` gets a new salt, so it takes as long as a known one. */
+export async function hashCredentials(
+  pool: Pool,
+  { email, password }: Credentials
+): Promise<HashedCredentials> {
+  const { salt = randomBytes(SALT_BYTES), costs } = await selectHashParameters(
+    pool,
+    email
+  );
+  const hashes = await Promise.all(
+    [...new Set([CURRENT_COST, ...costs])].map((cost) =>
+      hashPassword(password, salt, cost)
+    )
+  );
+  return { email, salt, currentHash: hashes[0]!, hashes };
 }
 
-export function hashPassword(
+function hashPassword(
   password: string,
   salt: Buffer,
-  cost = CURRENT_COST
+  cost: string
 ): Promise<string> {
   const [memoryCost, timeCost, parallelism] = cost.match(/\d+/g)!.map(Number);
   // Keyboards encode an accented letter as either one or two code points.

@@ -165,6 +165,23 @@ describe('accounts that share an e-mail', () => {
     expect(response.body.code).toBe('SMS_VERIFICATION_REQUIRED');
   });
 
+  test('with equal passwords, deleting one account does not open the other', async () => {
+    await putCredentials(await createAccount(server), credentials);
+
+    await requireSuccess(account.http.delete('/account'));
+
+    expect((await auth.submitPassword(credentials)).status).toBe(403);
+  });
+
+  test('after equal passwords, a new password signs in', async () => {
+    await putCredentials(await createAccount(server), credentials);
+    const newCredentials = { ...credentials, password: 'new password' };
+
+    await putCredentials(account, newCredentials);
+
+    expect(await getSignedInCpf(newCredentials)).toBe(account.cpf);
+  });
+
   test('deleting the first claimant leaves the second able to sign in', async () => {
     const secondAccount = await createAccount(server);
     const secondCredentials = { ...credentials, password: 'second password' };

@@ -1,5 +1,4 @@
 import type { Tokens } from '@folego/core';
-import { assertNoSecurityHold } from '../sessions/securityHold';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
 import { ApiError } from '../errors/apiError';
@@ -8,66 +7,54 @@ import {
   lockSessionAccount,
   revokeAccountSessions,
 } from '../sessions/revocation';
+import { assertNoSecurityHold } from '../sessions/securityHold';
 import { requireSmsSignIn, type Session } from '../sessions/session';
 import { createSession } from '../sessions/tokens';
 import {
-  CURRENT_COST,
-  generateSalt,
-  hashPassword,
+  hashCredentials,
   selectHashParameters,
+  type Credentials,
+  type HashedCredentials,
 } from './passwordHashing';
 import { consumeRateLimit } from './rateLimits';
 
-/** Must differ from the namespace in employers/locks.ts. */
+/** Must differ from the other advisory lock namespaces. */
 const EMAIL_LOCK_NAMESPACE = 2;
-
-interface Credentials {
-  email: string;
-  password: string;
-}
-
-interface HashedCredentials {
-  email: string;
-  salt: Buffer;
-  passwordHash: string;
-}
 
 export async function signInWithPassword(
   { pool, clock }: ServerContext,
-  { email, password }: Credentials,
+  credentials: Credentials,
   clientNetwork: string
 ): Promise<Tokens> {
   await runInTransaction(pool, async (client) => {
     // A success does not reset this count: anyone can give their own account the same address.
-    await consumeRateLimit(client, 'passwordAttemptsPerEmail', email);
+    await consumeRateLimit(
+      client,
+      'passwordAttemptsPerEmail',
+      credentials.email
+    );
     await consumeRateLimit(client, 'passwordAttemptsPerNetwork', clientNetwork);
   });
 
-  // An unknown address gets a new salt, so it takes as long as a known one.
-  const { salt = generateSalt(), costs } = await selectHashParameters(
+  const { email, currentHash, hashes } = await hashCredentials(
     pool,
-    email
-  );
-  const currentHash = await hashPassword(password, salt);
-  const outdatedHashes = await Promise.all(
-    costs
-      .filter((cost) => cost !== CURRENT_COST)
-      .map((cost) => hashPassword(password, salt, cost))
+    credentials
   );
 
   return runInTransaction(pool, async (client) => {
     // The row lock makes a concurrent password change wait, and then revoke the new session.
-    const { rows } = await client.query<{ id: string }>(
+    const { rows } = await client.query<{ id: string; isShared: boolean }>(
       `UPDATE accounts SET password_hash = $2
-       WHERE email = $1 AND password_hash = ANY($3) RETURNING id`,
-      [email, currentHash, [currentHash, ...outdatedHashes]]
+       WHERE email = $1 AND password_hash = ANY($3)
+       RETURNING id, has_shared_credentials AS "isShared"`,
+      [email, currentHash, hashes]
     );
     if (!rows[0])
       throw new ApiError('INVALID_CREDENTIALS', 'email or password is wrong');
-    if (rows.length > 1) {
+    if (rows.length > 1 || rows[0].isShared) {
       throw new ApiError(
         'SMS_VERIFICATION_REQUIRED',
-        'email and password match several accounts; sign in by SMS'
+        'Several accounts have saved this email and password; sign in by SMS'
       );
     }
     return createSession(
@@ -81,7 +68,7 @@ export async function signInWithPassword(
 export async function setCredentials(
   context: ServerContext,
   session: Session,
-  { email, password }: Credentials
+  credentials: Credentials
 ): Promise<void> {
   const { pool } = context;
   requireSmsSignIn(session);
@@ -89,13 +76,8 @@ export async function setCredentials(
 
   let isStored = false;
   while (!isStored) {
-    const { salt = generateSalt() } = await selectHashParameters(pool, email);
-    const passwordHash = await hashPassword(password, salt);
-    isStored = await storeCredentials(context, session, {
-      email,
-      salt,
-      passwordHash,
-    });
+    const hashedCredentials = await hashCredentials(pool, credentials);
+    isStored = await storeCredentials(context, session, hashedCredentials);
   }
 }
 
@@ -103,7 +85,7 @@ export async function setCredentials(
 function storeCredentials(
   { pool, clock }: ServerContext,
   session: Session,
-  { email, salt, passwordHash }: HashedCredentials
+  { email, salt, currentHash, hashes }: HashedCredentials
 ): Promise<boolean> {
   return runInTransaction(pool, async (client) => {
     await lockSessionAccount(client, session);
@@ -117,12 +99,18 @@ function storeCredentials(
     const { salt: storedSalt } = await selectHashParameters(client, email);
     if (storedSalt && !storedSalt.equals(salt)) return false;
 
+    // Once one of two people no longer had them, the credentials would open the other's account.
+    const { rows: otherAccounts } = await client.query(
+      `UPDATE accounts SET has_shared_credentials = true
+       WHERE email = $1 AND password_hash = ANY($2) AND cpf <> $3 RETURNING id`,
+      [email, hashes, session.cpf]
+    );
     await client.query(
       `UPDATE accounts
        SET email = $2, password_salt = $3, password_hash = $4, credentials_set_at = now(),
-           has_inherited_credentials = false
+           has_inherited_credentials = false, has_shared_credentials = $5
        WHERE id = $1`,
-      [session.accountId, email, salt, passwordHash]
+      [session.accountId, email, salt, currentHash, otherAccounts.length > 0]
     );
     await revokeAccountSessions(client, session.accountId, {
       reason: 'passwordChanged',

@@ -28,7 +28,7 @@ export async function signInWithSmsCode(
 }
 
 /**
- * Turns a password session into an SMS sign-in. Its tokens stay valid, so neither a request in
+ * Turns the session into an SMS sign-in. Its tokens stay valid, so neither a request in
  * flight nor a lost response signs the client out.
  */
 export async function stepUpSession(

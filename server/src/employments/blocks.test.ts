@@ -103,14 +103,45 @@ describe('blocking', () => {
 });
 
 describe('unblocking', () => {
-  test('it allows a bill payment again', async () => {
-    await requireSuccess(blockEmployment(employee));
-    const account = await signInAgain();
+  describe('a session from during the block', () => {
+    let account;
 
+    beforeEach(async () => {
+      await requireSuccess(blockEmployment(employee));
+      account = await signInAgain();
+      await requireSuccess(unblockEmployment(employee));
+    });
+
+    test("can advance to payroll's destination", async () => {
+      const response = await employee
+        .requestAdvance({ amountCents: 5000 })
+        .auth(account.tokens.accessToken, { type: 'bearer' });
+
+      expect(response.status).toBe(201);
+    });
+
+    test('cannot pay a boleto without the SMS step', async () => {
+      const response = await requestBillPayment(account, employee.openBill);
+
+      expect(response.body.code).toBe('SMS_VERIFICATION_REQUIRED');
+    });
+
+    test('pays a boleto after the SMS step', async () => {
+      await account.http.post('/auth/sms/step-up', {
+        code: await auth.receiveCode(account),
+      });
+
+      expect(
+        (await requestBillPayment(account, employee.openBill)).status
+      ).toBe(201);
+    });
+  });
+
+  test('with no block, it leaves the session able to pay a boleto', async () => {
     await requireSuccess(unblockEmployment(employee));
 
-    expect((await requestBillPayment(account, employee.openBill)).ok).toBe(
-      true
+    expect((await requestBillPayment(employee, employee.openBill)).status).toBe(
+      201
     );
   });
 

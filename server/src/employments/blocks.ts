@@ -35,6 +35,14 @@ export async function unblockEmployment(
 ): Promise<void> {
   const { client } = transaction;
   const { id } = await requireEmployment(transaction, externalId);
+  // Every session of a blocked employment began during the block, so it may be the thief's.
+  await client.query(
+    `UPDATE sessions SET sign_in_method = 'smsDuringBlock'
+     FROM protected_accounts JOIN employments ON employments.id = employment_id
+     WHERE employment_id = $1 AND blocked_at IS NOT NULL
+       AND sessions.account_id = protected_accounts.account_id`,
+    [id]
+  );
   const { rows } = await client.query<{ cpf: string; phone: string | null }>(
     'UPDATE employments SET blocked_at = NULL WHERE id = $1 RETURNING cpf, phone',
     [id]

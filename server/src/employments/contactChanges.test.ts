@@ -68,8 +68,20 @@ describe('SMS notices', () => {
   test('a new phone and Pix key together send a notice to each number', async () => {
     await employee.updateEmployment({ phone: newPhone, pixKey: newPhone });
 
-    expect(await listDeliveredTexts(employee.phone)).toEqual([PHONE_NOTICE]);
+    expect(await listDeliveredTexts(employee.phone)).toEqual([
+      'Fôlego: sua empresa mudou o celular do seu cadastro e a chave Pix ou a conta em que você recebe. Se você não pediu, fale agora com o RH ou com o suporte.',
+    ]);
     expect(await listDeliveredTexts(newPhone)).toEqual([DESTINATION_NOTICE]);
+  });
+
+  test('a new Pix key during the hold also sends a notice to the old number', async () => {
+    await linkWithPhone(server, employee);
+
+    await employee.updateEmployment({ pixKey: 'ana@example.com' });
+
+    expect(await listDeliveredTexts(employee.phone)).toContain(
+      DESTINATION_NOTICE
+    );
   });
 
   test('a repeated batch sends no second notice', async () => {

@@ -1,13 +1,11 @@
+import { retryDeferredMerges } from '../accounts/merge';
 import type { EmployerTransaction } from '../employers/employerTransaction';
 import type { SmsMessage } from '../gateways/smsGateway';
 import { enqueueSms } from '../sms/smsOutbox';
 
 const HOLD_DURATION_MS = 24 * 60 * 60 * 1000;
-// Either number can be a stranger's, so the texts name no person, employer or number.
-const PHONE_CHANGE_TEXT =
-  'Fôlego: sua empresa mudou o celular do seu cadastro. Se você não pediu, fale agora com o RH ou com o suporte.';
-const DESTINATION_CHANGE_TEXT =
-  'Fôlego: sua empresa mudou a chave Pix ou a conta em que você recebe. Se você não pediu, fale agora com o RH ou com o suporte.';
+const PHONE_SUBJECT = 'o celular do seu cadastro';
+const DESTINATION_SUBJECT = 'a chave Pix ou a conta em que você recebe';
 
 export interface ContactChange {
   employmentId: string;
@@ -17,7 +15,8 @@ export interface ContactChange {
 }
 
 interface LinkState {
-  isPreviousPhoneLinked: boolean;
+  /** The linked account of `previousPhone`, if there is one. */
+  previousAccountId: string | null;
   isOnHold: boolean;
   /** Null until payroll first replaces a linked phone. */
   phoneBeforeHold: string | null;
@@ -29,13 +28,19 @@ export async function applyContactChanges(
   changes: ContactChange[]
 ): Promise<void> {
   const linkedChanges = (await addLinkStates(transaction, changes)).filter(
-    (change) => change.isPreviousPhoneLinked || change.phoneBeforeHold !== null
+    (change) => change.previousAccountId || change.phoneBeforeHold
   );
-  const holds = linkedChanges
-    .filter(hasPhoneChanged)
-    .map((change) => planHold(change, transaction.now));
+  await applyPhoneChanges(transaction, linkedChanges.filter(hasPhoneChanged));
+  await enqueueSms(transaction.client, linkedChanges.flatMap(listNotices));
+}
 
-  await transaction.client.query(
+async function applyPhoneChanges(
+  { client, now }: EmployerTransaction,
+  phoneChanges: (ContactChange & LinkState)[]
+): Promise<void> {
+  const holds = phoneChanges.map((change) => planHold(change, now));
+
+  await client.query(
     `UPDATE employments
      SET hold_until = hold."holdUntil", phone_before_hold = hold."phoneBeforeHold"
      FROM json_to_recordset($1)
@@ -43,7 +48,16 @@ export async function applyContactChanges(
      WHERE id = hold."employmentId"`,
     [JSON.stringify(holds)]
   );
-  await enqueueSms(transaction.client, linkedChanges.flatMap(listNotices));
+  await client.query(
+    `UPDATE accounts SET lost_employment_id = change."employmentId"
+     FROM json_to_recordset($1) AS change ("employmentId" uuid, "previousAccountId" uuid)
+     WHERE id = change."previousAccountId"`,
+    [JSON.stringify(phoneChanges)]
+  );
+  await retryDeferredMerges(
+    client,
+    phoneChanges.map(({ employmentId }) => employmentId)
+  );
 }
 
 /** An employee with two jobs links one at a time, so a link to either counts for both. */
@@ -54,11 +68,10 @@ async function addLinkStates(
   const { rows } = await client.query<ContactChange & LinkState>(
     `SELECT change.*, employment.phone_before_hold AS "phoneBeforeHold",
             (employment.hold_until > $2) IS TRUE AS "isOnHold",
-            EXISTS (
-              SELECT FROM accounts
-              WHERE phone = change."previousPhone" AND linked_employment_id IS NOT NULL
-                AND (linked_employment_id = employment.id OR cpf = employment.cpf)
-            ) AS "isPreviousPhoneLinked"
+            (SELECT id FROM accounts
+             WHERE phone = change."previousPhone" AND linked_employment_id IS NOT NULL
+               AND (linked_employment_id = employment.id OR cpf = employment.cpf)
+             LIMIT 1) AS "previousAccountId"
      FROM json_to_recordset($1) AS change (
        "employmentId" uuid, "previousPhone" text, phone text, "hasDestinationChanged" boolean
      )
@@ -75,7 +88,7 @@ function hasPhoneChanged({ phone, previousPhone }: ContactChange): boolean {
 function planHold(change: ContactChange & LinkState, now: Date) {
   // A number that was linked during a hold must not become the one that ends it.
   const phoneBeforeHold =
-    change.isPreviousPhoneLinked && !change.isOnHold
+    change.previousAccountId && !change.isOnHold
       ? change.previousPhone
       : change.phoneBeforeHold;
   const holdUntil =
@@ -85,12 +98,30 @@ function planHold(change: ContactChange & LinkState, now: Date) {
   return { employmentId: change.employmentId, phoneBeforeHold, holdUntil };
 }
 
+/** The owner of a number that was replaced must also learn of a new destination. */
 function listNotices(change: ContactChange & LinkState): SmsMessage[] {
-  const { previousPhone, phone } = change;
-  const notices: SmsMessage[] = [];
-  if (previousPhone && change.isPreviousPhoneLinked && hasPhoneChanged(change))
-    notices.push({ phone: previousPhone, text: PHONE_CHANGE_TEXT });
-  if (phone && change.hasDestinationChanged)
-    notices.push({ phone, text: DESTINATION_CHANGE_TEXT });
-  return notices;
+  const { previousPhone, phone, phoneBeforeHold, hasDestinationChanged } =
+    change;
+  const subjectByPhone = new Map<string, string>();
+  if (hasDestinationChanged && phone)
+    subjectByPhone.set(phone, DESTINATION_SUBJECT);
+  if (
+    hasDestinationChanged &&
+    phoneBeforeHold &&
+    (change.isOnHold || !change.previousAccountId)
+  )
+    subjectByPhone.set(phoneBeforeHold, DESTINATION_SUBJECT);
+  if (previousPhone && change.previousAccountId && hasPhoneChanged(change)) {
+    subjectByPhone.set(
+      previousPhone,
+      hasDestinationChanged
+        ? `${PHONE_SUBJECT} e ${DESTINATION_SUBJECT}`
+        : PHONE_SUBJECT
+    );
+  }
+  // Any of these numbers can be a stranger's, so the text names no person, employer or number.
+  return [...subjectByPhone].map(([recipient, subject]) => ({
+    phone: recipient,
+    text: `Fôlego: sua empresa mudou ${subject}. Se você não pediu, fale agora com o RH ou com o suporte.`,
+  }));
 }

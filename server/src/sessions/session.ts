@@ -12,7 +12,7 @@ export interface LinkedEmployment {
 /** The account behind an access token. */
 export interface Session {
   id: string;
-  signInMethod: 'sms' | 'password';
+  signInMethod: 'sms' | 'password' | 'smsDuringBlock';
   accountId: string;
   cpf: string;
   phone: string;

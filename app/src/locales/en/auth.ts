@@ -77,13 +77,12 @@ export const auth: typeof portuguese = {
     forgottenMessage:
       'Sign in with an SMS code, then set a new password in Profile.',
     ambiguous:
-      'More than one account has this e-mail and password. Sign in with an SMS code.',
+      'More than one account has saved this e-mail and password. Sign in with an SMS code and set another password.',
     useSms: 'Sign in with an SMS code',
   },
   verification: {
     title: 'Confirm it is you',
-    message:
-      'Because you signed in with a password, we need the code sent by SMS to {{phone}}.',
+    message: 'For your safety, we need the code sent by SMS to {{phone}}.',
     submit: 'Confirm code',
   },
   signOut: {

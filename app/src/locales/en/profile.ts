@@ -101,6 +101,8 @@ export const profile: typeof portuguese = {
       'It is deducted from your next payments or your severance. You settle any remainder with support.',
     processingMessage:
       'A request that is processing is not cancelled. If the bank pays it, it is deducted too.',
+    unknownAmount:
+      'We cannot show on this number whether you owe anything. If you do, the debt remains.',
     showDates: 'See the dates in Activity',
     erasedTitle: 'What is erased',
     erasedMessage:

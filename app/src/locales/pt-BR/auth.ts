@@ -75,13 +75,13 @@ export const auth = {
     forgottenMessage:
       'Entre com um código por SMS e crie uma senha nova no Perfil.',
     ambiguous:
-      'Esse e-mail e essa senha estão em mais de um cadastro. Entre com um código por SMS.',
+      'Esse e-mail e essa senha foram salvos em mais de um cadastro. Entre com um código por SMS e crie outra senha.',
     useSms: 'Entrar com código por SMS',
   },
   verification: {
     title: 'Confirme que é você',
     message:
-      'Como você entrou com senha, precisamos do código enviado por SMS para {{phone}}.',
+      'Por segurança, precisamos do código enviado por SMS para {{phone}}.',
     submit: 'Confirmar código',
   },
   signOut: {

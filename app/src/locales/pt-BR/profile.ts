@@ -100,6 +100,8 @@ export const profile = {
       'O valor sai dos seus próximos pagamentos ou da rescisão. O que não couber, você acerta com o suporte.',
     processingMessage:
       'Um pedido em processamento não é cancelado. Se o banco pagar, ele também é descontado.',
+    unknownAmount:
+      'Não dá para ver neste número se você deve algo. Se deve, a dívida continua.',
     showDates: 'Ver as datas no Extrato',
     erasedTitle: 'O que é apagado',
     erasedMessage:

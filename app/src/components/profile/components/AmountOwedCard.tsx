@@ -8,12 +8,20 @@ interface AmountOwedCardProps {
   account: Account;
 }
 
-/** Renders nothing if the account owes nothing and has no request in progress. */
+/** Renders nothing if the account is known to owe nothing and has no request in progress. */
 export function AmountOwedCard({ account }: AmountOwedCardProps) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation<AppNavigation>();
   const { outstandingCents, processingCents } = account;
-  if (outstandingCents === 0 && processingCents === 0) return null;
+  if (outstandingCents === 0 && processingCents === 0) {
+    return (
+      account.hasLostEmployment && (
+        <Card title={t('deletion.owedTitle')}>
+          <AppText variant="detail">{t('deletion.unknownAmount')}</AppText>
+        </Card>
+      )
+    );
+  }
 
   return (
     <Card title={t('deletion.owedTitle')}>
