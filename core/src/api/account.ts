@@ -42,7 +42,7 @@ const accountSchema = z.object({
   securityHold: securityHoldSchema
     .nullable()
     .describe(
-      'While set, no password or boleto line can be saved, and no bill or account deleted'
+      'While set, saving a password or a boleto line, editing or deleting a bill, and deleting the account are refused'
     ),
   outstandingCents: z
     .int()
