@@ -25,6 +25,8 @@ export function createPool(
     connectionString: databaseUrl,
     types: typeOverrides,
     max: poolSize,
+    // One large employer inflates the cost estimates, and compiling takes longer than the queries.
+    options: '-c jit=off',
     // These bound how long after its arrival a request can still move money.
     connectionTimeoutMillis: 5_000,
     lock_timeout: LOCK_TIMEOUT_MS,
