@@ -43,10 +43,22 @@ test.each([
   }
 );
 
+test('with the monthly run open, the cutoff gives only one date', async () => {
+  server.clock.setTime('2027-09-26T12:00:00-03:00');
+  const { employer, tokens } = await createEmployee(server, {
+    agreement: { payDayOfMonth: 5 },
+  });
+  await employer.openRun('september', { kind: 'monthly', month: '2027-09' });
+  await renderApp(server, { tokens });
+
+  await expectText(`${CUTOFF_TEXT} Elas devem voltar até 05/10.`);
+});
+
 test('in December, the 13th says that it waits for the report of the first instalment', async () => {
   server.clock.setTime('2027-12-10T12:00:00-03:00');
   await openBalance(server, await createEmployee(server), /13º salário/);
 
+  await expectText('1ª parcela não informada');
   await expectText(
     'A antecipação do 13º fica pausada até sua empresa informar quanto pagou na 1ª parcela.'
   );

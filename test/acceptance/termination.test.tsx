@@ -62,7 +62,7 @@ test('a severance that covers R$ 1.000,00 leaves R$ 800,00 to settle with suppor
 
   await expectText('R$ 800,00');
   await expectRows(
-    'Antecipado: R$ 1.800,00',
+    'Em aberto na rescisão: R$ 1.800,00',
     'Descontado na rescisão: − R$ 1.000,00'
   );
   await expectText('Fale com a gente para combinar como pagar.');
@@ -85,7 +85,7 @@ test('a partial repayment is a line of what remains', async () => {
   await openHome(employee);
 
   await expectText('R$ 500,00');
-  await expectRows('Outros acertos: − R$ 300,00');
+  await expectRows('Pagamentos e outros acertos: − R$ 300,00');
 });
 
 test.each(['repayment', 'writeOff'])(

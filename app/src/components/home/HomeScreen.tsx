@@ -7,7 +7,7 @@ import { ActiveEmploymentOffer } from '../employment';
 import { GuidanceCard } from '../guidance';
 import { NextPaymentCard } from '../payments';
 import { QueryPlaceholder, Screen } from '../ui';
-import { UnresolvedRequestBanner } from '../withdrawal';
+import { CreditBanner, UnresolvedRequestBanner } from '../withdrawal';
 import { BalanceList } from './components/BalanceList';
 import { HomeGreeting } from './components/HomeGreeting';
 import { SettlementCards } from './components/SettlementCards';
@@ -47,7 +47,10 @@ export function HomeScreen() {
       {status === 'terminated' ? (
         <SettlementCards home={home} />
       ) : (
-        <BalanceList home={home} />
+        <>
+          <BalanceList home={home} />
+          <CreditBanner creditCents={home.debt.creditCents} />
+        </>
       )}
       {status === 'active' && <NextPaymentCard home={home} />}
       <UpcomingBillsCard bills={home.nextBills} today={home.today} />

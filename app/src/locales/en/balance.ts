@@ -71,7 +71,7 @@ export const balance: typeof portuguese = {
   pastDue: 'the expected date has passed',
   deduction: '{{amount}} will be deducted {{payroll}}.',
   pendingCredit:
-    'You no longer owe {{amount}} of the expected deductions, but your employer had already calculated payroll. Once deducted, that amount becomes your credit.',
+    'Payroll was already calculated with a deduction of {{amount}} that you no longer owe. If it is made, we will return the amount.',
   repayment: {
     title: 'When it is deducted',
     newWithdrawal: 'What you use today is deducted {{payrolls}}.',
@@ -140,6 +140,7 @@ export const balance: typeof portuguese = {
     BENEFITS_PAUSED: 'Benefits paused by your employer',
     SECURITY_HOLD: 'Security hold',
     PAYROLL_CUTOFF: 'Payroll is closing',
+    firstInstalmentUnreported: 'First instalment not reported',
     PAYROLL_DATA_STALE: 'Payroll data is late',
     PAYROLL_DATA_INVALID: 'Salary needs checking',
     LIMIT_REACHED: 'Monthly limit reached',

@@ -14,20 +14,13 @@ export const home: typeof portuguese = {
     confirmedCommissions: '{{amount}} confirmed',
     nextIncrease: 'Unlocks {{amount}} on {{date}}',
     personalLimit: 'Set by your monthly limit',
-  },
-  blockedCaptions: {
-    SECURITY_HOLD: 'Security hold',
-    PAYROLL_DATA_STALE: 'Payroll data is late',
-    PAYROLL_DATA_INVALID: 'Salary needs checking',
-    BENEFITS_PAUSED: 'Paused',
-    PAYROLL_CUTOFF: 'Payroll is closing',
-    LIMIT_REACHED: 'Limit reached',
+    paused: 'Paused',
   },
   debt: {
     title: 'You still owe',
-    advanced: 'Advanced',
+    owedAtSeverance: 'Owed at your severance',
     deducted: 'Deducted from your severance',
-    other: 'Other settlements',
+    other: 'Payments and other settlements',
     contactSupport: 'Contact us to arrange how to pay.',
     scheduled:
       'There is nothing to do now. If the deduction does not cover it all, the rest appears here.',

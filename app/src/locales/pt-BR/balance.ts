@@ -69,7 +69,7 @@ export const balance = {
   pastDue: 'a data prevista já passou',
   deduction: '{{amount}} serão descontados {{payroll}}.',
   pendingCredit:
-    'Você não deve mais {{amount}} dos descontos previstos, mas a empresa já tinha calculado a folha. Depois de descontado, esse valor vira um crédito seu.',
+    'A folha já foi calculada com um desconto de {{amount}} que você deixou de dever. Se ele acontecer, vamos devolver o valor.',
   repayment: {
     title: 'Quando é descontado',
     newWithdrawal: 'O que você usar hoje é descontado {{payrolls}}.',
@@ -138,6 +138,7 @@ export const balance = {
     BENEFITS_PAUSED: 'Benefícios pausados pela sua empresa',
     SECURITY_HOLD: 'Bloqueio de segurança',
     PAYROLL_CUTOFF: 'Folha em fechamento',
+    firstInstalmentUnreported: '1ª parcela não informada',
     PAYROLL_DATA_STALE: 'Dados da folha atrasados',
     PAYROLL_DATA_INVALID: 'Salário a conferir',
     LIMIT_REACHED: 'Limite do mês atingido',

@@ -12,20 +12,13 @@ export const home = {
     confirmedCommissions: '{{amount}} confirmados',
     nextIncrease: 'Libera {{amount}} em {{date}}',
     personalLimit: 'Pelo seu limite mensal',
-  },
-  blockedCaptions: {
-    SECURITY_HOLD: 'Bloqueio de segurança',
-    PAYROLL_DATA_STALE: 'Dados da folha atrasados',
-    PAYROLL_DATA_INVALID: 'Salário a conferir',
-    BENEFITS_PAUSED: 'Em pausa',
-    PAYROLL_CUTOFF: 'Folha em fechamento',
-    LIMIT_REACHED: 'Limite atingido',
+    paused: 'Em pausa',
   },
   debt: {
     title: 'Falta pagar',
-    advanced: 'Antecipado',
+    owedAtSeverance: 'Em aberto na rescisão',
     deducted: 'Descontado na rescisão',
-    other: 'Outros acertos',
+    other: 'Pagamentos e outros acertos',
     contactSupport: 'Fale com a gente para combinar como pagar.',
     scheduled:
       'Você não precisa fazer nada agora. Se o desconto não cobrir tudo, o restante aparece aqui.',

@@ -1,6 +1,5 @@
 import { getBlockedReason, type Home, type WithdrawalType } from '@folego/core';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui';
 import { useBlockDescriber } from '../hooks/useBlockDescriber';
 
@@ -11,7 +10,6 @@ interface BlockedBannerProps {
 
 /** Explains what blocks a withdrawal of `type`. Renders nothing if it is not blocked. */
 export function BlockedBanner({ home, type }: BlockedBannerProps) {
-  const { t } = useTranslation('balance');
   const describeBlock = useBlockDescriber(home);
   const reason = getBlockedReason(home, type);
   if (!reason) return null;
@@ -20,8 +18,7 @@ export function BlockedBanner({ home, type }: BlockedBannerProps) {
     <Banner
       tone="warning"
       icon={CirclePause}
-      title={t(`blockedTitles.${reason}`)}
-      message={describeBlock(reason, type)}
+      {...describeBlock(reason, type)}
     />
   );
 }

@@ -62,7 +62,9 @@ export function CalculationCard({ home, balance }: CalculationCardProps) {
 
   function renderNote(kind: (typeof KINDS_WITH_NOTE)[number]) {
     const line = lines.find((candidate) => candidate.kind === kind);
-    if (!line) return null;
+    const isPause =
+      kind === 'personalLimit' && personalLimit.monthlyLimitCents === 0;
+    if (!line || isPause) return null;
     const amount = formatMoney(Math.abs(line.amountCents));
     return (
       <AppText key={kind} variant="detail">

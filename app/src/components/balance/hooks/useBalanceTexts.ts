@@ -9,6 +9,14 @@ import type { Tone } from '../../ui';
 import { useBlockDescriber } from './useBlockDescriber';
 import { useZeroExplanation } from './useZeroExplanation';
 
+/** These still apply once a block ends. The others can be an effect of the block, or contradict its dates. */
+const PERSISTENT_ZERO_REASONS: Balance['zeroReason'][] = [
+  'BEFORE_FIRST_PAYROLL',
+  'THIRTEENTH_YEAR_ENDED',
+  'NO_FIXED_PAY',
+  'PERSONAL_LIMIT_REACHED',
+];
+
 /** Why nothing can be drawn from a balance, and when that ends if it is known. */
 interface Restriction {
   title: string;
@@ -30,17 +38,14 @@ export function useBalanceTexts(home: Home, balance: Balance) {
 
   function describeRestriction(): Restriction | null {
     if (blockedReason) {
-      const sentences = [describeBlock(blockedReason, withdrawalType)];
-      // During a pause, a date on which the balance grows again would be false.
-      if (
+      const { title, message } = describeBlock(blockedReason, withdrawalType);
+      const staysZero =
         zeroExplanation &&
         blockedReason !== 'BENEFITS_PAUSED' &&
-        blockedReason !== zeroReason
-      )
-        sentences.push(zeroExplanation.message);
+        PERSISTENT_ZERO_REASONS.includes(zeroReason);
       return {
-        title: t(`blockedTitles.${blockedReason}`),
-        message: sentences.join(' '),
+        title,
+        message: staysZero ? `${message} ${zeroExplanation.message}` : message,
         tone: 'warning',
         icon: CirclePause,
       };

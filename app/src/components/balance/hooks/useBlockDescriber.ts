@@ -21,6 +21,9 @@ export function useBlockDescriber(home: Home) {
   const { agreement, employment, payroll, securityHold } = home;
   const unclosedMonth = payroll.oldestUnclosedMonth;
 
+  const awaitsFirstInstalment = (type: WithdrawalType) =>
+    type === 'thirteenth' && isFirstInstalmentUnreported(home);
+
   function describeCutoffEnd(type: WithdrawalType): string | null {
     // After a payday within its own month, no salary accrues until the next month begins.
     const endDate = getLater(
@@ -41,7 +44,7 @@ export function useBlockDescriber(home: Home) {
       return t('blockedMessages.billCutoff', { month });
     if (type === 'thirteenth' && payroll.isThirteenthRunOpen)
       return t('blockedMessages.thirteenthCutoff');
-    if (type === 'thirteenth' && isFirstInstalmentUnreported(home))
+    if (awaitsFirstInstalment(type))
       return t('blockedMessages.firstInstalmentUnreported');
     return [
       t('blockedMessages.advanceCutoff', { month }),
@@ -51,10 +54,7 @@ export function useBlockDescriber(home: Home) {
       .join(' ');
   }
 
-  return function describeBlock(
-    reason: BlockedReason,
-    type: WithdrawalType
-  ): string {
+  function describeCause(reason: BlockedReason, type: WithdrawalType): string {
     switch (reason) {
       case 'BENEFITS_PAUSED':
         return employment.status === 'terminated'
@@ -80,5 +80,13 @@ export function useBlockDescriber(home: Home) {
           renewalDate: formatDayAndMonth(getRenewalDate(home.today)),
         });
     }
-  };
+  }
+
+  return (reason: BlockedReason, type: WithdrawalType) => ({
+    title:
+      reason === 'PAYROLL_CUTOFF' && awaitsFirstInstalment(type)
+        ? t('blockedTitles.firstInstalmentUnreported')
+        : t(`blockedTitles.${reason}`),
+    message: describeCause(reason, type),
+  });
 }

@@ -18,7 +18,7 @@ export function DebtCard({ home }: DebtCardProps) {
     const otherCents = debt.outstandingCents - (owedCents - deductedCents);
     return (
       <>
-        <MoneyRow label={t('debt.advanced')} cents={owedCents} />
+        <MoneyRow label={t('debt.owedAtSeverance')} cents={owedCents} />
         <MoneyRow label={t('debt.deducted')} cents={-deductedCents} />
         {otherCents !== 0 && (
           <MoneyRow label={t('debt.other')} cents={otherCents} />

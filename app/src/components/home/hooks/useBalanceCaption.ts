@@ -16,9 +16,9 @@ export function useBalanceCaption(home: Home, balance: Balance): string {
   const { restriction } = useBalanceTexts(home, balance);
   const { type, blockedReason, breakdown } = balance;
 
-  if (blockedReason) return t(`blockedCaptions.${blockedReason}`);
+  if (blockedReason === 'BENEFITS_PAUSED') return t('captions.paused');
   if (restriction) {
-    const increase = findBalanceIncrease(home, balance);
+    const increase = blockedReason ? null : findBalanceIncrease(home, balance);
     return increase && increase.amountCents > 0
       ? t('captions.nextIncrease', {
           amount: formatMoney(increase.amountCents),

@@ -3,6 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { PendingCreditBanner } from '../../balance';
 import { AppText, Banner, EmptyState } from '../../ui';
+import { CreditBanner } from '../../withdrawal';
 import { useUpcomingPayments } from '../hooks/useUpcomingPayments';
 import { FeesCard } from './FeesCard';
 import { MainPaymentCard } from './MainPaymentCard';
@@ -38,6 +39,7 @@ export function PaymentList({ home }: PaymentListProps) {
       )}
       {nextPayment && <MainPaymentCard home={home} payment={nextPayment} />}
       <PendingCreditBanner debt={home.debt} />
+      <CreditBanner creditCents={home.debt.creditCents} />
       {otherPayments.map((payment) => (
         <PaymentCard
           key={payment.kind + payment.month}
