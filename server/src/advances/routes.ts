@@ -16,9 +16,10 @@ export function registerAdvanceRoutes(
 ): void {
   routes.addEmployeeRoute(
     employeeEndpoints.createAdvance,
-    ({ session, body, idempotencyKey }) =>
+    ({ session, body, idempotencyKey, receivedAtMs }) =>
       createWithdrawal(context, session, {
         idempotencyKey,
+        receivedAtMs,
         request: body,
         authorizeWithdrawal: (snapshot) => authorizeAdvance(snapshot, body),
       })

@@ -8,7 +8,11 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../errors/apiError';
 import { requireSmsSignIn, type Session } from '../sessions/session';
 import { assertEligible } from '../withdrawals/eligibility';
-import { createWithdrawal, type WithdrawalTerms } from '../withdrawals/service';
+import {
+  createWithdrawal,
+  type Submission,
+  type WithdrawalTerms,
+} from '../withdrawals/service';
 import { assertBoletoUnpaid, getSingleUseKey } from './boletoReuse';
 import { requireValidBoleto } from './boletoValidation';
 import { assertBillOpen, lockOwnBill } from './guards';
@@ -20,11 +24,11 @@ type PayBillRequest = BillPaymentRequest & { billId: string };
 export function payBill(
   context: ServerContext,
   session: Session,
-  idempotencyKey: string,
+  submission: Submission,
   request: PayBillRequest
 ): Promise<Withdrawal> {
   return createWithdrawal(context, session, {
-    idempotencyKey,
+    ...submission,
     request,
     authorizeWithdrawal: ({ summary }, client) =>
       authorizeBillPayment(

@@ -39,8 +39,13 @@ export function registerBillRoutes(
   );
   routes.addEmployeeRoute(
     employeeEndpoints.payBill,
-    ({ session, params, body, idempotencyKey }) =>
-      payBill(context, session, idempotencyKey, { ...body, billId: params.id })
+    ({ session, params, body, idempotencyKey, receivedAtMs }) =>
+      payBill(
+        context,
+        session,
+        { idempotencyKey, receivedAtMs },
+        { ...body, billId: params.id }
+      )
   );
 
   routes.addEmployeeRoute(

@@ -33,8 +33,8 @@ interface RouteInput<E extends Endpoint, Caller> {
   request: Request;
 }
 
-type RouteHandler<E extends Endpoint, Caller> = (
-  input: RouteInput<E, Caller>
+type RouteHandler<E extends Endpoint, Caller, Extra = unknown> = (
+  input: RouteInput<E, Caller> & Extra
 ) => Promise<EndpointOutput<E, 'response'> | FileResponse>;
 
 export type RouteRegistry = ReturnType<typeof createRouteRegistry>;
@@ -74,13 +74,14 @@ export function createRouteRegistry(
 
     addEmployeeRoute<E extends Endpoint>(
       endpoint: E,
-      handler: RouteHandler<E, Session>
+      handler: RouteHandler<E, Session, { receivedAtMs: number }>
     ): void {
       addRoute('employee-api', endpoint, async (request, response) => {
+        const receivedAtMs = performance.now();
         const token = getBearerToken(request);
         const session = await authenticateAccessToken(context, token);
         const input = await readInput(endpoint, request, response);
-        const result = await handler({ ...input, session });
+        const result = await handler({ ...input, session, receivedAtMs });
         await sendResult(endpoint, response, result);
       });
     },

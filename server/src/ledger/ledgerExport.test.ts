@@ -1,6 +1,6 @@
 import { createEmployee } from '../../../test/support/factories';
 import { setUpTestServer } from '../../../test/support/testServer';
-import { waitUntil } from '../../../test/support/waitUntil';
+import { waitForLockWaiter } from '../../../test/support/waitForLockWaiter';
 import { runEmployerTransaction } from '../employers/employerTransaction';
 import { appendEntries } from './appendEntries';
 
@@ -104,12 +104,7 @@ test('a read waits for an append that has not committed', async () => {
 
   await appendDeductions(1, async () => {
     response = employer.getLedger();
-    await waitUntil(async () => {
-      const { rowCount } = await server.pool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'"
-      );
-      return rowCount;
-    });
+    await waitForLockWaiter(server);
   });
 
   expect((await response).closingCents).toBe(19999);

@@ -25,6 +25,9 @@ import {
 } from './repository';
 import { serializeWithdrawal } from './serialization';
 
+/** The app reports a request as not sent after 45 s, and the insert can take the 30 s of a statement timeout. */
+const ACCEPTANCE_TIMEOUT_MS = 15_000;
+
 export interface WithdrawalTerms extends Pick<
   WithdrawalRow,
   'type' | 'amountCents' | 'feeCents' | 'destination'
@@ -34,8 +37,13 @@ export interface WithdrawalTerms extends Pick<
   singleUseBoletoKey?: string;
 }
 
-export interface WithdrawalCommand {
+export interface Submission {
   idempotencyKey: string;
+  /** The value of `performance.now()` when the request arrived. */
+  receivedAtMs: number;
+}
+
+interface WithdrawalCommand extends Submission {
   /** The parsed request. A repeated key must come with an equal one. */
   request: { authorizationVersion?: string | number };
   /** Runs under the employment's lock. Refuses the request by throwing an `ApiError`. */
@@ -67,6 +75,7 @@ export function createWithdrawal(
     const snapshot = await loadLinkedSnapshot(client, session, now);
     const terms = await command.authorizeWithdrawal(snapshot, client);
     const row = buildRow(id, terms, snapshot.summary, now);
+    assertNotTimedOut(command);
     const isInserted = await insertWithdrawal(client, {
       employerId: employment.employerId,
       requestHash,
@@ -124,6 +133,14 @@ function buildRow(
     runs: [],
     entries: [],
   };
+}
+
+function assertNotTimedOut({ receivedAtMs }: Submission): void {
+  if (performance.now() - receivedAtMs <= ACCEPTANCE_TIMEOUT_MS) return;
+  throw new ApiError(
+    'SERVICE_UNAVAILABLE',
+    `The request was not accepted within ${ACCEPTANCE_TIMEOUT_MS} ms; repeat it`
+  );
 }
 
 function createIdempotencyConflict(idempotencyKey: string): ApiError {
