@@ -27,10 +27,15 @@ export interface SnapshotRun extends PayrollReference {
   coversAllEmployments: boolean;
 }
 
-export interface SnapshotRow {
+export interface PayrollContextRow {
   today: string;
   employment: EmploymentSummary['employment'];
   agreement: Agreement;
+  thirteenthPaidCents: number;
+  runs: SnapshotRun[];
+}
+
+export interface SnapshotRow extends PayrollContextRow {
   maxMonthlyPayCents: number;
   lastBatchAt: Date | null;
   /** The account that has the employment's CPF and phone. */
@@ -42,32 +47,51 @@ export interface SnapshotRow {
   holdUntil: Date | null;
   blockedAt: Date | null;
   personalLimit: PersonalLimit | null;
-  thirteenthPaidCents: number;
-  runs: SnapshotRun[];
   workDays: (WorkDays & { month: string; reportedOn: string })[];
   commissions: CommissionEntry[];
   withdrawals: WithdrawalState[];
 }
 
-/** One statement, so that every part comes from the same database snapshot. $1 is the current time. */
+// In these statements $1 is the current time.
+const EMPLOYMENT_TABLES = `
+  employments employment
+  JOIN employers employer ON employer.id = employment.employer_id
+  LEFT JOIN LATERAL (${SELECT_LATEST_MONTHLY_RUN}) latest_run ON true
+  CROSS JOIN LATERAL (${SELECT_CALENDAR}) calendar`;
+
+const PAYROLL_CONTEXT_COLUMNS = `
+  calendar.today, ${EMPLOYMENT_JSON} AS employment, ${AGREEMENT_JSON} AS agreement,
+  (${SELECT_THIRTEENTH_PAID}) AS "thirteenthPaidCents", ${nestRows(SELECT_RUNS)} AS runs`;
+
+/** One statement, so that every part comes from the same database snapshot. */
 const SELECT_SNAPSHOTS = `
-  SELECT calendar.today, ${EMPLOYMENT_JSON} AS employment, ${AGREEMENT_JSON} AS agreement,
+  SELECT ${PAYROLL_CONTEXT_COLUMNS},
          employer.max_monthly_pay_cents AS "maxMonthlyPayCents", employer.last_batch_at AS "lastBatchAt",
          account.id AS "accountId", account.has_cpf_pix_key IS TRUE AS "hasCpfPixKey",
          employment.cpf, employment.pix_key AS "pixKey", employment.bank_account AS "bankAccount",
          employment.hold_until AS "holdUntil", employment.blocked_at AS "blockedAt",
          employment.personal_limit AS "personalLimit",
-         (${SELECT_THIRTEENTH_PAID}) AS "thirteenthPaidCents",
-         ${nestRows(SELECT_RUNS)} AS runs,
          ${nestRows(SELECT_WORK_DAYS)} AS "workDays",
          ${nestRows(SELECT_COMMISSIONS)} AS commissions,
          ${nestRows(SELECT_WITHDRAWALS)} AS withdrawals
-  FROM employments employment
-  JOIN employers employer ON employer.id = employment.employer_id
+  FROM ${EMPLOYMENT_TABLES}
   LEFT JOIN account_employments access ON access.employment_id = employment.id
-  LEFT JOIN accounts account ON account.id = access.account_id
-  LEFT JOIN LATERAL (${SELECT_LATEST_MONTHLY_RUN}) latest_run ON true
-  CROSS JOIN LATERAL (${SELECT_CALENDAR}) calendar`;
+  LEFT JOIN accounts account ON account.id = access.account_id`;
+
+export const SELECT_SNAPSHOT = `${SELECT_SNAPSHOTS} WHERE employment.id = $2`;
+
+export async function selectPayrollContext(
+  database: Queryable,
+  employmentId: string,
+  now: Date
+): Promise<PayrollContextRow> {
+  const { rows } = await database.query<PayrollContextRow>({
+    name: 'select-payroll-context',
+    text: `SELECT ${PAYROLL_CONTEXT_COLUMNS} FROM ${EMPLOYMENT_TABLES} WHERE employment.id = $2`,
+    values: [now, employmentId],
+  });
+  return rows[0]!;
+}
 
 export async function selectSnapshot(
   database: Queryable,
@@ -76,7 +100,7 @@ export async function selectSnapshot(
 ): Promise<SnapshotRow> {
   const { rows } = await database.query<SnapshotRow>({
     name: 'select-snapshot',
-    text: `${SELECT_SNAPSHOTS} WHERE employment.id = $2`,
+    text: SELECT_SNAPSHOT,
     values: [now, employmentId],
   });
   return rows[0]!;

@@ -12,10 +12,15 @@ import {
 } from '../sessions/session';
 import {
   selectAccountSnapshots,
+  selectPayrollContext,
   selectSnapshot,
   type SnapshotRow,
 } from './repository';
-import { buildSummary } from './summary';
+import {
+  buildPayrollContext,
+  buildSummary,
+  type PayrollContext,
+} from './summary';
 
 /** An employment's financial state at one instant. */
 export interface EmploymentSnapshot {
@@ -34,9 +39,27 @@ export async function loadLinkedSnapshot(
     requireLinkedEmployment(session).id,
     now
   );
+  return buildLinkedSnapshot(row, session, now);
+}
+
+export function buildLinkedSnapshot(
+  row: SnapshotRow,
+  session: Session,
+  now: Date
+): EmploymentSnapshot {
   // Payroll can have changed the phone since the request was authenticated.
   if (row.accountId !== session.accountId) throw createNotLinkedError();
   return buildSnapshot(row, now);
+}
+
+export async function loadPayrollContext(
+  database: Queryable,
+  employmentId: string,
+  now: Date
+): Promise<PayrollContext> {
+  return buildPayrollContext(
+    await selectPayrollContext(database, employmentId, now)
+  );
 }
 
 export async function loadSummary(

@@ -21,24 +21,30 @@ import {
   type PayrollState,
 } from '@folego/core';
 import { findImplausiblePay } from '@folego/core/provider';
-import type { SnapshotRow, SnapshotRun } from './repository';
+import type { PayrollContextRow, SnapshotRow, SnapshotRun } from './repository';
 
 const MAX_REPORT_AGE_MS = MAX_REPORT_AGE_DAYS * 24 * 60 * 60 * 1000;
 const NO_PERSONAL_LIMIT = { monthlyLimitCents: null, pendingIncrease: null };
+
+/** The part of a summary that says which payroll deducts or pays an amount. */
+export type PayrollContext = Pick<
+  EmploymentSummary,
+  'today' | 'employment' | 'agreement' | 'payroll'
+>;
+
+export function buildPayrollContext(row: PayrollContextRow): PayrollContext {
+  const { today, employment, agreement } = row;
+  return { today, employment, agreement, payroll: buildPayrollState(row) };
+}
 
 export function buildSummary(
   row: SnapshotRow,
   destinations: MaskedDestination[],
   now: Date
 ): EmploymentSummary {
-  const { today, employment, agreement, lastBatchAt } = row;
-  const payroll = buildPayrollState(row);
-  const calendar = { today, employment, payroll };
+  const { lastBatchAt } = row;
+  const context = buildPayrollContext(row);
   return {
-    today,
-    employment,
-    agreement,
-    payroll,
     destinations,
     securityHold: getSecurityHold(row, now),
     personalLimit: resolvePersonalLimit(
@@ -48,11 +54,12 @@ export function buildSummary(
     isPayrollDataStale:
       !lastBatchAt || now.getTime() - lastBatchAt.getTime() > MAX_REPORT_AGE_MS,
     isPayrollDataInvalid:
-      findImplausiblePay(employment, row.maxMonthlyPayCents).length > 0,
-    commissions: summarizeCommissions(row.commissions, calendar),
-    withdrawals: summarizeWithdrawals(row.withdrawals, calendar),
-    debt: summarizeDebt(row.withdrawals, calendar),
-    ...summarizeWorkDays(row, payroll),
+      findImplausiblePay(row.employment, row.maxMonthlyPayCents).length > 0,
+    commissions: summarizeCommissions(row.commissions, context),
+    withdrawals: summarizeWithdrawals(row.withdrawals, context),
+    debt: summarizeDebt(row.withdrawals, context),
+    ...summarizeWorkDays(row, context.payroll),
+    ...context,
   };
 }
 
@@ -93,7 +100,7 @@ function buildPayrollState({
   agreement,
   runs,
   thirteenthPaidCents,
-}: SnapshotRow): PayrollState {
+}: PayrollContextRow): PayrollState {
   const monthlyRun = runs.find(({ kind }) => kind === 'monthly');
   const currentYearRuns = runs.filter(
     ({ month }) => getYear(month) === getYear(today)

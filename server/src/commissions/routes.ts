@@ -3,11 +3,11 @@ import {
   isCommissionDue,
   type CommissionList,
 } from '@folego/core';
-import { loadLinkedSnapshot } from '../balances/snapshot';
+import { loadPayrollContext } from '../balances/snapshot';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors/apiError';
 import type { RouteRegistry } from '../http/routeRegistry';
-import type { Session } from '../sessions/session';
+import { requireLinkedEmployment, type Session } from '../sessions/session';
 import { selectCommissions } from './repository';
 
 export function registerCommissionRoutes(
@@ -23,8 +23,9 @@ async function listCommissions(
   { pool, clock }: ServerContext,
   session: Session
 ): Promise<CommissionList> {
-  const { summary } = await loadLinkedSnapshot(pool, session, clock.getTime());
-  if (!summary.agreement.benefits.includes('commission')) {
+  const { id } = requireLinkedEmployment(session);
+  const payrollContext = await loadPayrollContext(pool, id, clock.getTime());
+  if (!payrollContext.agreement.benefits.includes('commission')) {
     throw new ApiError(
       'BENEFIT_DISABLED',
       'The agreement lacks the commission benefit'
@@ -32,15 +33,15 @@ async function listCommissions(
   }
   const rows = await selectCommissions(
     pool,
-    summary.employment.id,
-    summary.payroll.oldestUnclosedMonth
+    id,
+    payrollContext.payroll.oldestUnclosedMonth
   );
   return {
     currency: 'BRL',
     reportedOn: rows[0]?.lastReportedOn ?? null,
     commissions: rows.map(({ lastReportedOn, ...commission }) => ({
       ...commission,
-      isDue: isCommissionDue(commission, summary),
+      isDue: isCommissionDue(commission, payrollContext),
     })),
   };
 }

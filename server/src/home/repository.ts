@@ -1,16 +1,12 @@
-import {
-  buildMonth,
-  getYear,
-  type EmploymentSummary,
-  type Home,
-  type UpcomingBill,
-} from '@folego/core';
+import type { Home, UpcomingBill } from '@folego/core';
+import { SELECT_SNAPSHOT, type SnapshotRow } from '../balances/repository';
 import type { BillRow } from '../bills/repository';
 import { nestRows } from '../database/nestedRows';
 import type { Queryable } from '../database/pool';
 import type { GuidanceState } from '../guidance/repository';
 
-export interface HomeDetails extends GuidanceState, Pick<Home, 'feesThisYear'> {
+export interface HomeRow
+  extends SnapshotRow, GuidanceState, Pick<Home, 'feesThisYear'> {
   nextBills: Pick<BillRow, keyof UpcomingBill>[];
 }
 
@@ -18,31 +14,32 @@ export interface HomeDetails extends GuidanceState, Pick<Home, 'feesThisYear'> {
 const SELECT_NEXT_BILLS = `
   SELECT id, payee, amount_cents AS "amountCents", due_date AS "dueDate", status
   FROM bills
-  WHERE account_id = $1 AND status <> 'paid'
+  WHERE account_id = account.id AND status <> 'paid'
   ORDER BY due_date, id LIMIT 3`;
 
 /** The condition on `last_limit_month` follows from the one on `request_month`, and has an index. */
 const SELECT_FEES = `
   SELECT json_build_object('advanceCount', count(*), 'amountCents', coalesce(sum(fee_cents), 0))
   FROM withdrawals
-  WHERE employment_id = $2 AND request_month >= $3 AND last_limit_month >= $3
+  WHERE employment_id = $2 AND request_month >= january AND last_limit_month >= january
     AND type <> 'billPayment' AND status IN ('paid', 'repaid')`;
 
-/** Selects what Home shows beside the balances, or undefined if the account has been deleted. */
-export async function selectHomeDetails(
+export async function selectHome(
   database: Queryable,
-  accountId: string,
-  { employment, today }: EmploymentSummary
-): Promise<HomeDetails | undefined> {
-  const { rows } = await database.query<HomeDetails>({
-    name: 'select-home-details',
+  employmentId: string,
+  now: Date
+): Promise<HomeRow> {
+  const { rows } = await database.query<HomeRow>({
+    name: 'select-home',
     text: `
-      SELECT profile_type AS "profileType", article_reads AS "articleReads",
+      SELECT snapshot.*, profile_type AS "profileType", article_reads AS "articleReads",
              ${nestRows(SELECT_NEXT_BILLS)} AS "nextBills", (${SELECT_FEES}) AS "feesThisYear"
-      FROM accounts WHERE id = $1`,
-    values: [accountId, employment.id, buildMonth(getYear(today), 1)],
+      FROM (${SELECT_SNAPSHOT}) snapshot
+      LEFT JOIN accounts account ON account.id = snapshot."accountId"
+      CROSS JOIN to_char(snapshot.today, 'YYYY-01') january`,
+    values: [now, employmentId],
   });
-  return rows[0];
+  return rows[0]!;
 }
 
 /** A later termination run freezes what the first one left, so only the largest frozen amount counts. */

@@ -5,13 +5,12 @@ import {
   listUpcomingPayments,
   type Home,
 } from '@folego/core';
-import { loadLinkedSnapshot } from '../balances/snapshot';
+import { buildLinkedSnapshot } from '../balances/snapshot';
 import type { ServerContext } from '../context';
-import { ApiError } from '../errors/apiError';
 import { selectGuidanceCard } from '../guidance/feed';
 import type { RouteRegistry } from '../http/routeRegistry';
-import type { Session } from '../sessions/session';
-import { selectHomeDetails, selectSeverance } from './repository';
+import { requireLinkedEmployment, type Session } from '../sessions/session';
+import { selectHome, selectSeverance } from './repository';
 
 export function registerHomeRoutes(
   routes: RouteRegistry,
@@ -27,10 +26,8 @@ async function loadHome(
   session: Session
 ): Promise<Home> {
   const now = clock.getTime();
-  const { summary } = await loadLinkedSnapshot(pool, session, now);
-  const details = await selectHomeDetails(pool, session.accountId, summary);
-  if (!details)
-    throw new ApiError('UNAUTHENTICATED', 'The account was deleted');
+  const row = await selectHome(pool, requireLinkedEmployment(session).id, now);
+  const { summary } = buildLinkedSnapshot(row, session, now);
 
   return {
     currency: 'BRL',
@@ -39,15 +36,15 @@ async function loadHome(
     upcomingPayments: listUpcomingPayments(summary).map(
       ({ kind, month, estimatedCents }) => ({ kind, month, estimatedCents })
     ),
-    feesThisYear: details.feesThisYear,
+    feesThisYear: row.feesThisYear,
     severance: summary.payroll.hasTerminationRun
       ? await selectSeverance(pool, summary.employment.id)
       : null,
-    nextBills: details.nextBills.map((bill) => ({
+    nextBills: row.nextBills.map((bill) => ({
       ...bill,
       status: getBillStatus(bill, summary.today),
     })),
-    guidanceCard: selectGuidanceCard(details),
+    guidanceCard: selectGuidanceCard(row),
     ...summary,
   };
 }

@@ -1,7 +1,7 @@
 // Withdrawals as the provider reads them: the receipt, with what the employee does not see.
 import type { ProviderWithdrawal } from '@folego/core/provider';
 import { z } from 'zod';
-import { loadSummary } from '../balances/snapshot';
+import { loadPayrollContext } from '../balances/snapshot';
 import { nestRows } from '../database/nestedRows';
 import type { Queryable } from '../database/pool';
 import { buildPage, LIST_PAGE_SIZE, parseCursor } from '../http/paging';
@@ -72,13 +72,13 @@ async function serializeRows(
   rows: AuditedRow[],
   now: Date
 ): Promise<ProviderWithdrawal[]> {
-  const summary = await loadSummary(database, employmentId, now);
+  const context = await loadPayrollContext(database, employmentId, now);
   const entries = await selectWithdrawalEntries(
     database,
     rows.map(({ id }) => id)
   );
   return rows.map((row) => ({
-    ...serializeWithdrawal(row, summary),
+    ...serializeWithdrawal(row, context),
     reference: row.reference,
     authorizationVersion: row.authorizationVersion,
     approvedBalance: row.approvedBalance,

@@ -3,21 +3,21 @@ import {
   listPastDeductions,
   listUpcomingDeductions,
   summarizeDebt,
-  type EmploymentSummary,
   type PaySchedule,
   type Withdrawal,
 } from '@folego/core';
+import type { PayrollContext } from '../balances/summary';
 import { maskDestination } from '../destinations/destinations';
 import type { WithdrawalRow } from './repository';
 
-/** `summary` is that of the withdrawal's employment. */
+/** `context` is that of the withdrawal's employment. */
 export function serializeWithdrawal(
   row: WithdrawalRow,
-  summary: EmploymentSummary
+  context: PayrollContext
 ): Withdrawal {
   const { destination } = row;
   const isBoleto = destination.kind === 'boleto';
-  const upcomingDeductions = listUpcomingDeductions(row, summary);
+  const upcomingDeductions = listUpcomingDeductions(row, context);
   return {
     id: row.id,
     type: row.type,
@@ -31,9 +31,9 @@ export function serializeWithdrawal(
     createdAt: row.createdAt.toISOString(),
     processingAt: row.processingAt?.toISOString() ?? null,
     settledAt: row.settledAt?.toISOString() ?? null,
-    employeeName: summary.employment.employeeName,
-    employerName: summary.agreement.employerName,
-    paySchedule: getPaySchedule(summary),
+    employeeName: context.employment.employeeName,
+    employerName: context.agreement.employerName,
+    paySchedule: getPaySchedule(context),
     destination: isBoleto ? null : maskDestination(destination),
     billId: row.billId,
     payee: isBoleto ? destination.payee : null,
@@ -43,11 +43,11 @@ export function serializeWithdrawal(
     upcomingDeductions,
     nextDeduction: upcomingDeductions[0] ?? null,
     laterDeduction: upcomingDeductions[1],
-    ...summarizeDebt([row], summary),
+    ...summarizeDebt([row], context),
   };
 }
 
-export function getPaySchedule({ agreement }: EmploymentSummary): PaySchedule {
+export function getPaySchedule({ agreement }: PayrollContext): PaySchedule {
   return {
     payrollCutoffDay: agreement.payrollCutoffDay,
     payDayOfMonth: agreement.payDayOfMonth,

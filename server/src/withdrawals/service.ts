@@ -8,7 +8,7 @@ import {
 import type { PoolClient } from 'pg';
 import {
   loadLinkedSnapshot,
-  loadSummary,
+  loadPayrollContext,
   type EmploymentSnapshot,
 } from '../balances/snapshot';
 import type { ServerContext } from '../context';
@@ -100,7 +100,10 @@ export async function findWithdrawal(
   const row = await selectWithdrawal(database, session.accountId, id);
   return (
     row &&
-    serializeWithdrawal(row, await loadSummary(database, row.employmentId, now))
+    serializeWithdrawal(
+      row,
+      await loadPayrollContext(database, row.employmentId, now)
+    )
   );
 }
 
