@@ -33,7 +33,7 @@ test('a status filter lists only the withdrawals with that status', async () => 
   server.paymentGateway.mode = 'refusing';
   await employee.drawAdvance({ type: 'thirteenth' });
   await openActivity(server, employee);
-  await pressButton('Recusados');
+  await pressButton('Recusados e devolvidos');
 
   await expectText('Antecipação do 13º');
   expect(screen.queryByText('Antecipação de salário')).toBeNull();
@@ -77,7 +77,7 @@ describe('the item of an advance of R$ 400,00', () => {
     await expectRows(
       'Descontado na folha de setembro: R$ 250,00',
       'Descontado na folha de outubro: R$ 100,00',
-      'Devolvido ao Fôlego: R$ 50,00'
+      'Pago ao Fôlego: R$ 50,00'
     );
   });
 

@@ -60,7 +60,7 @@ test('there is nothing to deduct once payroll has deducted everything', async ()
   await employee.recordWithheld('2027-09', 20_000);
   await openActivity(server, employee);
 
-  await expectText('Nada a descontar');
+  await expectText('Nada em aberto');
 });
 
 test('an advance left out of an open run is listed under the next payroll only', async () => {
@@ -119,7 +119,7 @@ describe('after a termination with R$ 800,00 owed', () => {
     await expectText('R$ 650,00');
     await expectText(/Nenhuma folha vai descontar esse valor/);
     expect(
-      screen.queryByText(/Desconto na rescisão|Nada a descontar/)
+      screen.queryByText(/Desconto na rescisão|Nada em aberto/)
     ).toBeNull();
   });
 
@@ -129,7 +129,7 @@ describe('after a termination with R$ 800,00 owed', () => {
       await closeTerminationRun(15_000);
       await employee.recordAdjustment(kind, 65_000);
       await openActivity(server, employee);
-      await screen.findByText('Nada a descontar');
+      await screen.findByText('Nada em aberto');
 
       expect(screen.queryByText(/falta pagar/i)).toBeNull();
     }

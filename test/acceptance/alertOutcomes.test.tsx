@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { generateUniqueLine, LINE_300 } from '../support/billFactories';
 import { setUpTestServer } from '../support/testServer';
 import {
@@ -97,6 +97,49 @@ describe('after the Receipt showed an outcome', () => {
     await synchronizeAlerts({ app, employee });
 
     expect(listDisplayedTitles(app)).toEqual(['Correção: antecipação enviada']);
+  });
+});
+
+describe('a reversal with payment alerts off', () => {
+  const RETURN_BANNER = 'O banco devolveu seu pagamento de R$ 195,00.';
+  let app;
+
+  beforeEach(async () => {
+    const context = await launchBeforeReminder(server);
+    const { employee } = context;
+    app = context.app;
+    await app.terminateApp();
+    await employee.http.put('/account/notifications', {
+      billReminders: true,
+      paymentUpdates: false,
+    });
+    const advance = await employee.drawAdvance();
+    await app.restartApp();
+    await synchronizeAlerts(context);
+    await employee.employer.reverseWithdrawal(advance);
+    await synchronizeAlerts(context);
+    await screen.findByText(RETURN_BANNER);
+  });
+
+  test('is not notified', () => {
+    expect(listDisplayedTitles(app)).toEqual([]);
+  });
+
+  test('is still on Home after a restart', async () => {
+    await app.restartApp();
+
+    await expectText(RETURN_BANNER);
+  });
+
+  test('leaves Home once its receipt is seen', async () => {
+    fireEvent.press(screen.getByRole('link', { name: 'Ver pedido' }));
+    await screen.findByText('Pagamento devolvido');
+    await pressButton('Voltar ao início');
+    await screen.findByText('Olá, Ana');
+
+    await waitFor(() =>
+      expect(screen.queryAllByText(RETURN_BANNER).length).toBe(0)
+    );
   });
 });
 

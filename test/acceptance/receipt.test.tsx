@@ -54,6 +54,13 @@ describe('an advance of R$ 200,00 paid on 11 September', () => {
     await expectRows('Desconto na folha de setembro (em 05/10): R$ 200,00');
   });
 
+  test('omits a payday that has passed with its payroll unclosed', async () => {
+    setServerDate('2027-10-12');
+    await openReceipt();
+
+    await expectRows('Desconto na folha de setembro: R$ 200,00');
+  });
+
   test('is shared with the names of the employee and the employer', async () => {
     expect(await shareReceipt()).toMatch(
       /\nNome: Ana Souza\n.*\nEmpresa: Mercado Exemplo\n/s
@@ -89,7 +96,7 @@ describe('an advance of R$ 200,00 paid on 11 September', () => {
   });
 
   test.each([
-    ['repayment', 'Devolvido ao Fôlego', 'Devolução ao Fôlego anulada'],
+    ['repayment', 'Pago ao Fôlego', 'Pagamento ao Fôlego anulado'],
     ['writeOff', 'Cobrança dispensada', 'Dispensa da cobrança anulada'],
   ])('lists a %s and its void', async (kind, entryLabel, voidLabel) => {
     const { id } = await employee.recordAdjustment(kind, 5000);

@@ -153,6 +153,7 @@ describe('on Home', () => {
 test('an outcome that arrives behind the lock is still on Home after a restart', async () => {
   const app = await confirmSlowAdvance();
   await app.setAppState('background');
+  await advanceSeconds(1);
   jest.setSystemTime(Date.now() + 600_000);
   serveAdvance(FAILED_ADVANCE);
   app.device.authenticationResult = 'cancelled';

@@ -22,6 +22,7 @@ export interface WithdrawalRow extends Pick<
 export interface AlertSources {
   reminders: Alert[];
   withdrawals: WithdrawalRow[];
+  hasPaymentUpdates: boolean;
 }
 
 // DISTINCT merges the two reminders of a bill whose remind_days_before is 0.
@@ -51,7 +52,7 @@ const SELECT_WITHDRAWALS = `
     UNION ${SELECT_EMPLOYMENT_WITHDRAWALS} AND revised_at > $3
     UNION ${SELECT_EMPLOYMENT_WITHDRAWALS} AND ledger_total_cents < 0
   ) withdrawal
-  WHERE account.payment_updates_enabled AND account_id = account.id
+  WHERE account_id = account.id
     AND greatest("settledAt", "revisedAt", "creditedAt") > $3`;
 
 /** Alerts are derived from bills and withdrawals, so no stored schedule can go stale. */
@@ -63,13 +64,16 @@ export async function selectAlertSources(
   const { rows } = await database.query<AlertSources>({
     name: 'select-alert-sources',
     text: `
-      SELECT ${nestRows(SELECT_REMINDERS)} AS reminders, ${nestRows(SELECT_WITHDRAWALS)} AS withdrawals
+      SELECT ${nestRows(SELECT_REMINDERS)} AS reminders, ${nestRows(SELECT_WITHDRAWALS)} AS withdrawals,
+             account.payment_updates_enabled AS "hasPaymentUpdates"
       FROM accounts account, employers employer
       WHERE account.id = $1 AND employer.id = $2`,
     values: [recipient.accountId, recipient.employerId, startTime],
   });
   // The account can be deleted after the request was authenticated.
-  return rows[0] ?? { reminders: [], withdrawals: [] };
+  return (
+    rows[0] ?? { reminders: [], withdrawals: [], hasPaymentUpdates: false }
+  );
 }
 
 export async function updatePushToken(

@@ -11,17 +11,18 @@ export function getStartTime(now: Date, since: string | undefined): Date {
 }
 
 export function buildSchedule(
-  { reminders, withdrawals }: AlertSources,
+  { reminders, withdrawals, hasPaymentUpdates }: AlertSources,
   startTime: Date,
   now: Date
 ): AlertSchedule {
+  // Home announces corrections and credits whatever the setting.
+  const outcomeAlerts = withdrawals
+    .map(buildOutcomeAlert)
+    .filter(({ isCorrection }) => hasPaymentUpdates || isCorrection);
   return {
     currency: 'BRL',
     serverTime: now.toISOString(),
-    alerts: listAlertsAfter(startTime, [
-      ...reminders,
-      ...withdrawals.map(buildOutcomeAlert),
-    ]),
+    alerts: listAlertsAfter(startTime, [...reminders, ...outcomeAlerts]),
     creditAlerts: listAlertsAfter(
       startTime,
       withdrawals.flatMap(buildCreditAlerts)

@@ -5,6 +5,7 @@ export {
 export { CreditBanner } from './components/CreditBanner';
 export { UnresolvedRequestBanner } from './components/UnresolvedRequestBanner';
 export { useTrackedRequests } from './hooks/useRequestTracker';
+export { useUnseenCorrections } from './hooks/useUnseenCorrections';
 export { useUpcomingDeductions } from './hooks/useUpcomingDeductions';
 export { useWithdrawalSubmission } from './hooks/useWithdrawalSubmission';
 export { useWithdrawalTexts } from './hooks/useWithdrawalTexts';

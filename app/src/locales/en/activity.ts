@@ -2,7 +2,9 @@ import type { activity as portuguese } from '../pt-BR/activity';
 
 export const activity: typeof portuguese = {
   title: 'Activity',
-  nothingOwed: 'Nothing to deduct',
+  nothingOwed: 'Nothing outstanding',
+  closedPayrollNote:
+    'A deduction from a payroll that has closed shows in that payment.',
   totalDeductions: 'Total to deduct',
   loadMore: 'Show older',
   offline: 'This is the last activity saved on your phone.',
@@ -20,7 +22,7 @@ export const activity: typeof portuguese = {
     processing: 'Processing',
     paid: 'Paid out',
     repaid: 'Repaid',
-    failed: 'Failed',
+    failed: 'Failed and returned',
   },
   empty: {
     title: 'Nothing here yet',

@@ -101,7 +101,7 @@ export const withdrawal: typeof portuguese = {
   },
   authorization: {
     text: 'By confirming, you authorise {{employer}} to deduct {{deductions}}. Anything left is deducted from later pay or from your severance.',
-    separator: ' and ',
+    lastSeparator: ' and ',
   },
   destinationKinds: { pix: 'Pix', bankAccount: 'Bank account' },
   pixKeyTypes: {
@@ -129,14 +129,17 @@ export const withdrawal: typeof portuguese = {
     expired:
       'The request did not reach us in time. Make a new one if you still need it.',
   },
-  requestStates: {
+  notices: {
+    sending: 'We are sending your request for {{amount}}.',
     unacknowledged:
       'We are checking whether your request for {{amount}} arrived.',
     accepted: 'Your request for {{amount}} is processing.',
     notSent: 'Your request for {{amount}} was not sent.',
     paid: 'All done: your request for {{amount}} was paid.',
     failed: 'Your request for {{amount}} was rejected by the bank.',
-    returned: 'Your request for {{amount}} was returned by the bank.',
+    returned: 'The bank returned your payment of {{amount}}.',
+    corrected: 'Correction: your payment of {{amount}} was made.',
+    credit: 'You were left with a credit of {{amount}}.',
   },
   openRequest: 'View request',
   blocked:

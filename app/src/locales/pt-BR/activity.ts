@@ -1,6 +1,8 @@
 export const activity = {
   title: 'Extrato',
-  nothingOwed: 'Nada a descontar',
+  nothingOwed: 'Nada em aberto',
+  closedPayrollNote:
+    'O desconto de uma folha já fechada aparece no pagamento dela.',
   totalDeductions: 'Total a descontar',
   loadMore: 'Ver mais antigos',
   offline: 'Este é o último extrato salvo no seu celular.',
@@ -18,7 +20,7 @@ export const activity = {
     processing: 'Processando',
     paid: 'Enviados',
     repaid: 'Quitados',
-    failed: 'Recusados',
+    failed: 'Recusados e devolvidos',
   },
   empty: {
     title: 'Nada por aqui ainda',

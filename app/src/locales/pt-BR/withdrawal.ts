@@ -64,13 +64,13 @@ export const withdrawal = {
       payout: 'Antecipado',
       deduction: 'Descontado {{payroll}}',
       reversal: 'Devolvido pelo banco',
-      repayment: 'Devolvido ao Fôlego',
+      repayment: 'Pago ao Fôlego',
       writeOff: 'Cobrança dispensada',
       refund: 'Crédito pago a você',
     },
     corrections: {
       deduction: 'Correção do desconto {{payroll}}',
-      repayment: 'Devolução ao Fôlego anulada',
+      repayment: 'Pagamento ao Fôlego anulado',
       writeOff: 'Dispensa da cobrança anulada',
       refund: 'Pagamento do crédito anulado',
     },
@@ -101,7 +101,7 @@ export const withdrawal = {
   // A change of meaning needs a new AUTHORIZATION_VERSION.
   authorization: {
     text: 'Ao confirmar, você autoriza {{employer}} a descontar {{deductions}}. O que não for descontado fica para os próximos pagamentos ou para a rescisão.',
-    separator: ' e ',
+    lastSeparator: ' e ',
   },
   destinationKinds: { pix: 'Pix', bankAccount: 'Conta salário' },
   pixKeyTypes: {
@@ -129,13 +129,16 @@ export const withdrawal = {
     expired:
       'O pedido não chegou até nós a tempo. Se ainda precisar, faça um novo.',
   },
-  requestStates: {
+  notices: {
+    sending: 'Estamos enviando seu pedido de {{amount}}.',
     unacknowledged: 'Estamos conferindo se seu pedido de {{amount}} chegou.',
     accepted: 'Seu pedido de {{amount}} está em processamento.',
     notSent: 'Seu pedido de {{amount}} não foi enviado.',
     paid: 'Tudo certo: seu pedido de {{amount}} foi pago.',
     failed: 'Seu pedido de {{amount}} foi recusado pelo banco.',
-    returned: 'Seu pedido de {{amount}} foi devolvido pelo banco.',
+    returned: 'O banco devolveu seu pagamento de {{amount}}.',
+    corrected: 'Correção: seu pagamento de {{amount}} foi feito.',
+    credit: 'Você ficou com um crédito de {{amount}}.',
   },
   openRequest: 'Ver pedido',
   blocked:

@@ -56,6 +56,9 @@ export function UpcomingDeductionsCard({
         {mainDeduction ? formatLabel(mainDeduction) : t('nothingOwed')}
       </AppText>
       <LargeAmount cents={mainDeduction?.amountCents ?? 0} />
+      {!mainDeduction && (
+        <AppText variant="detail">{t('closedPayrollNote')}</AppText>
+      )}
       {otherDeductions.length > 0 && (
         <>
           <Divider />

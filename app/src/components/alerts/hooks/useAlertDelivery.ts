@@ -4,6 +4,7 @@ import {
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import type { AppNavigation, AppStackRoutes } from '../../../navigation/routes';
 import type { TimedAlert } from '../../../services/pushGateway';
@@ -11,8 +12,10 @@ import { queryKeys } from '../../../services/queryKeys';
 import {
   invalidateDependentQueries,
   useTrackedRequests,
+  useUnseenCorrections,
 } from '../../withdrawal';
 import { readDeliveryLog, writeDeliveryLog } from '../utils/deliveryLogStorage';
+import { describeAlert } from '../utils/describeAlert';
 import { planDelivery, type WithdrawalAlert } from '../utils/planDelivery';
 import { useNotificationBuilder } from './useNotificationBuilder';
 
@@ -22,6 +25,8 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
   const navigation = useNavigation<AppNavigation>();
   const queryClient = useQueryClient();
   const requests = useTrackedRequests();
+  const { updateCorrections } = useUnseenCorrections();
+  const settings = useAccount().data?.notifications;
   const { buildReminder, buildWithdrawalNotification } =
     useNotificationBuilder();
 
@@ -42,7 +47,14 @@ export function useAlertDelivery(): (alerts: TimedAlert[]) => void {
     });
     if (isAlertSeen(alert)) return;
     void invalidateDependentQueries(queryClient);
-    await notifications.displayNotification(buildWithdrawalNotification(alert));
+
+    const { reason, ...fields } = describeAlert(alert);
+    if (reason !== 'paid' && reason !== 'failed')
+      updateCorrections({ [fields.id]: { ...fields, reason } });
+    if (settings?.paymentUpdates)
+      await notifications.displayNotification(
+        buildWithdrawalNotification(alert)
+      );
   }
 
   async function deliverAlerts(alerts: TimedAlert[]) {

@@ -6,10 +6,8 @@ import type {
   ScheduledNotification,
 } from '../../../services/deviceServices';
 import type { AlertTarget } from '../../../services/pushGateway';
-import { getRequestKind } from '../../withdrawal';
+import { describeAlert } from '../utils/describeAlert';
 import type { Reminder, WithdrawalAlert } from '../utils/planDelivery';
-
-const CORRECTIONS = { paid: 'corrected', failed: 'returned' } as const;
 
 export function useNotificationBuilder() {
   const { t } = useTranslation('alerts');
@@ -37,26 +35,18 @@ export function useNotificationBuilder() {
   function buildWithdrawalNotification(
     alert: WithdrawalAlert
   ): LocalNotification {
-    const kind = getRequestKind(alert.type);
-    const textKey = getTextKey(alert);
-    const cents = alert.kind === 'credit' ? alert.creditCents : alert.netCents;
+    const { id, kind, reason, amountCents } = describeAlert(alert);
+    const textKey =
+      reason === 'credit' ? reason : (`${kind}.${reason}` as const);
     return {
       id: alert.id,
       title: t(`${textKey}.title`),
-      body: t(`${textKey}.body`, { amount: formatMoney(cents) }),
-      data: { kind, id: alert.withdrawalId } satisfies AlertTarget,
+      body: t(`${textKey}.body`, { amount: formatMoney(amountCents) }),
+      data: { kind, id } satisfies AlertTarget,
     };
   }
 
   return { buildReminder, buildWithdrawalNotification };
-}
-
-function getTextKey(alert: WithdrawalAlert) {
-  if (alert.kind === 'credit') return 'credit';
-  const outcome = alert.isCorrection
-    ? CORRECTIONS[alert.outcome]
-    : alert.outcome;
-  return `${getRequestKind(alert.type)}.${outcome}` as const;
 }
 
 /** A trigger that the device dropped can be shown days after `timestamp`. */

@@ -24,11 +24,14 @@ export function AuthorizationNotice({
     (deduction) =>
       `${formatMoney(deduction.amountCents)} ${formatDatedPayrollPhrase(deduction, agreement)}`
   );
+  const leadingPhrases = phrases.slice(0, -1).join(', ');
   return (
     <AppText variant="detail">
       {t('authorization.text', {
         employer: agreement.employerName,
-        deductions: phrases.join(t('authorization.separator')),
+        deductions: [leadingPhrases, phrases.at(-1)]
+          .filter(Boolean)
+          .join(t('authorization.lastSeparator')),
       })}
     </AppText>
   );

@@ -8,19 +8,29 @@ import {
 import { getPaymentStatus } from '../utils/withdrawalStatus';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useRequestTracker, useTrackedRequests } from './useRequestTracker';
+import { useUnseenCorrections } from './useUnseenCorrections';
 
-/** Loads what a receipt shows, and tells the tracker once the outcome is on screen. */
+/** Loads what a receipt shows, and marks its outcome and its correction as seen. */
 export function useReceipt(reference: WithdrawalReference) {
   const { id } = reference;
   const tracker = useRequestTracker();
   const query = useQuery(tracker.getQueryOptions(reference));
   const request = useTrackedRequests().find((tracked) => tracked.id === id);
+  const isVisible = useIsScreenVisible();
 
   const shownState = query.data ? getPaymentStatus(query.data) : 'notSent';
-  const showsOutcome = useIsScreenVisible() && request?.state === shownState;
+  const showsOutcome = isVisible && request?.state === shownState;
   useEffect(() => {
     if (showsOutcome && !request.isSeen) tracker.markOutcomeSeen(request.id);
   }, [showsOutcome, request, tracker]);
+
+  const { corrections, updateCorrections } = useUnseenCorrections();
+  // A cached receipt can be from before the correction.
+  const isCurrent = query.isFetchedAfterMount && query.isSuccess;
+  const showsCorrection = isVisible && isCurrent && id in corrections;
+  useEffect(() => {
+    if (showsCorrection) updateCorrections({ [id]: undefined });
+  }, [showsCorrection, id, updateCorrections]);
 
   const isDelayed = useHasWindowEnded(request?.confirmedAt);
   return { query, request, isDelayed };

@@ -21,8 +21,7 @@ import {
   type WithdrawalRequest,
 } from '../utils/trackedRequest';
 import { useRequestTracker, useTrackedRequests } from './useRequestTracker';
-
-const mutationKey = ['submitWithdrawal'];
+import { useSubmissionKey } from './useSubmissionKey';
 
 /** The one path by which a screen moves money: prompt, store, send, and open the receipt. */
 export function useWithdrawalSubmission() {
@@ -35,6 +34,7 @@ export function useWithdrawalSubmission() {
   const authenticateUser = useDeviceAuthentication();
   const translateError = useErrorTranslator();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const mutationKey = useSubmissionKey();
   const isSubmitting = useIsMutating({ mutationKey }) > 0;
   // While an earlier request may or may not have arrived, a new one could duplicate it.
   const blockingRequest = isSubmitting
@@ -83,7 +83,10 @@ export function useWithdrawalSubmission() {
       return refusalCode;
     }
     if (withdrawal) haptics.triggerFeedback('success');
-    openReceipt({ kind: request.kind, id });
+    const reference = { kind: request.kind, id };
+    // A screen that the employee has moved to is not replaced; the banner reports the outcome.
+    if (navigation.isFocused()) openReceipt(reference);
+    else navigation.addListener('focus', () => openReceipt(reference));
     return null;
   }
 

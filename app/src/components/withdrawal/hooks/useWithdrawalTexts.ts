@@ -1,18 +1,30 @@
 import {
+  estimateDueDate,
   getDueDate,
   getYear,
   shiftMonth,
+  type Home,
   type MaskedDestination,
   type PayrollReference,
   type PaySchedule,
 } from '@folego/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { queryKeys } from '../../../services/queryKeys';
 
 /** Names for payrolls and destinations, shared by every screen that shows them. */
 export function useWithdrawalTexts() {
   const { t } = useTranslation('withdrawal');
   const { formatDayAndMonth, formatMonth } = useDateFormatter();
+  const home = useQueryClient().getQueryData<Home>(queryKeys.home);
+  // Until Home has loaded, the employer's date is unknown and nothing is past due.
+  const today = useToday(home?.today ?? '', queryKeys.home);
+
+  function isPastDue(payroll: PayrollReference, schedule: PaySchedule) {
+    return estimateDueDate(payroll, schedule) < today;
+  }
 
   /** "na folha de setembro", for use inside a sentence. */
   function formatPayrollPhrase({ kind, month }: PayrollReference) {
@@ -38,17 +50,20 @@ export function useWithdrawalTexts() {
     );
   }
 
-  /** "na folha de setembro (em 05/10)", for every deduction that is still ahead. */
+  /** "na folha de setembro (em 05/10)", for every deduction ahead. A date that has passed is left out. */
   function formatDatedPayrollPhrase(
     payroll: PayrollReference,
     schedule: PaySchedule
   ) {
     const phrase = formatPayrollPhrase(payroll);
     const dueDate = formatDueDate(payroll, schedule);
-    return dueDate ? `${phrase} (${dueDate})` : phrase;
+    return dueDate && !isPastDue(payroll, schedule)
+      ? `${phrase} (${dueDate})`
+      : phrase;
   }
 
   return {
+    isPastDue,
     formatPayrollPhrase,
     formatDueDate,
     formatDatedPayrollPhrase,

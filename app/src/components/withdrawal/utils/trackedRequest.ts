@@ -52,7 +52,7 @@ export function isPendingRequest({ state }: TrackedRequest): boolean {
 }
 
 export function isUnacknowledgedRequest({ state }: TrackedRequest): boolean {
-  return state === 'unacknowledged';
+  return state === 'sending' || state === 'unacknowledged';
 }
 
 export function isInRequestWindow(confirmedAt: number): boolean {
