@@ -16,25 +16,42 @@ import {
 
 const server = setUpTestServer();
 
-test('acceptance check 3: successful advance shows R$ 195,00 processing then paid, and lowers the balance', async () => {
-  const { app } = await launchAsNewEmployee(server, {
-    agreement: { feePerAdvanceCents: 500 },
+describe('acceptance check 3: an advance of R$ 200,00 with a fee of R$ 5,00', () => {
+  const launchWithFee = () =>
+    launchAsNewEmployee(server, { agreement: { feePerAdvanceCents: 500 } });
+
+  test('the receipt first shows R$ 195,00 as processing', async () => {
+    const { app } = await launchWithFee();
+    app.network.holdNextResponse('getAdvance');
+    await confirmAdvance('200');
+
+    await expectText('Processando seu pedido');
+    await expectText('R$ 195,00');
   });
-  const releaseStatus = app.network.holdNextResponse('getAdvance');
-  await confirmAdvance('200');
-  await expectText('Processando seu pedido');
-  await expectText('R$ 195,00');
 
-  releaseStatus();
-  await expectText('Pix enviado');
-  await expectRows(
-    'Valor antecipado: R$ 200,00',
-    'Tarifa: R$ 5,00',
-    /^Autenticação: \w{4}-\w{4}-\w{4}$/
-  );
+  test('the processing receipt becomes paid', async () => {
+    const { app } = await launchWithFee();
+    const releaseStatus = app.network.holdNextResponse('getAdvance');
+    await confirmAdvance('200');
+    await screen.findByText('Processando seu pedido');
+    releaseStatus();
 
-  await pressButton('Voltar ao início');
-  await expectText('R$ 300,00');
+    await expectText('Pix enviado');
+    await expectRows(
+      'Valor antecipado: R$ 200,00',
+      'Tarifa: R$ 5,00',
+      /^Autenticação: \w{4}-\w{4}-\w{4}$/
+    );
+  });
+
+  test('the balance drops from R$ 500,00 to R$ 300,00', async () => {
+    await launchWithFee();
+    await confirmAdvance('200');
+    await screen.findByText('Pix enviado');
+    await pressButton('Voltar ao início');
+
+    await expectText('R$ 300,00');
+  });
 });
 
 test('the confirm step shows the fee in reais and as a percentage', async () => {
@@ -87,7 +104,7 @@ test('a commission advance lowers the commission balance', async () => {
   await renderApp(server, { tokens: employee.tokens });
   await pressButton(/Comissões/);
   await confirmAdvance('150', 'Antecipar comissões');
-  await expectText('Pix enviado');
+  await screen.findByText('Pix enviado');
   await pressButton('Voltar ao início');
 
   await expectText('R$ 250,00');

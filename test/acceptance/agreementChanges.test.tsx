@@ -39,7 +39,7 @@ const removeAdvances = ({ employer }) =>
 const changePixKey = (employee) =>
   employee.updateEmployment({ pixKey: 'nova@example.com' });
 
-test('a new fee is pointed out, and no advance is created', async () => {
+test('a new fee requires a second confirmation', async () => {
   const { employee } = await confirmDuringChange(raiseFee);
 
   await expectText(/A tarifa mudou de R\$ 5,00 para R\$ 8,00/);
@@ -67,7 +67,7 @@ test('a fee that rises above the amount shows the new minimum and no negative pa
   expect(screen.getByRole('button', { name: 'Confirmar' })).toBeDisabled();
 });
 
-test('a Pix key that changes after the tap is pointed out, and no advance is created', async () => {
+test('a Pix key that changes after the tap requires a second confirmation', async () => {
   const { employee } = await confirmDuringChange(changePixKey);
 
   await expectText(/^Sua chave Pix mudou para E-mail n.*@example.com/);

@@ -15,7 +15,7 @@ const createSalesperson = () =>
   createEmployee(server, { agreement: { payDayOfMonth: 5 } });
 const openSales = (employee) => openBalance(server, employee, /^Comissões$/);
 
-test('sales are grouped by payroll, earliest first, and each says whether it counts', async () => {
+test('sales of each status are listed under their payroll, earliest first', async () => {
   const employee = await createSalesperson();
   await employee.reportCommission(80_000, { saleDate: '2027-09-02' });
   await employee.reportCommission(9000, {

@@ -62,7 +62,7 @@ test.each([
   ['1,234', 'Use vírgula só para os centavos, como em 1.234,56'],
   ['10.000.000,01', 'O limite pode ser de até R$ 10.000.000,00'],
   ['', 'Digite um valor ou escolha uma opção abaixo.'],
-])('the text %j cannot be saved, and gets %j', async (text, expectedText) => {
+])('the text %j is refused with %j', async (text, expectedText) => {
   await openLimit(30_000);
   await fillField(LIMIT_LABEL, text);
 
@@ -164,14 +164,24 @@ test('a save whose responses are lost is reported as saved once Home shows it', 
   expect(screen.queryByText(/^Não deu para confirmar/)).toBeNull();
 });
 
-test('a save that never arrives is reported as unconfirmed, and can be repeated', async () => {
+test('a save that never arrives is reported as unconfirmed', async () => {
   const { app } = await openLimit();
   app.network.dropNextRequest('setAdvanceLimit');
   app.network.dropNextRequest('setAdvanceLimit');
   await saveLimit('300');
 
   await expectText(/^Não deu para confirmar se a mudança foi salva/);
-  expect(getSaveButton()).toBeEnabled();
+});
+
+test('an unconfirmed save can be repeated without typing again', async () => {
+  const { app } = await openLimit();
+  app.network.dropNextRequest('setAdvanceLimit');
+  app.network.dropNextRequest('setAdvanceLimit');
+  await saveLimit('300');
+  await screen.findByText(/^Não deu para confirmar/);
+  await pressButton('Salvar limite');
+
+  await expectText('Pronto. Seu limite é de R$ 300,00 por mês.');
 });
 
 test('offline, a changed limit cannot be saved', async () => {

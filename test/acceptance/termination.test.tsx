@@ -36,13 +36,19 @@ function deductFromSeverance({ employer, externalId }, deductedCents) {
 
 const openHome = ({ tokens }) => renderApp(server, { tokens });
 
-test('Home shows the paused message, and no balance, advance button or estimate', async () => {
+test('Home shows the paused message', async () => {
   await openHome(await createTerminatedEmployee());
 
   await expectText('Benefícios pausados pela sua empresa');
   await expectText(
     'Seu contrato foi encerrado. Seu histórico continua no Extrato.'
   );
+});
+
+test('Home shows no balance, advance button or estimate', async () => {
+  await openHome(await createTerminatedEmployee());
+  await screen.findByText('Falta pagar');
+
   expect(
     screen.queryByText(/disponível|13º salário|Antecipar|Próximo pagamento/)
   ).toBeNull();
