@@ -1,20 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { getMonth, shiftDate } from '@folego/core';
+import { shiftDate } from '@folego/core';
+import {
+  createBill,
+  generateUniqueLine,
+  LINE_WITHOUT_AMOUNT,
+  requestBillPayment,
+} from '../support/billFactories';
 import { requireSuccess } from '../support/httpClient';
-import { countAdvances, findProhibition } from './invariants';
-import { verifyBalances } from './statements';
+import { verifyBalances } from './balanceInvariants';
+import { splitWithdrawal } from './balanceModel';
+import {
+  countRemainingAdvances,
+  getExpectedBlockedReason,
+} from './blockedReason';
 
 const MIN_ADVANCE_CENTS = 2000;
-/** Encodes no amount and no due date, so it can pay any bill any number of times. */
-const REUSABLE_BOLETO_LINE = '23791730125064464585067278756795700000000000000';
 
 /** Sends `concurrentCount` equal requests at once, so the result is the same whichever wins. */
 export async function requestWithdrawals(simulation, event, employee) {
   const { type, balancePct, concurrentCount, isSentTwice } = event;
-  const { ledger } = employee;
+  const { model } = employee;
   const availableCents =
     (await verifyBalances(simulation, employee))[type] ?? 0;
-  const prohibition = findProhibition(simulation, ledger, type);
+  const blockedReason = getExpectedBlockedReason(model, type);
   const amountCents = Math.max(
     MIN_ADVANCE_CENTS,
     Math.floor((availableCents * balancePct) / 100)
@@ -22,8 +30,8 @@ export async function requestWithdrawals(simulation, event, employee) {
   const confirmAmount = (cents) =>
     confirmWithdrawal(simulation, employee, event, cents);
 
-  if (prohibition || amountCents > availableCents) {
-    const code = prohibition ?? 'INSUFFICIENT_BALANCE';
+  if (blockedReason || amountCents > availableCents) {
+    const code = blockedReason ?? 'INSUFFICIENT_BALANCE';
     await expectRefused(await confirmAmount(amountCents), code);
     simulation.recordState(`refused with ${code}`);
     return;
@@ -52,17 +60,17 @@ export async function requestWithdrawals(simulation, event, employee) {
     )
   );
 
-  const remainingAdvanceCount =
-    simulation.agreement.monthlyAdvanceLimit -
-    countAdvances(ledger, getMonth(simulation.today));
   expect(accepted.length).toBe(
     Math.min(
       concurrentCount,
       Math.floor(availableCents / amountCents),
-      type === 'billPayment' ? Infinity : remainingAdvanceCount
+      type === 'billPayment' ? Infinity : countRemainingAdvances(model)
     )
   );
-  ledger.withdrawals.push(...accepted);
+  for (const withdrawal of await sortByAcceptance(employee, accepted)) {
+    withdrawal.parts = splitWithdrawal(model, type, amountCents);
+    model.withdrawals.push(withdrawal);
+  }
   expect((await verifyBalances(simulation, employee))[type]).toBe(
     availableCents - accepted.length * amountCents
   );
@@ -74,8 +82,8 @@ export async function requestWithdrawals(simulation, event, employee) {
 }
 
 /** Resends an accepted request, whatever has changed since. */
-export async function repeatRequest(simulation, { recencyIndex }, { ledger }) {
-  const withdrawal = ledger.withdrawals.at(-1 - recencyIndex);
+export async function repeatRequest(simulation, { recencyIndex }, { model }) {
+  const withdrawal = model.withdrawals.at(-1 - recencyIndex);
   if (!withdrawal) return;
   const { id, amountCents, feeCents, status } = withdrawal;
   expect(await requireSuccess(withdrawal.sendRequest())).toMatchObject({
@@ -86,19 +94,28 @@ export async function repeatRequest(simulation, { recencyIndex }, { ledger }) {
   simulation.recordState(`${status} request repeated`);
 }
 
+/** Only the server knows which of several concurrent requests came first. */
+async function sortByAcceptance({ http }, withdrawals) {
+  if (withdrawals.length === 1) return withdrawals;
+  const { items } = await requireSuccess(http.get('/activity'));
+  return items
+    .flatMap((item) => withdrawals.filter(({ id }) => id === item.id))
+    .reverse();
+}
+
 async function expectRefused({ sendRequest }, expectedCode) {
   const { body } = await sendRequest();
   expect(body).toMatchObject({ code: expectedCode });
 }
 
-/** Returns the ledger entry for one confirmation, with the function that sends its request. */
+/** Returns the record of one confirmation, with the function that sends its request. */
 async function confirmWithdrawal(
   { today, agreement },
   employee,
   event,
   amountCents
 ) {
-  const { type, paymentMode, paymentDelayDays } = event;
+  const { type, initialMode, finalMode, paymentDelayDays } = event;
   const id = randomUUID();
   const feeCents = type === 'billPayment' ? 0 : agreement.feePerAdvanceCents;
   const sendRequest =
@@ -114,34 +131,21 @@ async function confirmWithdrawal(
     type,
     amountCents,
     feeCents,
+    netCents: amountCents - feeCents,
     date: today,
-    source: employee.ledger.getSource(type),
     status: 'processing',
-    paymentMode,
+    entries: [],
+    initialMode,
+    finalMode,
     settlementDate: shiftDate(today, paymentDelayDays),
     sendRequest,
   };
 }
 
-async function prepareBillPayment(
-  { http, employmentId },
-  billFields,
-  idempotencyKey
-) {
-  const bill = await requireSuccess(
-    http.post('/bills', {
-      id: randomUUID(),
-      payee: 'Cartão Exemplo',
-      category: 'other',
-      boletoLine: REUSABLE_BOLETO_LINE,
-      recurrence: 'none',
-      remindDaysBefore: 3,
-      ...billFields,
-    })
-  );
-  const body = { employmentId, expectedAmountCents: bill.amountCents };
-  return () =>
-    http
-      .post(`/bills/${bill.id}/pay`, body)
-      .set('Idempotency-Key', idempotencyKey);
+async function prepareBillPayment(employee, billFields, idempotencyKey) {
+  const bill = await createBill(employee, {
+    boletoLine: generateUniqueLine(LINE_WITHOUT_AMOUNT),
+    ...billFields,
+  });
+  return () => requestBillPayment(employee, bill, {}, idempotencyKey);
 }

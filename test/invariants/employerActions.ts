@@ -1,34 +1,35 @@
-// Each action changes payroll's books and reports the change through the provider routes.
-import { getMonth, shiftMonth } from '@folego/core';
+// Each action changes the employment's model and reports the change through the provider routes.
+import { getLater, getMonth, shiftMonth } from '@folego/core';
 import { requireSuccess } from '../support/httpClient';
+import { getOldestUnopenedMonth } from './employmentModel';
 
-export async function recordSale(_simulation, event, employee) {
+export async function recordSale(simulation, event, employee) {
   const { amountCents, status, payrollDelayMonths } = event;
-  const { period } = employee.ledger.getSource('commission');
-  const payrollMonth = shiftMonth(period, payrollDelayMonths);
-  employee.ledger.sales.push(
+  const payrollMonth = getSalePayrollMonth(simulation, payrollDelayMonths);
+  employee.model.sales.push(
     await employee.reportCommission(amountCents, { status, payrollMonth })
   );
 }
 
-export async function reviseSale(
-  { employer },
+export function changeSaleStatus(
+  simulation,
   { recencyIndex, status },
-  { ledger }
+  employee
 ) {
-  const { period } = ledger.getSource('commission');
-  const unpaidSales = ledger.sales.filter(
-    (sale) => sale.payrollMonth >= period
-  );
-  const sale = unpaidSales.at(-1 - recencyIndex);
-  if (sale)
-    await requireSuccess(
-      employer.putCommissions([Object.assign(sale, { status })])
-    );
+  return updateSale(simulation, employee, recencyIndex, { status });
+}
+
+export function moveSale(
+  simulation,
+  { recencyIndex, payrollDelayMonths },
+  employee
+) {
+  const payrollMonth = getSalePayrollMonth(simulation, payrollDelayMonths);
+  return updateSale(simulation, employee, recencyIndex, { payrollMonth });
 }
 
 export function recordAbsence(simulation, { dayCount }, employee) {
-  const { daysWorked, absences } = employee.ledger.getTimesheet();
+  const { daysWorked, absences } = employee.model.getTimesheet();
   const absentDays = Math.min(dayCount, daysWorked);
   return updateTimesheet(simulation, employee, {
     daysWorked: daysWorked - absentDays,
@@ -37,7 +38,7 @@ export function recordAbsence(simulation, { dayCount }, employee) {
 }
 
 export function payVale(simulation, { netPct }, employee) {
-  const { netMonthlySalaryCents } = employee.ledger.contract;
+  const { netMonthlySalaryCents } = employee.model.contract;
   const prepaidCents = Math.floor((netMonthlySalaryCents * netPct) / 100);
   return updateTimesheet(simulation, employee, { prepaidCents });
 }
@@ -55,12 +56,12 @@ export function changeAgreement(simulation, { agreement }) {
 }
 
 export async function suspendEmployee(_simulation, _event, employee) {
-  if (employee.ledger.contract.status === 'active')
+  if (employee.model.contract.status === 'active')
     await updateContract(employee, { status: 'suspended' });
 }
 
 export async function reinstateEmployee(_simulation, _event, employee) {
-  if (employee.ledger.contract.status === 'suspended')
+  if (employee.model.contract.status === 'suspended')
     await updateContract(employee, { status: 'active' });
 }
 
@@ -71,19 +72,38 @@ export function terminateEmployee(_simulation, _event, employee) {
 export async function replaceEmployee(
   simulation,
   { employeeIndex, salary },
-  { ledger }
+  { model }
 ) {
-  if (ledger.contract.status === 'terminated')
+  if (model.contract.status === 'terminated')
     await simulation.hireEmployee(employeeIndex, salary, simulation.today);
 }
 
+function getSalePayrollMonth(simulation, delayMonths) {
+  return shiftMonth(
+    getLater(getMonth(simulation.today), getOldestUnopenedMonth(simulation)),
+    delayMonths
+  );
+}
+
+async function updateSale(simulation, { model }, recencyIndex, changes) {
+  const sale = model.sales
+    .filter(
+      ({ payrollMonth }) => payrollMonth >= getOldestUnopenedMonth(simulation)
+    )
+    .at(-1 - recencyIndex);
+  if (sale)
+    await requireSuccess(
+      simulation.employer.putCommissions([Object.assign(sale, changes)])
+    );
+}
+
 function updateContract(employee, changes) {
-  Object.assign(employee.ledger.contract, changes);
+  Object.assign(employee.model.contract, changes);
   return employee.updateEmployment(changes);
 }
 
 function updateTimesheet({ today }, employee, changes) {
-  const timesheet = Object.assign(employee.ledger.getTimesheet(), changes);
+  const timesheet = Object.assign(employee.model.getTimesheet(), changes);
   return employee.reportWorkDays(
     getMonth(today),
     timesheet.daysWorked,

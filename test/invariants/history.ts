@@ -4,22 +4,24 @@ import fc from 'fast-check';
 import {
   agreementArbitrary,
   createRunPlanArbitrary,
-  eventArbitrary,
   salaryArbitrary,
 } from './arbitraries';
+import { providerEventArbitrary, sequenceArbitrary } from './eventArbitraries';
 
-const MONTH_COUNT = 28;
+/** From September or October, this covers two 13th salaries and the January after each. */
+const MONTH_COUNT = 17;
 const NOVEMBER = 11;
 const DECEMBER = 12;
 const SECOND_TERMINATION_RUN_DELAY_DAYS = 45;
 
 const monthPlanArbitrary = fc.record({
-  events: fc.array(eventArbitrary, { minLength: 6, maxLength: 12 }),
+  sequences: fc.array(sequenceArbitrary, { minLength: 6, maxLength: 10 }),
+  eventDuringMonthlyRun: fc.option(providerEventArbitrary, { freq: 2 }),
   // An `openDay` above the month's length makes the run late.
   monthlyRun: createRunPlanArbitrary(16, 40),
   firstInstalmentRun: createRunPlanArbitrary(5, 25),
   // Null when payroll pays the final instalment without a run.
-  finalInstalmentRun: fc.option(createRunPlanArbitrary(5, 28), { freq: 4 }),
+  finalInstalmentRun: fc.option(createRunPlanArbitrary(5, 28), { freq: 3 }),
 });
 
 export const historyArbitrary = fc
@@ -45,12 +47,19 @@ function scheduleEvents(startMonth, monthPlans) {
   let lastCloseDate = '';
   monthPlans.forEach((plan, index) => {
     const month = shiftMonth(startMonth, index);
-    events.push(...plan.events.flatMap((event) => scheduleEvent(month, event)));
+    for (const event of plan.sequences.flat())
+      events.push(...scheduleEvent(month, event));
     if (index > 0) {
       events.push(
         ...scheduleRun('monthly', month, plan.monthlyRun, lastCloseDate)
       );
       lastCloseDate = events.at(-1).date;
+      if (plan.eventDuringMonthlyRun)
+        events.splice(-1, 0, {
+          ...plan.eventDuringMonthlyRun,
+          date: lastCloseDate,
+          employeeIndex: 0,
+        });
     }
     if (getMonthNumber(month) === NOVEMBER)
       events.push(
@@ -97,15 +106,19 @@ function scheduleRun(kind, month, plan, earliestDate = '') {
   const runId = [kind, month, openDay, employeeIndex ?? 'all'].join('-');
   const getRunDate = (day) => [getDate(month, day), earliestDate].sort()[1];
   const opening = { action: 'openRun', runId, kind, month, employeeIndex };
+  const closing = { action: 'closeRun', runId, withheldPct };
   const cancelledAttempt = [
     { date: getRunDate(openDay - 4), ...opening },
+    ...(plan.cancelledStatus === 'closed'
+      ? [{ date: getRunDate(openDay - 4), ...closing }]
+      : []),
     { date: getRunDate(openDay - 2), action: 'cancelRun', runId },
   ];
   const closeDate = shiftDate(getRunDate(openDay), plan.durationDays);
   return [
-    ...(plan.isCancelledOnce ? cancelledAttempt : []),
+    ...(plan.cancelledStatus ? cancelledAttempt : []),
     { date: getRunDate(openDay), ...opening },
-    { date: closeDate, action: 'closeRun', runId, withheldPct },
+    { date: closeDate, ...closing },
   ];
 }
 

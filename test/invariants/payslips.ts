@@ -1,59 +1,79 @@
-import { indexAmountsById } from './ledger';
+// Payslips as a payroll system calculates them: from gross pay, with tax on the whole of it. For a
+// period in progress, they assume that every remaining day is worked.
+import {
+  buildMonth,
+  countDaysInMonth,
+  countMonthDaysInRange,
+  getLastDate,
+  getYear,
+  listMonths,
+  shiftDate,
+  sumAmounts,
+} from '@folego/core';
+import { MIN_DAYS_PER_TWELFTH } from './employmentModel';
+import { calculateTax } from './taxes';
 
-/** `run` must not be among the calendar's runs yet. `frozenWithdrawals` are oldest first. */
-export function calculatePayslip(ledger, run, frozenWithdrawals) {
+/** `amountCents` is gross for a 13th instalment. `netCents` is the most that the run can withhold. */
+export function calculatePayslip(model, { kind, month }) {
+  if (kind === 'termination')
+    return { netCents: model.contract.netMonthlySalaryCents };
+  if (kind === 'monthly') return { netCents: calculatePaycheck(model, month) };
+
+  const year = getYear(month);
+  const thirteenthCents = projectThirteenth(model, year);
+  if (kind === 'thirteenthFirst') {
+    const amountCents = Math.floor(thirteenthCents / 2);
+    return { amountCents, netCents: amountCents };
+  }
+  const paidCents = sumAmounts(model.listInstalments(year));
   return {
-    run,
-    amountCents: Math.floor(calculatePay(ledger, run)),
-    frozenCentsById: indexAmountsById(frozenWithdrawals),
-    withheldCentsById: {},
+    amountCents: Math.max(0, thirteenthCents - paidCents),
+    netCents: calculateUnpaidThirteenth(model, year),
   };
 }
 
-function calculatePay(ledger, { kind, month }) {
-  const { grossMonthlySalaryCents, admissionDate } = ledger.contract;
-  if (kind === 'termination') return grossMonthlySalaryCents;
-  if (kind === 'monthly') {
-    return (
-      ledger.getUnpaidCents({ kind: 'wages', period: month }) +
-      ledger.getUnpaidCents({ kind: 'commissions', period: month })
-    );
-  }
-
-  const source = { kind: 'thirteenth', period: month.slice(0, 4) };
-  if (kind === 'thirteenthFinal') return ledger.getUnpaidCents(source);
-  // The first instalment is half a salary, even before that much is earned, except in the year of admission.
-  return admissionDate > `${source.period}-01-01`
-    ? ledger.getEarnedCents(source) / 2
-    : grossMonthlySalaryCents / 2;
-}
-
-/** Withholds `withheldPct` of the frozen total, oldest first, and never more than the payslip pays. */
-export function calculateWithholdings(
-  { amountCents, frozenCentsById },
-  withheldPct
-) {
-  const targetCents = Math.floor(
-    (sumValues(frozenCentsById) * withheldPct) / 100
+export function projectDaysWorked(model, month) {
+  const tomorrow = shiftDate(model.employer.today, 1);
+  return (
+    model.getTimesheet(month).daysWorked +
+    countMonthDaysInRange(month, tomorrow, getLastDate(month))
   );
-  let remainingCents = Math.min(targetCents, amountCents);
-  const withheldCentsById = {};
-  for (const [id, frozenCents] of Object.entries(frozenCentsById)) {
-    withheldCentsById[id] = Math.min(frozenCents, remainingCents);
-    remainingCents -= withheldCentsById[id];
-  }
-  return withheldCentsById;
 }
 
-export function buildRunResult({ externalId, payslip, withheldCentsById }) {
-  const isInstalment = payslip.run.kind.startsWith('thirteenth');
-  return {
-    employmentId: externalId,
-    deductedCents: sumValues(withheldCentsById),
-    thirteenthPaidCents: isInstalment ? payslip.amountCents : undefined,
-  };
+/** Returns what the paycheck of `month` pays before the deduction of any withdrawal. */
+export function calculatePaycheck(model, month) {
+  const wageCents = Math.round(
+    (model.contract.grossMonthlySalaryCents * projectDaysWorked(model, month)) /
+      countDaysInMonth(month)
+  );
+  const grossCents = wageCents + model.getCommissionCents(month);
+  const netCents =
+    grossCents - calculateTax(grossCents) - calculateAlimony(model, wageCents);
+  return Math.max(0, netCents - model.getTimesheet(month).prepaidCents);
 }
 
-function sumValues(centsById) {
-  return Object.values(centsById).reduce((total, cents) => total + cents, 0);
+/** Returns what the remaining instalments of `year` pay, after tax and alimony on the whole 13th. */
+export function calculateUnpaidThirteenth(model, year) {
+  const grossCents = projectThirteenth(model, year);
+  const netCents =
+    grossCents - calculateTax(grossCents) - calculateAlimony(model, grossCents);
+  return Math.max(0, netCents - sumAmounts(model.listInstalments(year)));
+}
+
+export function projectThirteenth(model, year) {
+  const months = listMonths(buildMonth(year, 1), buildMonth(year, 12)).filter(
+    (month) => projectDaysWorked(model, month) >= MIN_DAYS_PER_TWELFTH
+  );
+  return Math.floor((model.getThirteenthBaseCents() * months.length) / 12);
+}
+
+/** Alimony is a share of fixed pay: what tax does not explain between gross and net. */
+function calculateAlimony({ contract }, payCents) {
+  const { grossMonthlySalaryCents: grossCents, netMonthlySalaryCents } =
+    contract;
+  const monthlyCents =
+    grossCents - calculateTax(grossCents) - netMonthlySalaryCents;
+  return Math.floor(
+    (monthlyCents * Math.min(payCents, grossCents)) / grossCents
+  );
 }

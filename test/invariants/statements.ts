@@ -1,56 +1,24 @@
-// Checks that what Home and Activity tell an employee agrees with payroll's books.
+// Checks that what Activity tells an employee agrees with the simulation's records.
 import { sumAmounts } from '@folego/core';
 import { requireSuccess } from '../support/httpClient';
-import { expectCoveredByEarnings, findProhibition } from './invariants';
-import { indexAmountsById } from './ledger';
+import { indexAmounts } from './ledgerInvariants';
+import {
+  getCreditCents,
+  getOutstandingCents,
+  getWithheldCents,
+  getWrittenOffCents,
+  sumCents,
+} from './ledgerModel';
 
-/** Reads Home, checks every balance on it, and returns the available cents by withdrawal type. */
-export async function verifyBalances(simulation, employee) {
-  const { ledger } = employee;
-  const { today, balances } = await employee.getHome();
-  expect(today).toBe(simulation.today);
-
-  const availableCentsByType = {};
-  for (const balance of balances) {
-    expectBreakdownExplained(ledger, balance);
-    availableCentsByType[balance.type] = balance.availableCents;
-    for (const { kind } of [
-      ...balance.breakdown.basis,
-      ...balance.breakdown.lines,
-    ])
-      simulation.recordState(`${balance.type} breakdown has ${kind}`);
-  }
-  availableCentsByType.billPayment = availableCentsByType.salary;
-
-  for (const [type, cents] of Object.entries(availableCentsByType)) {
-    if (!findProhibition(simulation, ledger, type))
-      expectCoveredByEarnings(simulation, ledger, type, cents);
-  }
-  return availableCentsByType;
-}
-
-function expectBreakdownExplained(ledger, balance) {
-  const { type, availableCents, zeroReason, breakdown } = balance;
-  expect(availableCents).toBeGreaterThanOrEqual(0);
-  expect(sumAmounts(breakdown.lines)).toBe(availableCents);
-  expect(zeroReason === null).toBe(availableCents > 0);
-
-  const withdrawals = ledger.listWithdrawals(ledger.getSource(type));
-  const typeByLineKind = { advanced: type, billsPaid: 'billPayment' };
-  for (const { kind, amountCents } of breakdown.lines) {
-    if (!(kind in typeByLineKind)) continue;
-    expect(Math.abs(amountCents)).toBe(
-      sumAmounts(
-        withdrawals.filter((item) => item.type === typeByLineKind[kind])
-      )
-    );
-  }
-}
+const FAILURE_CODES = {
+  failed: 'PROVIDER_REJECTED',
+  returned: 'PAYOUT_RETURNED',
+};
 
 /** Reads all of Activity, checks every item and total in it, and returns the items. */
-export async function verifyActivity({ http, ledger }) {
+export async function verifyActivity({ http, model }) {
   let page = await requireSuccess(http.get('/activity'));
-  const { items, upcomingDeductions } = page;
+  const { items, upcomingDeductions, debts } = page;
   while (page.nextCursor) {
     page = await requireSuccess(
       http.get(`/activity?cursor=${page.nextCursor}`)
@@ -58,76 +26,133 @@ export async function verifyActivity({ http, ledger }) {
     items.push(...page.items);
   }
 
-  const statements = items.map(
-    ({ id, status, amountCents, deductions, nextDeduction }) => [
-      id,
-      { status, amountCents, deductions, isOwed: nextDeduction !== null },
-    ]
+  expect(items.map(summarizeItem)).toEqual(
+    model.withdrawals
+      .map((withdrawal) => buildExpectedSummary(model, withdrawal))
+      .reverse()
   );
-  const expectedStatements = ledger.withdrawals.map((withdrawal) => [
-    withdrawal.id,
-    buildExpectedStatement(ledger, withdrawal),
-  ]);
-  expect(Object.fromEntries(statements)).toEqual(
-    Object.fromEntries(expectedStatements)
+  expect(items.filter(hasCreditFromWriteOff)).toEqual([]);
+  expect(sumByPayroll(upcomingDeductions)).toEqual(
+    sumByPayroll(items.flatMap((item) => item.upcomingDeductions))
   );
-
-  expectDebtsAnnounced(ledger, items, upcomingDeductions);
+  for (const field of ['outstandingCents', 'unscheduledCents', 'creditCents'])
+    expect(debts[0]).toHaveProperty(
+      field,
+      sumCents(items.map((item) => item[field]))
+    );
   return items;
 }
 
-function expectDebtsAnnounced(ledger, activityItems, upcomingDeductions) {
-  const announcedDeductions = [];
-  for (const debt of ledger.listDebts()) {
-    const { nextDeduction, laterDeduction } = activityItems.find(
-      ({ id }) => id === debt.id
-    );
-    const deductions = [nextDeduction, laterDeduction].filter(Boolean);
-    expect(sumAmounts(deductions)).toBe(debt.amountCents);
-    announcedDeductions.push(...deductions);
-
-    const payslip = ledger.findOpenPayslip(debt);
-    if (!payslip) continue;
-    const { kind, month } = payslip.run;
-    const amountCents = payslip.frozenCentsById[debt.id];
-    expect(nextDeduction).toEqual({ kind, month, amountCents });
-  }
-  expect(sumByPayroll(upcomingDeductions)).toEqual(
-    sumByPayroll(announcedDeductions)
+function hasCreditFromWriteOff({ creditCents, entries }) {
+  return (
+    creditCents > 0 &&
+    sumAmounts(entries.filter(({ kind }) => kind === 'writeOff')) !== 0
   );
 }
 
-function buildExpectedStatement(ledger, withdrawal) {
-  const { type, status, amountCents } = withdrawal;
-  const deductions = ledger.listWithholdings(withdrawal);
-  const isFullyWithheld = sumAmounts(deductions) === amountCents;
+function summarizeItem(item) {
+  const {
+    id,
+    status,
+    failureCode,
+    outstandingCents,
+    creditCents,
+    unscheduledCents,
+  } = item;
   return {
-    status: isFullyWithheld && type !== 'billPayment' ? 'repaid' : status,
-    amountCents,
-    deductions,
-    isOwed: status !== 'failed' && !isFullyWithheld,
+    id,
+    status,
+    failureCode,
+    outstandingCents,
+    creditCents,
+    unscheduledCents,
+    pendingCreditCents: item.pendingCreditCents,
+    scheduledCents: sumAmounts(item.upcomingDeductions),
+    entries: formatEntries(item.entries),
+    deductions: formatDeductions(item.deductions),
   };
+}
+
+function buildExpectedSummary(model, withdrawal) {
+  const frozenCents = model.findFrozenItem(withdrawal)?.amountCents ?? 0;
+  const unfrozenCents = model.getUnfrozenCents(withdrawal);
+  const unscheduledCents = model.hasTerminationPayslip() ? unfrozenCents : 0;
+  const deductions = model.payslips
+    .filter(({ run }) => withdrawal.entries.some((entry) => entry.run === run))
+    .map(({ run }) => ({
+      ...run,
+      amountCents: getWithheldCents(withdrawal, run),
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
+  return {
+    id: withdrawal.id,
+    status: getExpectedStatus(withdrawal),
+    failureCode: FAILURE_CODES[withdrawal.status] ?? null,
+    outstandingCents: getOutstandingCents(withdrawal),
+    creditCents: getCreditCents(withdrawal),
+    unscheduledCents,
+    pendingCreditCents: Math.max(
+      0,
+      frozenCents - getUnrecoveredCents(withdrawal)
+    ),
+    scheduledCents: frozenCents + unfrozenCents - unscheduledCents,
+    entries: formatEntries(withdrawal.entries),
+    deductions: formatDeductions(deductions),
+  };
+}
+
+function getUnrecoveredCents(withdrawal) {
+  return getOutstandingCents(withdrawal) + getWrittenOffCents(withdrawal);
+}
+
+function getExpectedStatus(withdrawal) {
+  const { type, status } = withdrawal;
+  if (status === 'returned') return 'failed';
+  const isRecovered = getUnrecoveredCents(withdrawal) === 0;
+  return status === 'paid' && type !== 'billPayment' && isRecovered
+    ? 'repaid'
+    : status;
+}
+
+function formatEntries(entries) {
+  return entries
+    .map(({ kind, amountCents }) => `${kind} ${amountCents}`)
+    .join();
+}
+
+function formatDeductions(deductions) {
+  return deductions
+    .map(({ kind, month, amountCents }) => `${kind} ${month} ${amountCents}`)
+    .join();
 }
 
 /** `activityItems` were read just before `run` was opened. */
 export function expectFrozenAsAnnounced(
-  ledger,
+  model,
   run,
   activityItems,
   frozenWithdrawals
 ) {
-  // Activity names the termination run; the server cannot know that another opens before it.
-  if (ledger.contract.status === 'terminated' && run.kind !== 'termination')
-    return;
+  // Activity names the termination run; the server cannot know that another opens before or after it.
+  const isAnnounced =
+    model.contract.status !== 'terminated' ||
+    (run.kind === 'termination' && !model.hasTerminationPayslip());
+  if (!isAnnounced) return;
 
-  const announcedDeductions = activityItems
-    .filter((item) => item.status === 'paid' && !ledger.findOpenPayslip(item))
-    .map(({ id, nextDeduction }) => ({ id, ...nextDeduction }))
+  const announcedDeductions = model.withdrawals
+    .filter(
+      (withdrawal) =>
+        withdrawal.status !== 'processing' && !model.findFrozenItem(withdrawal)
+    )
+    .map(({ id }) => ({
+      id,
+      ...activityItems.find((item) => item.id === id).upcomingDeductions[0],
+    }))
     .filter(({ kind }) => kind === run.kind)
     // Only a monthly run has a month that is known before it opens.
     .filter(({ kind, month }) => kind !== 'monthly' || month === run.month);
-  expect(indexAmountsById(frozenWithdrawals)).toEqual(
-    indexAmountsById(announcedDeductions)
+  expect(indexAmounts(frozenWithdrawals, 'id')).toEqual(
+    indexAmounts(announcedDeductions, 'id')
   );
 }
 
