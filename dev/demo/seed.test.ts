@@ -64,7 +64,7 @@ test.each([
   }
 );
 
-test('a restart does not bring back a deleted bill', async () => {
+test('a restart does not recreate a deleted bill', async () => {
   const employee = await server.signInAndLink(TEST_LOGINS.main);
   const { nextBills } = await employee.getHome();
   await employee.http.delete(`/bills/${nextBills[0].id}`);

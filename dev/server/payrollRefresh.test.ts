@@ -11,7 +11,7 @@ async function getHome() {
   return employee.getHome();
 }
 
-test('after a jump of 14 days, the salary balance counts 24 days and is not blocked', async () => {
+test('after a jump of 14 days, 24 days of salary can be drawn', async () => {
   await setClock('2027-09-24T10:00:00-03:00');
   expect((await getHome()).balances[0]).toMatchObject({
     availableCents: 120000,
