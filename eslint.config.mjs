@@ -26,6 +26,16 @@ const APP_FEATURE_ORDER = [
   'home',
   'root',
 ];
+const CORE_DIRECTORY_ORDER = [
+  'boleto',
+  'guidance',
+  'payroll',
+  'payments',
+  'balances',
+  'api',
+  'bills',
+  'provider',
+];
 const SERVER_DIRECTORY_ORDER = [
   'errors',
   'destinations',
@@ -72,6 +82,7 @@ const APP_PATTERNS = [
     message: 'Import a feature through its index.ts.',
   },
 ];
+const CORE_PATTERNS = [forbidWorkspaces(['app', 'server'])];
 const SERVER_PATTERNS = [forbidWorkspaces(['app'])];
 
 function restrictImports(files, patterns) {
@@ -152,7 +163,8 @@ export default defineConfig(
       ],
     },
   },
-  restrictImports(['core/src/**/*.ts'], [forbidWorkspaces(['app', 'server'])]),
+  restrictImports(['core/src/*.ts'], CORE_PATTERNS),
+  restrictImportOrder('core/src', CORE_DIRECTORY_ORDER, CORE_PATTERNS),
   restrictImports(['server/src/*.ts'], SERVER_PATTERNS),
   restrictImportOrder('server/src', SERVER_DIRECTORY_ORDER, SERVER_PATTERNS),
   restrictImports(['app/src/**/*.{ts,tsx}', 'app/index.js'], APP_PATTERNS),

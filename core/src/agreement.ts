@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsSchema, createTextSchema, monthSchema } from './api/fields';
+import { centsSchema, createTextSchema, monthSchema } from './fields';
 
 export const advanceTypeSchema = z.enum(['salary', 'thirteenth', 'commission']);
 export type AdvanceType = z.infer<typeof advanceTypeSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { agreementSchema, withdrawalTypeSchema } from './agreement';
-import { dateSchema, monthSchema, uuidSchema } from './api/fields';
+import { dateSchema, monthSchema, uuidSchema } from './fields';
 import { deductionSchema } from './payroll/payrollReference';
 import { personalLimitSchema } from './personalLimit';
 import { securityHoldSchema } from './securityHold';

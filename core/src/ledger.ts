@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from './api/fields';
+import { timestampSchema } from './fields';
 import { payrollReferenceSchema } from './payroll/payrollReference';
 
 export const ledgerEntryKindSchema = z.enum([

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsSchema, timestampSchema } from './api/fields';
+import { centsSchema, timestampSchema } from './fields';
 
 export const LIMIT_INCREASE_DELAY_HOURS = 48;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from './api/fields';
+import { timestampSchema } from './fields';
 
 export const securityHoldSchema = z.object({
   holdUntil: timestampSchema

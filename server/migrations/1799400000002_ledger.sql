@@ -126,8 +126,9 @@ ALTER TABLE withdrawals
   ADD COLUMN revised_at timestamptz,
   -- When an entry last put it in credit, or further in credit.
   ADD COLUMN credited_at timestamptz,
-  -- Set when a failed payment turns out to be paid, since its bill may have been paid again.
-  ADD COLUMN is_paid_once_exempt boolean NOT NULL DEFAULT false,
+  -- It failed and then turned out to be paid. Its bill may have been paid again in between, so the
+  -- paid-once indexes leave it out.
+  ADD COLUMN was_corrected boolean NOT NULL DEFAULT false,
   -- [{month, amountCents}], earliest first: what each paycheck is scheduled to deduct.
   ADD COLUMN paycheck_parts jsonb,
   ADD COLUMN authorization_version text,
@@ -159,7 +160,7 @@ ALTER TABLE withdrawals
   ADD CONSTRAINT fields_match_type CHECK (
     CASE type
       WHEN 'billPayment' THEN
-        fee_cents = 0 AND (bill_id IS NOT NULL OR status = 'failed' OR is_paid_once_exempt)
+        fee_cents = 0 AND (bill_id IS NOT NULL OR status = 'failed' OR was_corrected)
       ELSE amount_cents >= 2000 AND bill_id IS NULL
     END
     AND (paycheck_parts = '[]') = (type = 'thirteenth')
@@ -191,9 +192,9 @@ CREATE INDEX advances_queued ON withdrawals (next_attempt_at)
 CREATE INDEX boletos_queued ON withdrawals (next_attempt_at)
   WHERE next_attempt_at IS NOT NULL AND type = 'billPayment';
 CREATE UNIQUE INDEX bill_is_paid_once ON withdrawals (bill_id)
-  WHERE bill_id IS NOT NULL AND status <> 'failed' AND NOT is_paid_once_exempt;
+  WHERE bill_id IS NOT NULL AND status <> 'failed' AND NOT was_corrected;
 CREATE UNIQUE INDEX boleto_is_paid_once ON withdrawals (single_use_boleto_key)
-  WHERE single_use_boleto_key IS NOT NULL AND status <> 'failed' AND NOT is_paid_once_exempt;
+  WHERE single_use_boleto_key IS NOT NULL AND status <> 'failed' AND NOT was_corrected;
 
 DROP INDEX payroll_deductions_by_run;
 -- A copy of the withdrawal's, so that one employee's part of a run is an index lookup.

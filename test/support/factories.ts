@@ -12,9 +12,9 @@ import {
   getYear,
 } from '@folego/core';
 import { computeSha256 } from '../../server/src/hashing';
+import { createEmployeeActions } from './employeeActions';
 import { createHttpClient, requireSuccess } from './httpClient';
 import { PROVIDER_API_KEY } from './testServer';
-import { waitUntil } from './waitUntil';
 
 const DECISION = { reason: 'Chamado 123', operator: 'financeiro' };
 const SAO_PAULO_OFFSET_MS = -3 * 60 * 60 * 1000;
@@ -280,44 +280,4 @@ function createPayrollActions(server, employer, employment) {
       return row;
     },
   };
-}
-
-function createEmployeeActions(http, employmentId) {
-  const actions = {
-    getHome: () => requireSuccess(http.get('/home')),
-    getDebt: async () => (await actions.getHome()).debt,
-    getAdvance: (id) => requireSuccess(http.get(`/advances/${id}`)),
-
-    async getBalance(type = 'salary') {
-      const { balances } = await actions.getHome();
-      return balances.find((balance) => balance.type === type);
-    },
-
-    requestAdvance(overrides = {}, idempotencyKey = randomUUID()) {
-      const body = {
-        employmentId,
-        type: 'salary',
-        amountCents: 20000,
-        expectedFeeCents: 500,
-        destination: 'pix',
-        ...overrides,
-      };
-      return http
-        .post('/advances', body)
-        .set('Idempotency-Key', idempotencyKey);
-    },
-
-    waitUntilSettled: (id) =>
-      waitUntil(async () => {
-        const advance = await actions.getAdvance(id);
-        return advance.settledAt && advance;
-      }),
-
-    /** Requests an advance and returns it once it is paid or has failed. */
-    async drawAdvance(overrides) {
-      const { id } = await requireSuccess(actions.requestAdvance(overrides));
-      return actions.waitUntilSettled(id);
-    },
-  };
-  return actions;
 }

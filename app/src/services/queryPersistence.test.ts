@@ -55,7 +55,7 @@ test('a query whose refetch failed is restored with its data and without the err
   });
 });
 
-test('data of an older shape is dropped, and the other queries are kept', async () => {
+test('only the query whose data has an older shape is dropped', async () => {
   const { workDays, ...olderHome } = HOME;
   queryClient.setQueryData(queryKeys.home, olderHome);
   queryClient.setQueryData(queryKeys.account, ACCOUNT);

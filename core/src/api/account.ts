@@ -4,10 +4,10 @@ import {
   employmentStatusSchema,
   maskedDestinationSchema,
 } from '../employmentSummary';
+import { cpfSchema, currencySchema, uuidSchema } from '../fields';
 import { securityHoldSchema } from '../securityHold';
 import { emailSchema, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './auth';
 import type { EndpointTable } from './endpoint';
-import { cpfSchema, currencySchema, uuidSchema } from './fields';
 import { profileTypeSchema } from './guidance';
 
 const notificationSettingsSchema = z.object({

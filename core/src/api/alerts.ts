@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { withdrawalTypeSchema } from '../agreement';
-import { upcomingBillSchema } from './bills';
-import type { EndpointTable } from './endpoint';
 import {
   createTextSchema,
   currencySchema,
   timestampSchema,
   uuidSchema,
-} from './fields';
+} from '../fields';
+import { upcomingBillSchema } from './bills';
+import type { EndpointTable } from './endpoint';
 
 const baseAlertSchema = z.object({
   id: z.string().describe('The same in every response that lists the alert'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { cpfSchema, createNormalizingSchema, phoneSchema } from '../fields';
 import { extractDigits } from '../identifiers';
 import type { EndpointTable } from './endpoint';
-import { cpfSchema, createNormalizingSchema, phoneSchema } from './fields';
 
 export const SMS_CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;

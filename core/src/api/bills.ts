@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { EndpointTable } from './endpoint';
 import {
   centsSchema,
   createTextSchema,
@@ -7,7 +6,8 @@ import {
   dateSchema,
   idParamsSchema,
   uuidSchema,
-} from './fields';
+} from '../fields';
+import type { EndpointTable } from './endpoint';
 import { authorizationVersionSchema, withdrawalSchema } from './withdrawals';
 
 export const MAX_PAYEE_LENGTH = 100;

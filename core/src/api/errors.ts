@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { timestampSchema } from '../fields';
 import { sessionEndReasonSchema } from './auth';
-import { timestampSchema } from './fields';
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'VALIDATION_FAILED',
   'UNAUTHENTICATED',
   'INVALID_CREDENTIALS',

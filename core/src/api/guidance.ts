@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { timestampSchema } from '../fields';
 import { QUIZ_PROFILES, quizAnswersSchema } from '../guidance/quiz';
 import type { EndpointTable } from './endpoint';
-import { timestampSchema } from './fields';
 
 export const profileTypeSchema = z.enum([...QUIZ_PROFILES, 'unknown']);
 export type ProfileType = z.infer<typeof profileTypeSchema>;

@@ -2,16 +2,16 @@ import { z } from 'zod';
 import { commissionStatusSchema } from '../balances/commissionTotals';
 import { balanceSchema } from '../eligibility';
 import { employmentSummarySchema } from '../employmentSummary';
-import { payrollReferenceSchema } from '../payroll/payrollReference';
-import { monthlyLimitSchema, personalLimitSchema } from '../personalLimit';
-import { upcomingBillSchema } from './bills';
-import type { EndpointTable } from './endpoint';
 import {
   currencySchema,
   dateSchema,
   monthSchema,
   timestampSchema,
-} from './fields';
+} from '../fields';
+import { payrollReferenceSchema } from '../payroll/payrollReference';
+import { monthlyLimitSchema, personalLimitSchema } from '../personalLimit';
+import { upcomingBillSchema } from './bills';
+import type { EndpointTable } from './endpoint';
 import { guidanceCardSchema } from './guidance';
 
 /** Home is an `EmploymentSummary`, so the app can pass it to every rule in this package. */

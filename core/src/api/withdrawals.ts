@@ -9,9 +9,6 @@ import {
   destinationKindSchema,
   maskedDestinationSchema,
 } from '../employmentSummary';
-import { ledgerEntrySchema } from '../ledger';
-import { deductionSchema } from '../payroll/payrollReference';
-import type { EndpointTable } from './endpoint';
 import {
   centsSchema,
   createTextSchema,
@@ -19,7 +16,11 @@ import {
   idParamsSchema,
   timestampSchema,
   uuidSchema,
-} from './fields';
+} from '../fields';
+import { ledgerEntrySchema } from '../ledger';
+import { deductionSchema } from '../payroll/payrollReference';
+import { withdrawalStatusSchema } from '../withdrawalStatus';
+import type { EndpointTable } from './endpoint';
 
 /**
  * For this long after a confirmation, the app resends the request and polls for its outcome.
@@ -27,19 +28,7 @@ import {
  */
 export const REQUEST_WINDOW_MS = 120_000;
 
-export const withdrawalStatusSchema = z.enum([
-  'requested',
-  'processing',
-  'paid',
-  'failed',
-  'repaid',
-]);
-export type WithdrawalStatus = z.infer<typeof withdrawalStatusSchema>;
-
-export const failureCodeSchema = z.enum([
-  'PROVIDER_REJECTED',
-  'PAYOUT_RETURNED',
-]);
+const failureCodeSchema = z.enum(['PROVIDER_REJECTED', 'PAYOUT_RETURNED']);
 export type FailureCode = z.infer<typeof failureCodeSchema>;
 
 export const authorizationVersionSchema = z
@@ -117,7 +106,6 @@ const employmentDebtSchema = debtSchema.extend({
   employerName: z.string(),
   paySchedule: payScheduleSchema,
 });
-export type EmploymentDebt = z.infer<typeof employmentDebtSchema>;
 
 const activityPageSchema = z.object({
   currency: currencySchema,

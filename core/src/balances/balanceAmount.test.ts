@@ -5,8 +5,8 @@ import {
   buildWithdrawalState,
 } from '../../../test/support/summaryFactory';
 import { sumAmounts } from '../money';
-import { planDeductions, previewPayments } from '../payments/withdrawalPlan';
 import { computeBalanceAmount } from './balanceAmount';
+import { planDeductions, previewPayments } from './withdrawalPlan';
 
 const ADVANCE_TYPES = ['salary', 'thirteenth', 'commission'];
 

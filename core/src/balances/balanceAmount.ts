@@ -2,7 +2,7 @@ import type { WithdrawalType } from '../agreement';
 import { getMonth } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
 import { sumAmounts } from '../money';
-import { totalFormulaResult, type BalanceAmount } from './breakdown';
+import { sumFormulaResult, type BalanceAmount } from './breakdown';
 import { applyCommissionFormula } from './commission';
 import { applySalaryFormula } from './salary';
 import { applyThirteenthFormula } from './thirteenth';
@@ -32,7 +32,7 @@ export function computeBalanceAmount(
       maxCents: monthlyLimitCents - summary.withdrawals.advancedCents,
     });
   }
-  return totalFormulaResult(result);
+  return sumFormulaResult(result);
 }
 
 /** Returns what `balance` would offer without the employee's own limit. */

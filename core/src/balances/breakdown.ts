@@ -5,7 +5,7 @@ import {
   sumAmounts,
 } from '../money';
 
-export const zeroReasonSchema = z.enum([
+const zeroReasonSchema = z.enum([
   'BEFORE_FIRST_PAYROLL',
   'PAYCHECK_FIXED',
   'THIRTEENTH_YEAR_ENDED',
@@ -112,7 +112,7 @@ export interface FormulaResult {
   exhaustedReason: ZeroReason;
 }
 
-export function totalFormulaResult(result: FormulaResult): BalanceAmount {
+export function sumFormulaResult(result: FormulaResult): BalanceAmount {
   const { basis, bounds, unavailableReason, exhaustedReason } = result;
   const lines = [...result.lines];
   const subtotalCents = sumAmounts(lines);

@@ -3,8 +3,8 @@ import {
   buildSummary,
   buildWithdrawalState,
 } from '../../../test/support/summaryFactory';
-import { planDeductions } from '../payments/withdrawalPlan';
 import { computeBalanceAmount } from './balanceAmount';
+import { planDeductions } from './withdrawalPlan';
 
 const TWO_SALES = [buildSale(80000), buildSale(200000, '2027-10')];
 

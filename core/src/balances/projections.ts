@@ -1,40 +1,20 @@
 // Projections assume that the employee works every day after payroll's last report.
 import type { AdvanceType } from '../agreement';
-import {
-  countMonthDaysInRange,
-  getLastDate,
-  getMonth,
-  shiftDate,
-} from '../dates';
+import { getLastDate, getMonth, shiftDate } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
-import { getCutoffDate } from '../payroll/calendar';
+import { getCutoffDate, getThirteenthDeadline } from '../payroll/calendar';
+import { projectDaysWorked } from '../payroll/projectDaysWorked';
+import {
+  countMonthsWorked,
+  listThirteenthMonths,
+  THIRTEENTH_MIN_DAYS,
+} from '../payroll/thirteenthMonths';
 import { computeBalanceAmount } from './balanceAmount';
-
-/** Returns the days worked in the month of `date`, this one or a later one, as of `date`. */
-export function projectDaysWorked(
-  summary: EmploymentSummary,
-  date: string
-): number {
-  const month = getMonth(date);
-  const { daysWorked, daysInMonth, reportedOn } = summary.workDays;
-  const employedDays = countMonthDaysInRange(
-    month,
-    summary.employment.admissionDate,
-    date
-  );
-  if (month !== getMonth(summary.today) || reportedOn === null)
-    return employedDays;
-
-  const unreportedDays = countMonthDaysInRange(
-    month,
-    shiftDate(reportedOn, 1),
-    date
-  );
-  return Math.min(daysWorked + unreportedDays, employedDays, daysInMonth);
-}
+import { sumFormulaResult } from './breakdown';
+import { applyThirteenthFormula } from './thirteenth';
 
 /** Returns the first date from `startDate` to `endDate` that satisfies `predicate`. */
-export function findFirstDate(
+function findFirstDate(
   startDate: string,
   endDate: string,
   predicate: (date: string) => boolean
@@ -70,4 +50,48 @@ export function findAvailabilityDate(
       );
     }
   );
+}
+
+export interface ThirteenthIncrease {
+  /** The day on which the next month reaches 15 days worked. */
+  date: string;
+  /** The days that month still lacks. */
+  missingDays: number;
+  /** Can be 0, when instalments or advances already cover that month. */
+  amountCents: number;
+}
+
+/** Returns when the next month counts and what it adds, or null if none does this year. */
+export function getNextThirteenthIncrease(
+  summary: EmploymentSummary
+): ThirteenthIncrease | null {
+  const { today, employment, payroll } = summary;
+  if (employment.status !== 'active' || payroll.isThirteenthFinalClosed)
+    return null;
+
+  const nextMonth = listThirteenthMonths(summary).find(
+    ({ state }) => state === 'inProgress' || state === 'future'
+  );
+  if (!nextMonth || nextMonth.month < summary.agreement.firstPayrollMonth)
+    return null;
+
+  const date = findFirstDate(
+    shiftDate(today, 1),
+    getThirteenthDeadline(today),
+    (candidate) =>
+      getMonth(candidate) === nextMonth.month &&
+      projectDaysWorked(summary, candidate) >= THIRTEENTH_MIN_DAYS
+  );
+  if (!date) return null;
+
+  const computeAvailable = (monthsWorked: number) =>
+    sumFormulaResult(applyThirteenthFormula(summary, monthsWorked))
+      .availableCents;
+  const monthsWorked = countMonthsWorked(summary);
+  return {
+    date,
+    missingDays: THIRTEENTH_MIN_DAYS - nextMonth.daysWorked,
+    amountCents:
+      computeAvailable(monthsWorked + 1) - computeAvailable(monthsWorked),
+  };
 }

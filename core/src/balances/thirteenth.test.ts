@@ -2,8 +2,8 @@ import {
   buildSummary,
   buildWithdrawalState,
 } from '../../../test/support/summaryFactory';
-import { previewPayments } from '../payments/withdrawalPlan';
 import { computeBalanceAmount } from './balanceAmount';
+import { previewPayments } from './withdrawalPlan';
 
 const DECEMBER = {
   today: '2027-12-16',

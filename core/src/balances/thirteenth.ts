@@ -2,19 +2,8 @@ import type { EmploymentSummary } from '../employmentSummary';
 import { createSubtraction, prorateCents, sumAmounts } from '../money';
 import { estimateNet } from '../payments/withholding';
 import { hasThirteenthYearEnded } from '../payroll/calendar';
+import { countMonthsWorked } from '../payroll/thirteenthMonths';
 import type { FormulaResult, ZeroReason } from './breakdown';
-
-/** A month counts toward the 13th salary with this many days worked. */
-export const THIRTEENTH_MIN_DAYS = 15;
-
-export function countMonthsWorked({
-  daysWorkedByMonth,
-  workDays,
-}: EmploymentSummary): number {
-  return [...daysWorkedByMonth, workDays.daysWorked].filter(
-    (daysWorked) => (daysWorked ?? 0) >= THIRTEENTH_MIN_DAYS
-  ).length;
-}
 
 /** Returns the lower of the two limits: on the whole 13th, and on the part not paid yet. */
 export function applyThirteenthFormula(

@@ -1,4 +1,3 @@
-import { countProjectedMonths } from '../balances/thirteenthMonths';
 import { getYear } from '../dates';
 import type { EmploymentSummary } from '../employmentSummary';
 import { createOptionalSubtraction, prorateCents } from '../money';
@@ -7,6 +6,7 @@ import {
   getNextThirteenthPayroll,
   isFirstInstalmentUnreported,
 } from '../payroll/calendar';
+import { countProjectedMonths } from '../payroll/thirteenthMonths';
 import {
   buildPayment,
   listDeductionLines,

@@ -66,7 +66,7 @@ test('a late payroll report does not lower the paycheck', () => {
   expect(paycheck.estimatedCents).toBe(300000);
 });
 
-test('the first instalment is half of the gross 13th, and the final one bears the taxes', () => {
+test('only the final instalment bears the taxes on the 13th', () => {
   expect(
     listEstimates({ history: [buildWithdrawalState('thirteenth', 50000)] })
   ).toEqual([
@@ -76,7 +76,7 @@ test('the first instalment is half of the gross 13th, and the final one bears th
   ]);
 });
 
-test('paychecks run to the last with a commission, ordered by due date among the instalments', () => {
+test('paychecks and instalments are ordered by due date', () => {
   expect(listEstimates({ sales: [buildSale(80000, '2027-11')] })).toEqual([
     ['monthly', '2027-09', 300000],
     ['monthly', '2027-10', 300000],

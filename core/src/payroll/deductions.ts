@@ -1,9 +1,9 @@
 // Decides which payroll deducts how much of a withdrawal, for the runs and for the screens.
 import type { WithdrawalType } from '../agreement';
-import type { WithdrawalStatus } from '../api/withdrawals';
 import { getYear } from '../dates';
 import type { EmploymentStatus, ItemizedDeduction } from '../employmentSummary';
 import { sumAmounts } from '../money';
+import { isUnsettled, type WithdrawalStatus } from '../withdrawalStatus';
 import {
   getLastCarriedOverYear,
   getNextThirteenthPayroll,
@@ -43,10 +43,6 @@ export interface WithdrawalState extends DeductionSchedule {
 export type EmploymentCalendar = PayrollCalendar & {
   employment: { status: EmploymentStatus };
 };
-
-export function isUnsettled({ status }: { status: WithdrawalStatus }): boolean {
-  return status === 'requested' || status === 'processing';
-}
 
 /** Returns the outstanding amount, taking an unsettled withdrawal as paid. */
 export function getCommittedCents(withdrawal: WithdrawalState): number {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { monthSchema } from '../api/fields';
+import { monthSchema } from '../fields';
 
 export const payrollKindSchema = z.enum([
   'monthly',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../api/fields';
+import { createTextSchema } from '../fields';
 
 export const bankAccountSchema = z.object({
   bank: createTextSchema(60),

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { agreementSchema } from '../agreement';
 import type { EndpointTable } from '../api/endpoint';
 import { fieldErrorSchema } from '../api/errors';
+import { commissionStatusSchema } from '../balances/commissionTotals';
 import {
   centsSchema,
   dateSchema,
   monthSchema,
   timestampSchema,
-} from '../api/fields';
-import { commissionStatusSchema } from '../balances/commissionTotals';
+} from '../fields';
 import { employmentRowSchema } from './employmentRow';
 import {
   createRowsSchema,

@@ -1,5 +1,5 @@
 import type { FieldError } from '../api/errors';
-import { createTextSchema } from '../api/fields';
+import { createTextSchema } from '../fields';
 import {
   bankAccountSchema,
   isPlaceholderAccount,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { FieldError } from '../api/errors';
+import { employmentStatusSchema } from '../employmentSummary';
 import {
   centsSchema,
   cpfSchema,
   createTextSchema,
   dateSchema,
   timestampSchema,
-} from '../api/fields';
-import { employmentStatusSchema } from '../employmentSummary';
+} from '../fields';
 import { extractDigits } from '../identifiers';
 import { externalIdSchema } from './fields';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../api/fields';
+import { createTextSchema } from '../fields';
 
 export const EMPLOYER_PATH = '/provider/employers/:employerId';
 
@@ -8,16 +8,23 @@ export const externalIdSchema = createTextSchema(100).describe(
 );
 export const employerParamsSchema = z.object({ employerId: externalIdSchema });
 
+/** A mistake in the first row is usually in all of them, and describing 100,000 takes seconds. */
+const MAX_ROWS_CHECKED_AFTER_FAILURE = 10_000;
+
 /** The length is checked first, so an oversized array is refused without validating its rows. */
 export function createRowsSchema<Row extends z.ZodType>(
   rowSchema: Row,
   maxRowCount: number
 ) {
   return z.preprocess((rows, context) => {
-    if (Array.isArray(rows) && rows.length > maxRowCount) {
+    if (!Array.isArray(rows)) return rows;
+    if (rows.length > maxRowCount) {
       context.addIssue(`has ${rows.length} rows; the limit is ${maxRowCount}`);
     }
-    return rows;
+    const isFirstRowValid = rowSchema.safeParse(rows[0]).success;
+    return isFirstRowValid
+      ? rows
+      : rows.slice(0, MAX_ROWS_CHECKED_AFTER_FAILURE);
   }, z.array(rowSchema).max(maxRowCount));
 }
 

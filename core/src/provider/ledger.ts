@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api/endpoint';
+import { employmentStatusSchema } from '../employmentSummary';
 import {
   centsSchema,
   currencySchema,
   dateSchema,
   timestampSchema,
   uuidSchema,
-} from '../api/fields';
-import { employmentStatusSchema } from '../employmentSummary';
+} from '../fields';
 import { ledgerEntryKindSchema, ledgerEntrySchema } from '../ledger';
 import {
   decisionSchema,

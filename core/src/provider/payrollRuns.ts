@@ -7,7 +7,7 @@ import {
   monthSchema,
   timestampSchema,
   uuidSchema,
-} from '../api/fields';
+} from '../fields';
 import { payrollKindSchema } from '../payroll/payrollReference';
 import {
   createPageSchema,
@@ -90,7 +90,6 @@ export type RunHeader = z.infer<typeof runHeaderSchema>;
 const payrollRunSchema = runHeaderSchema.extend({
   deductions: z.array(runDeductionSchema),
 });
-export type PayrollRun = z.infer<typeof payrollRunSchema>;
 
 const closedRunSchema = runHeaderSchema.extend({
   deductedCents: z.int(),

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api/endpoint';
-import {
-  currencySchema,
-  dateSchema,
-  monthSchema,
-  timestampSchema,
-} from '../api/fields';
 import { balanceSchema } from '../eligibility';
 import {
   employmentStatusSchema,
   employmentSummarySchema,
 } from '../employmentSummary';
+import {
+  currencySchema,
+  dateSchema,
+  monthSchema,
+  timestampSchema,
+} from '../fields';
 import { bankAccountSchema } from './bankAccount';
 import { payrollCpfSchema } from './employmentRow';
 import {

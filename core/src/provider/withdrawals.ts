@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api/endpoint';
+import { withdrawalSchema } from '../api/withdrawals';
+import { balanceAmountSchema } from '../balances/breakdown';
 import {
   centsSchema,
   createTextSchema,
   timestampSchema,
   uuidSchema,
-} from '../api/fields';
-import { withdrawalSchema } from '../api/withdrawals';
-import { balanceAmountSchema } from '../balances/breakdown';
+} from '../fields';
 import {
   createPageSchema,
   decisionSchema,

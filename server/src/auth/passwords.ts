@@ -1,5 +1,6 @@
 import type { Tokens } from '@folego/core';
 import type { ServerContext } from '../context';
+import { LOCK_NAMESPACES } from '../database/lockNamespaces';
 import { runInTransaction } from '../database/pool';
 import { ApiError } from '../errors/apiError';
 import { computeSha256 } from '../hashing';
@@ -17,9 +18,6 @@ import {
   type HashedCredentials,
 } from './passwordHashing';
 import { consumeRateLimit } from './rateLimits';
-
-/** Must differ from the other advisory lock namespaces. */
-const EMAIL_LOCK_NAMESPACE = 2;
 
 export async function signInWithPassword(
   { pool, clock }: ServerContext,
@@ -93,7 +91,7 @@ function storeCredentials(
 
     // Without the lock, two first claimants of an address would each store a salt.
     await client.query('SELECT pg_advisory_xact_lock($1, $2)', [
-      EMAIL_LOCK_NAMESPACE,
+      LOCK_NAMESPACES.email,
       computeSha256(email).readInt32BE(),
     ]);
     const { salt: storedSalt } = await selectHashParameters(client, email);

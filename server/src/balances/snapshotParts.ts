@@ -81,7 +81,11 @@ export const WITHDRAWAL_STATE_COLUMNS = `
   request_month AS "requestMonth", paycheck_parts AS "paycheckParts",
   ${nestRows(SELECT_WITHDRAWAL_RUNS)} AS runs`;
 
-/** Each branch has an index, so the cost does not depend on the employment's history. */
+/**
+ * The withdrawals that a balance or an estimate depends on: those that a current limit counts, the
+ * unsettled ones, those outstanding or in credit, and those in an open or unpaid run. Each branch
+ * has an index, so the cost does not depend on the employment's history.
+ */
 export const SELECT_WITHDRAWALS = `
   SELECT ${WITHDRAWAL_STATE_COLUMNS}
   FROM withdrawals withdrawal

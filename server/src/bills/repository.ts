@@ -159,7 +159,7 @@ export async function selectCurrentPayment(
 ): Promise<{ settledAt: Date | null } | undefined> {
   const { rows } = await database.query(
     `SELECT settled_at AS "settledAt" FROM withdrawals
-     WHERE bill_id = $1 AND status <> 'failed' AND NOT is_paid_once_exempt`,
+     WHERE bill_id = $1 AND status <> 'failed' AND NOT was_corrected`,
     [billId]
   );
   return rows[0];

@@ -42,10 +42,10 @@ export async function appendEntries(
   await lockLedgerForAppend(client, employerId);
   const createdAt = clock.getTime();
 
-  const creditedIds = await insertEntries(client, source, entries, createdAt);
+  const creditedIds = await postEntries(client, source, entries, createdAt);
   if (creditedIds.length === 0) return;
   const recoveries = await planWriteOffRecoveries(client, creditedIds);
-  await insertEntries(client, source, recoveries, createdAt);
+  await postEntries(client, source, recoveries, createdAt);
   await client.query(
     'UPDATE withdrawals SET credited_at = $2 WHERE id = ANY($1) AND ledger_total_cents < 0',
     [creditedIds, createdAt]
@@ -53,8 +53,11 @@ export async function appendEntries(
   await announceCredits(client, creditedIds);
 }
 
-/** Returns the ids of the withdrawals in credit whose total the entries lowered or wrote off. */
-async function insertEntries(
+/**
+ * Inserts the entries and adds them to their withdrawals' totals. An advance is `repaid` while it has
+ * nothing outstanding or written off. Returns the ids of those in credit that the entries lowered or wrote off.
+ */
+async function postEntries(
   client: PoolClient,
   { run, adjustmentId, decision }: EntrySource,
   entries: NewEntry[],

@@ -38,7 +38,8 @@ export async function loadLedgerPage(
       after: z.object({ date: dateSchema, id: z.int() }),
     })
   );
-  const range = position?.range ?? (await fixRange(pool, scope, { from, to }));
+  const range =
+    position?.range ?? (await loadCommittedRange(pool, scope, { from, to }));
   const summary =
     position?.summary ?? (await selectLedgerSummary(scope, range));
   const rows = await selectEntryPage(
@@ -61,10 +62,10 @@ export async function exportLedgerCsv(
   scope: EmployerScope,
   dates: DateRange
 ): Promise<AsyncIterable<string>> {
-  return generateCsvChunks(scope, await fixRange(pool, scope, dates));
+  return generateCsvChunks(scope, await loadCommittedRange(pool, scope, dates));
 }
 
-async function fixRange(
+async function loadCommittedRange(
   pool: Pool,
   { employerId }: EmployerScope,
   { from, to }: DateRange

@@ -1,9 +1,8 @@
 // An entry dated before midnight can commit after it. A reader therefore waits for the appends in
 // progress, and an append reads the clock only once it holds the lock, so an ended day never changes.
 import type { Pool, PoolClient } from 'pg';
+import { LOCK_NAMESPACES } from '../database/lockNamespaces';
 import { runInTransaction } from '../database/pool';
-
-const LEDGER_LOCK_NAMESPACE = 3;
 
 export async function lockLedgerForAppend(
   client: PoolClient,
@@ -12,7 +11,7 @@ export async function lockLedgerForAppend(
   await client.query({
     name: 'lock-ledger-for-append',
     text: 'SELECT pg_advisory_xact_lock_shared($1, $2)',
-    values: [LEDGER_LOCK_NAMESPACE, employerId],
+    values: [LOCK_NAMESPACES.ledger, employerId],
   });
 }
 
@@ -23,7 +22,7 @@ export function selectLastCommittedEntryId(
 ): Promise<number> {
   return runInTransaction(pool, async (client) => {
     await client.query('SELECT pg_advisory_xact_lock($1, $2)', [
-      LEDGER_LOCK_NAMESPACE,
+      LOCK_NAMESPACES.ledger,
       employerId,
     ]);
     const { rows } = await client.query<{ id: number }>(

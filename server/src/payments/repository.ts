@@ -29,7 +29,7 @@ export interface LockedPayment extends Payment {
   type: WithdrawalType;
   status: WithdrawalStatus;
   failureCode: FailureCode | null;
-  /** The bill whose status follows this payment. */
+  /** The bill whose status follows this payment. A corrected payment no longer has one. */
   billId: string | null;
   employeePhone: string | null;
 }
@@ -93,7 +93,7 @@ export async function lockPayment(
     name: 'lock-payment',
     text: `
       SELECT ${PAYMENT_COLUMNS}, type, withdrawal.status, failure_code AS "failureCode",
-             CASE WHEN NOT is_paid_once_exempt THEN bill_id END AS "billId", employment.phone AS "employeePhone"
+             CASE WHEN NOT was_corrected THEN bill_id END AS "billId", employment.phone AS "employeePhone"
       FROM withdrawals withdrawal
       JOIN employments employment ON employment.id = withdrawal.employment_id
       WHERE withdrawal.employer_id = $1 AND withdrawal.id = $2
@@ -113,7 +113,7 @@ export async function markPaid(
     name: 'mark-paid',
     text: `
       UPDATE withdrawals
-      SET status = 'paid', failure_code = NULL, is_paid_once_exempt = is_paid_once_exempt OR status = 'failed',
+      SET status = 'paid', failure_code = NULL, was_corrected = was_corrected OR status = 'failed',
           payout_reference = coalesce($2, payout_reference), auth_code = coalesce(auth_code, $3),
           settled_at = $4, revised_at = CASE WHEN settled_at IS NOT NULL THEN $4::timestamptz END,
           next_attempt_at = NULL

@@ -40,7 +40,7 @@ export function settlePayment(
   });
 }
 
-/** `payment` is unsettled, or has failed by mistake; a correction leaves its bill as it is. */
+/** `payment` is unsettled, or has failed by mistake. A correction leaves its bill, which may have been paid again. */
 export async function recordPayout(
   transaction: LedgerTransaction,
   payment: LockedPayment,

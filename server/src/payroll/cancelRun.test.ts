@@ -87,7 +87,7 @@ describe('a final 13th run closed in June', () => {
     ]);
   }
 
-  test('with zeros is cancelled, and the 13th balance returns', async () => {
+  test('with zeros restores the 13th balance when it is cancelled', async () => {
     const run = await closeFinalRun(0);
 
     await employee.employer.cancelRun(run.id);

@@ -224,7 +224,7 @@ test.each([
     'row 0, thirteenthPaidCents: is not allowed in a monthly run',
   ],
 ])(
-  'results %j are refused with %j, and nothing changes',
+  'results %j leave the run open with the refusal %j',
   async (results, expectedMessage) => {
     const { body } = await employee.employer.closeRun('september', results);
 

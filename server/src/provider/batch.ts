@@ -9,7 +9,7 @@ const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 export type IndexedRow<Row> = Row & { index: number };
 
 /** Keeps the newest row of each key, and finds the rows whose `updatedAt` cannot order them. */
-export function selectNewestRows<Row extends { updatedAt: string }>(
+export function keepNewestRows<Row extends { updatedAt: string }>(
   rows: Row[],
   getKey: (row: Row) => string,
   now: Date

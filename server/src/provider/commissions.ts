@@ -13,7 +13,7 @@ import { assertNoFieldErrors } from '../errors/fieldErrors';
 import { findLatestMonthlyRun } from '../payroll/runRepository';
 import {
   completeBatch,
-  selectNewestRows,
+  keepNewestRows,
   upsertRows,
   type IndexedRow,
 } from './batch';
@@ -41,7 +41,7 @@ export async function storeCommissions(
   transaction: EmployerTransaction,
   rows: CommissionRow[]
 ): Promise<BatchResult> {
-  const { newestRows, errors } = selectNewestRows(
+  const { newestRows, errors } = keepNewestRows(
     rows,
     (row) => row.id,
     transaction.now

@@ -12,7 +12,7 @@ async function getStoredRow(employer, id) {
   return (await employer.http.get(`/employments/${id}`)).body;
 }
 
-test('a mistyped CPF Pix key is a warning, and is not offered', async () => {
+test('a mistyped CPF Pix key is left out with a warning', async () => {
   const employee = await createEmployee(server, {
     employment: { cpf: '11987654374' },
   });

@@ -14,7 +14,7 @@ import {
   type ContactChange,
 } from '../employments/contactChanges';
 import { assertNoFieldErrors } from '../errors/fieldErrors';
-import { completeBatch, selectNewestRows, upsertRows } from './batch';
+import { completeBatch, keepNewestRows, upsertRows } from './batch';
 import {
   findDuplicateEmployments,
   findForbiddenChanges,
@@ -39,7 +39,7 @@ export async function storeEmployments(
   const results = requestRows.map((row, index) =>
     cleanRow(row, index, transaction.maxMonthlyPayCents)
   );
-  const { newestRows, errors } = selectNewestRows(
+  const { newestRows, errors } = keepNewestRows(
     results.map(({ row }) => row),
     (row) => row.id,
     transaction.now

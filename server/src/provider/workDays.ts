@@ -10,7 +10,7 @@ import {
   findEmployments,
 } from '../employers/employmentLookup';
 import { assertNoFieldErrors } from '../errors/fieldErrors';
-import { completeBatch, selectNewestRows, upsertRows } from './batch';
+import { completeBatch, keepNewestRows, upsertRows } from './batch';
 
 /** Brazilian payrolls commonly divide every monthly salary by 30. */
 const COMMERCIAL_MONTH_DAYS = 30;
@@ -47,7 +47,7 @@ export async function storeWorkDays(
     const error = validateDayCounts(row, employment.admissionDate, today);
     return error ? { index, ...error } : [];
   });
-  const { newestRows, errors } = selectNewestRows(
+  const { newestRows, errors } = keepNewestRows(
     rows,
     (row) => `${row.employmentId} ${row.month}`,
     now

@@ -33,6 +33,9 @@ export interface NewWithdrawal extends WithdrawalRow {
   approvedBalance: BalanceAmount;
 }
 
+/** The first page's upper bound. With a bound on every page, the index scan starts at the cursor. */
+const MAX_BIGINT = 2n ** 63n - 1n;
+
 const SELECT_ENTRIES = `
   SELECT ${ENTRY_COLUMNS} FROM ledger_entries entry WHERE withdrawal_id = withdrawal.id ORDER BY id`;
 
@@ -129,7 +132,7 @@ export async function selectWithdrawalPage(
         WHERE employment_id = access.employment_id
           AND ($2::withdrawal_status[] IS NULL OR status = ANY($2))
           AND sequence_number < CASE
-            WHEN $3::uuid IS NULL THEN ${Number.MAX_SAFE_INTEGER}
+            WHEN $3::uuid IS NULL THEN ${MAX_BIGINT}
             ELSE (SELECT sequence_number FROM withdrawals WHERE id = $3)
           END
         ORDER BY sequence_number DESC LIMIT $4

@@ -117,6 +117,7 @@ function buildRow(
     id,
     employmentId: summary.employment.id,
     type: terms.type,
+    // The API gives a bill payment only the statuses processing, paid and failed.
     status: terms.type === 'billPayment' ? 'processing' : 'requested',
     amountCents: terms.amountCents,
     feeCents: terms.feeCents,

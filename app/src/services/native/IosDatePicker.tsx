@@ -1,10 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { formatLocalDate, parseLocalDate } from '@folego/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, SheetModal } from '../../components/ui';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { colors } from '../../theme';
+import { createDateFormatter } from '../../utils/dateFormatter';
 import type { DatePickerProps } from '../deviceServices';
 
 /** The iOS picker is only a view, so the sheet and its buttons are the app's. */
@@ -15,7 +16,8 @@ export function IosDatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const { formatDate } = useDateFormatter();
+  const { t } = useTranslation('ui');
+  const { formatDate } = createDateFormatter(t);
   const [selectedDate, setSelectedDate] = useState(initialDate);
 
   return (

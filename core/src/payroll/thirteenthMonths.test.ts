@@ -1,8 +1,6 @@
 import { buildSummary } from '../../../test/support/summaryFactory';
-import {
-  getNextThirteenthIncrease,
-  listThirteenthMonths,
-} from './thirteenthMonths';
+import { getNextThirteenthIncrease } from '../balances/projections';
+import { listThirteenthMonths } from './thirteenthMonths';
 
 test('each month of a year with a mid-month admission has its state', () => {
   const summary = buildSummary({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { normalizeCpf, normalizePhone } from '../identifiers';
-import { MAX_AMOUNT_CENTS } from '../money';
+import { normalizeCpf, normalizePhone } from './identifiers';
+import { MAX_AMOUNT_CENTS } from './money';
 
 /** A string schema whose output is `normalize(input)`; a null result fails with `message`. */
 export function createNormalizingSchema<Output>(

@@ -1,10 +1,10 @@
 import type { WithdrawalType } from '../agreement';
-import { splitCommissionAdvance } from '../balances/commission';
 import type { EmploymentSummary } from '../employmentSummary';
+import { buildPayment, type UpcomingPayment } from '../payments/payment';
+import { listUpcomingPayments } from '../payments/upcomingPayments';
 import { getNextThirteenthPayroll, getPayrollMonth } from '../payroll/calendar';
 import type { Deduction } from '../payroll/payrollReference';
-import { buildPayment, type UpcomingPayment } from './payment';
-import { listUpcomingPayments } from './upcomingPayments';
+import { splitCommissionAdvance } from './commission';
 
 /** Lists the payments that would deduct a withdrawal made today. Only a commission advance can have several. */
 export function planDeductions(
