@@ -30,13 +30,20 @@ const server = setUpTestServer();
 test('acceptance check 5: Recurring bill due on the 10th is paid, and the next is due on the 10th of next month', async () => {
   await launchPayBill(server, { recurrence: 'monthly' });
   await pressButton(CONFIRM_LABEL);
-  await expectText(PAID_HEADLINE);
-
+  await screen.findByText(PAID_HEADLINE);
   await pressButton('Voltar ao início');
-  await expectText('R$ 356,73');
   await openTab('Contas');
+
   await expectText('vence em 10/10 · mensal');
   await expectText('vencimento 10/09 · paga pelo Fôlego');
+});
+
+test("a payment of R$ 143,27 lowers Home's balance to R$ 356,73", async () => {
+  await launchPayBill(server);
+  await pressButton(CONFIRM_LABEL);
+  await screen.findByText(PAID_HEADLINE);
+  await pressButton('Voltar ao início');
+  await expectText('R$ 356,73');
 });
 
 test('Pay Bill shows the balance source and no fee', async () => {
@@ -90,13 +97,13 @@ test('going offline disables confirmation', async () => {
   expect(queryConfirmButton()).toBeDisabled();
 });
 
-test('without billPay there is no payment button, and the line can be copied', async () => {
-  const { app } = await launchPayBill(
-    server,
-    { boletoLine: LINE_143 },
-    { agreement: { benefits: ['salary'] } }
-  );
+test('without billPay there is no payment button', async () => {
+  await launchPayBill(server, {}, { agreement: { benefits: ['salary'] } });
   expect(queryConfirmButton()).toBeNull();
+});
+
+test('"Copiar código" writes the line to the clipboard', async () => {
+  const { app } = await launchPayBill(server, { boletoLine: LINE_143 });
   await pressLink('Copiar código');
   await expectText('Código copiado');
   expect(app.device.clipboardText).toBe(LINE_143);

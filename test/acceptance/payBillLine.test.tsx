@@ -33,10 +33,15 @@ test('a bill with no line has confirmation disabled', async () => {
   expect(queryConfirmButton()).toBeDisabled();
 });
 
-test('a line entered at payment time replaces the saved amount, with a warning', async () => {
+test('an entered line whose amount differs from the saved one shows a warning', async () => {
+  await launchPayBill(server, { boletoLine: null });
+  await fillField(LINE_LABEL, LINE_300);
+  await expectText(/com R\$ 143,27, mas o boleto é de R\$ 300,00/);
+});
+
+test('an entered line is paid at its own amount', async () => {
   const { app, employee } = await launchPayBill(server, { boletoLine: null });
   await fillField(LINE_LABEL, generateUniqueLine(LINE_300));
-  await expectText(/com R\$ 143,27, mas o boleto é de R\$ 300,00/);
 
   await pressButton(CONFIRM_LABEL);
 

@@ -84,10 +84,15 @@ describe('an accepted payment', () => {
     expect((await payBill(employee, smallBill)).status).toBe('paid');
   });
 
-  test('is returned again for a repeated key, and paid once', async () => {
+  test('is returned again for a repeated key', async () => {
     const payment = await payBill(employee, bill);
     const { body } = await requestBillPayment(employee, bill, {}, payment.id);
     expect(body).toEqual(payment);
+  });
+
+  test('has one gateway order after a repeated key', async () => {
+    const payment = await payBill(employee, bill);
+    await requireSuccess(requestBillPayment(employee, bill, {}, payment.id));
     expect(findGatewayOrders(payment)).toHaveLength(1);
   });
 

@@ -37,8 +37,11 @@ describe('a rejected payment', () => {
     payment = await createRejectedPayment();
   });
 
-  test('reopens the bill, with no successor, and releases the balance', async () => {
+  test('leaves the list of bills as it was', async () => {
     expect(await listBills(employee)).toEqual([bill]);
+  });
+
+  test('releases the balance', async () => {
     expect((await employee.getBalance()).availableCents).toBe(50000);
   });
 
