@@ -12,7 +12,7 @@ import {
   type ClosedRun,
   type OpenRunRequest,
 } from '@folego/core/provider';
-import { devEndpoints, type PaydayResult } from '../server/devEndpoints';
+import { devEndpoints, type PaydayResult } from '../devEndpoints';
 import { PROVIDER_API_KEY } from '../settings';
 import {
   DEMO_EMPLOYERS,

@@ -4,7 +4,7 @@ import {
   type QuizAnswers,
 } from '@folego/core';
 import { providerEndpoints } from '@folego/core/provider';
-import { devEndpoints } from '../server/devEndpoints';
+import { devEndpoints } from '../devEndpoints';
 import { PROVIDER_API_KEY } from '../settings';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { DEMO_BILLS } from './bills';

@@ -8,7 +8,7 @@ import { buildLoopbackUrl, PROVIDER_API_KEY } from '../settings';
 import type { AdjustableClock } from '../standIns/adjustableClock';
 import type { PaymentGatewayStandIn } from '../standIns/paymentGateway';
 import type { SmsGatewayStandIn } from '../standIns/smsGateway';
-import { devEndpoints } from './devEndpoints';
+import { devEndpoints } from '../devEndpoints';
 import { returnLastPayout } from './payoutReturn';
 import { refreshPayrollData } from './payrollRefresh';
 

@@ -1,8 +1,9 @@
+import { getNetPayout } from '@folego/core';
 import { providerEndpoints } from '@folego/core/provider';
 import type { Pool } from 'pg';
 import { createHttpClient } from '../demo/httpClient';
 import { PROVIDER_API_KEY } from '../settings';
-import type { ReturnedPayout } from './devEndpoints';
+import type { ReturnedPayout } from '../devEndpoints';
 
 /** Reverses the latest payment that is still paid, as the provider would. Returns null if there is none. */
 export async function returnLastPayout(
@@ -12,16 +13,18 @@ export async function returnLastPayout(
   const { rows } = await pool.query<{
     id: string;
     employerId: string;
-    netCents: number;
+    amountCents: number;
+    feeCents: number;
   }>(
-    `SELECT withdrawals.id, external_id AS "employerId", amount_cents - fee_cents AS "netCents"
+    `SELECT withdrawals.id, external_id AS "employerId", amount_cents AS "amountCents", fee_cents AS "feeCents"
      FROM withdrawals JOIN employers ON employers.id = employer_id
      WHERE status IN ('paid', 'repaid')
      ORDER BY sequence_number DESC LIMIT 1`
   );
   if (!rows[0]) return null;
 
-  const { id, employerId, netCents } = rows[0];
+  const { id, employerId, amountCents, feeCents } = rows[0];
+  const netCents = getNetPayout(amountCents, feeCents);
   const provider = createHttpClient(serverUrl, PROVIDER_API_KEY);
   const { employeeName } = await provider.callEndpoint(
     providerEndpoints.reverseWithdrawal,

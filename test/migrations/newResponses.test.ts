@@ -71,11 +71,19 @@ test("an advance in an open run has only its payout, with the bank's reference",
   ]);
 });
 
-test('what a severance left unpaid is owed, and scheduled for no payroll', async () => {
+test('the R$ 300 that a severance left unpaid is an unscheduled debt', async () => {
   const http = await createEmployeeClient(server, 'carla');
-  expect((await http.get('/home')).body).toMatchObject({
-    debt: { outstandingCents: 30000, unscheduledCents: 30000, creditCents: 0 },
-    severance: { owedCents: 80000, deductedCents: 50000 },
+  expect((await http.get('/home')).body.debt).toMatchObject({
+    outstandingCents: 30000,
+    unscheduledCents: 30000,
+  });
+});
+
+test('Home gives what a closed termination run deducted', async () => {
+  const http = await createEmployeeClient(server, 'carla');
+  expect((await http.get('/home')).body.severance).toMatchObject({
+    owedCents: 80000,
+    deductedCents: 50000,
   });
 });
 

@@ -9,7 +9,7 @@ import { getDemoDate } from '../../demo/timeZone';
 import type { DeviceStandIn } from '../../standIns/device';
 import { CopyButton } from './CopyButton';
 import { Section } from './Section';
-import { useServerState } from './useServerState';
+import { useServerState } from './hooks/useServerState';
 
 interface BoletoSectionProps {
   camera?: DeviceStandIn['camera'];

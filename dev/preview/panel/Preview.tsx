@@ -5,7 +5,7 @@ import { NotificationSection } from './NotificationSection';
 import { Section } from './Section';
 import { ServerSection } from './ServerSection';
 import { SmsSection } from './SmsSection';
-import { usePhone } from './usePhone';
+import { usePhone } from './hooks/usePhone';
 
 export function Preview() {
   const { frameRef, device, settings, updateSettings, restartApp } = usePhone();

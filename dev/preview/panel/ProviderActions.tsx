@@ -1,6 +1,6 @@
 import { formatMoney } from '@folego/core';
 import { useMutation } from '@tanstack/react-query';
-import { devEndpoints } from '../../server/devEndpoints';
+import { devEndpoints } from '../../devEndpoints';
 import { devApi } from './devApi';
 
 async function returnLastPayout(): Promise<string> {

@@ -1,11 +1,11 @@
 import { DEMO_TIME_ZONE } from '../../demo/timeZone';
-import { devEndpoints } from '../../server/devEndpoints';
+import { devEndpoints } from '../../devEndpoints';
 import type { PaymentMode } from '../../standIns/paymentModes';
 import { devApi } from './devApi';
 import { ProviderActions } from './ProviderActions';
 import { Section } from './Section';
 import { SelectRow } from './SelectRow';
-import { useServerState } from './useServerState';
+import { useServerState } from './hooks/useServerState';
 
 const PAYMENT_MODE_LABELS: Record<PaymentMode, string> = {
   accepting: 'Accepting',

@@ -1,7 +1,7 @@
 import { formatPhone } from '@folego/core';
 import { useQuery } from '@tanstack/react-query';
 import { findSmsCode } from '../../demo/smsCode';
-import { devEndpoints } from '../../server/devEndpoints';
+import { devEndpoints } from '../../devEndpoints';
 import { CopyButton } from './CopyButton';
 import { devApi } from './devApi';
 import { Section } from './Section';

@@ -4,7 +4,7 @@ import {
   type EndpointTable,
 } from '@folego/core';
 import { z } from 'zod';
-import { PAYMENT_MODES } from '../standIns/paymentModes';
+import { PAYMENT_MODES } from './standIns/paymentModes';
 
 const clockSchema = z.object({ now: timestampSchema });
 const paymentModeSchema = z.object({ mode: z.enum(PAYMENT_MODES) });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { devEndpoints } from '../../server/devEndpoints';
-import { devApi } from './devApi';
+import { devEndpoints } from '../../../devEndpoints';
+import { devApi } from '../devApi';
 
 export function useServerState() {
   return useQuery({

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import type { DeviceStandIn } from '../../standIns/device';
+import type { DeviceStandIn } from '../../../standIns/device';
 import {
   readDeviceSettings,
   writeDeviceSettings,
   type DeviceSettings,
-} from '../deviceSettings';
+} from '../../deviceSettings';
 
 const POLL_INTERVAL_MS = 250;
 
