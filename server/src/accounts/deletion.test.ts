@@ -12,6 +12,7 @@ import {
 import { createAccount } from '../../../test/support/factories';
 import { requireSuccess } from '../../../test/support/httpClient';
 import { setUpTestServer } from '../../../test/support/testServer';
+import { waitForLockWaiter } from '../../../test/support/waitForLockWaiter';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { runInTransaction } from '../database/pool';
 
@@ -112,12 +113,7 @@ test('a deletion that waits for a ledger write holds no lock on the bill that th
       [billPayment.id]
     );
     deletion = employee.http.delete('/account').then(({ status }) => status);
-    await waitUntil(async () => {
-      const { rowCount } = await server.pool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-      );
-      return rowCount > 0;
-    });
+    await waitForLockWaiter(server);
     await client.query('SELECT FROM bills WHERE id = $1 FOR KEY SHARE NOWAIT', [
       paidBill.id,
     ]);
@@ -183,6 +179,19 @@ test.each([
     ).toEqual([]);
   }
 );
+
+test("the old account's deletion does not deadlock with the new account's link", async () => {
+  const { http } = await changePhone(server, employee);
+  server.clock.setTime('2027-09-12T12:00:00Z');
+
+  const [deletion, link] = await Promise.all([
+    employee.http.delete('/account'),
+    http.post('/employment/link', { employmentId: employee.employmentId }),
+  ]);
+
+  expect(link.status).toBe(204);
+  expect([204, 401]).toContain(deletion.status);
+});
 
 test('a deletion after a phone change leaves the old number in no table', async () => {
   const account = await linkWithPhone(server, employee);
