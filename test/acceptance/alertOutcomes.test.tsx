@@ -127,6 +127,7 @@ describe('a reversal with payment alerts off', () => {
 
   test('is still on Home after a restart', async () => {
     await app.restartApp();
+    await screen.findByText('Olá, Ana');
 
     await expectText(RETURN_BANNER);
   });

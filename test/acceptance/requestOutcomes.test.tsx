@@ -135,6 +135,7 @@ describe('on Home', () => {
   test('an unseen rejection survives a restart', async () => {
     await settleAdvance(FAILED_ADVANCE);
     await app.restartApp();
+    await screen.findByText('Olá, Ana');
 
     await expectText(FAILURE_BANNER);
   });
@@ -163,6 +164,7 @@ test('an outcome that arrives behind the lock is still on Home after a restart',
   });
   app.device.authenticationResult = 'success';
   await app.restartApp();
+  await screen.findByText('Olá, Ana');
 
   await expectText(FAILURE_BANNER);
 });
