@@ -27,8 +27,8 @@ import { registerSupportRoutes } from './support/routes';
 import { registerWithdrawalRoutes } from './withdrawals/routes';
 
 export interface HttpSettings {
-  /** One key, or several separated by commas. */
-  providerApiKey: string;
+  /** One key, or several separated by commas. Without one, no provider request is authenticated. */
+  providerApiKey?: string;
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
   /** The APIs to serve. The default is both. */

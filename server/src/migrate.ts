@@ -1,10 +1,10 @@
 import { migrateDatabase } from './database/migrate';
 import { exitWithError } from './exitWithError';
 import { createLogger } from './logger';
-import { migrationSettingsSchema, parseSettings } from './settings';
+import { parseMigrationSettings } from './settings';
 
 async function runMigrations(): Promise<void> {
-  const { DATABASE_URL } = parseSettings(migrationSettingsSchema, process.env);
+  const { DATABASE_URL } = parseMigrationSettings(process.env);
   await migrateDatabase(DATABASE_URL, createLogger());
 }
 

@@ -8,11 +8,7 @@ import { createHttpPaymentGateway } from './gateways/paymentGateway';
 import { createHttpSmsGateway } from './gateways/smsGateway';
 import { startHttpServer, type RunningServer } from './http/httpServer';
 import { createLogger } from './logger';
-import {
-  parseSettings,
-  serverSettingsSchema,
-  type ServerSettings,
-} from './settings';
+import { parseServerSettings, type ServerSettings } from './settings';
 import { startServer } from './startServer';
 
 /** Inside the 30 s that docs/deployment.md asks a supervisor to allow. */
@@ -23,7 +19,7 @@ export async function runServer(
   environment: NodeJS.ProcessEnv,
   clock: Clock
 ): Promise<void> {
-  const settings = parseSettings(serverSettingsSchema, environment);
+  const settings = parseServerSettings(environment);
   const logger = createLogger(settings.LOG_LEVEL);
   if (settings.MIGRATE_ON_START)
     await migrateDatabase(settings.DATABASE_URL, logger);
@@ -65,9 +61,10 @@ function createContext(
       logger,
       settings.DATABASE_POOL_SIZE
     ),
+    // Only the workers call it, and their role requires both settings.
     paymentGateway: createHttpPaymentGateway({
-      url: settings.PAYMENT_GATEWAY_URL,
-      apiKey: settings.PAYMENT_GATEWAY_API_KEY,
+      url: settings.PAYMENT_GATEWAY_URL ?? '',
+      apiKey: settings.PAYMENT_GATEWAY_API_KEY ?? '',
     }),
     smsGateway: createHttpSmsGateway({
       url: settings.SMS_GATEWAY_URL,

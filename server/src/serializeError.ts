@@ -19,7 +19,7 @@ const NUMBER_OR_EMAIL = /\S*(\d{3}|@)\S*/g;
 export function serializeError(error: Error & Record<string, unknown>): object {
   return {
     name: error.name,
-    message: isMessageLogged(error) ? redactValues(error.message) : undefined,
+    message: getSafeMessage(error),
     code: error.code,
     gatewayStatus: error.gatewayStatus,
     constraint: error.constraint,
@@ -30,10 +30,10 @@ export function serializeError(error: Error & Record<string, unknown>): object {
   };
 }
 
-function isMessageLogged(error: Error): boolean {
-  return (
-    PROGRAMMING_ERROR_NAMES.includes(error.name) || isConnectionFailure(error)
-  );
+function getSafeMessage(error: Error): string | undefined {
+  if (PROGRAMMING_ERROR_NAMES.includes(error.name))
+    return redactValues(error.message);
+  return isConnectionFailure(error) ? error.message : undefined;
 }
 
 function redactValues(message: string): string {

@@ -5,9 +5,11 @@ import { splitApiKeys } from './http/authentication';
 import { API_NAMES } from './http/routeRegistry';
 
 const SERVER_ROLES = [...API_NAMES, 'workers'] as const;
+type ServerRole = (typeof SERVER_ROLES)[number];
+
 const MIN_API_KEY_LENGTH = 32;
 
-const requiredText = z.string('is missing').trim().min(1, 'is missing');
+const requiredText = z.string('is missing').trim();
 const requiredInteger = requiredText
   .regex(/^\d+$/, 'must be a non-negative integer')
   .transform(Number);
@@ -23,7 +25,8 @@ const gatewayUrl = requiredText.pipe(
 
 const serverRoles = requiredText
   .transform((text) => text.split(/\s*,\s*/))
-  .pipe(z.array(z.enum(SERVER_ROLES)));
+  .pipe(z.array(z.enum(SERVER_ROLES)))
+  .default([...SERVER_ROLES]);
 const apiKeys = requiredText.pipe(
   z
     .string()
@@ -38,15 +41,15 @@ const apiKeys = requiredText.pipe(
     )
 );
 
-export const migrationSettingsSchema = z.object({ DATABASE_URL: requiredText });
+const migrationSettingsSchema = z.object({ DATABASE_URL: requiredText });
 
-export const serverSettingsSchema = migrationSettingsSchema.extend({
+const serverSettingsSchema = migrationSettingsSchema.extend({
   DATABASE_POOL_SIZE: requiredInteger
     .pipe(z.int().min(2))
     .default(DEFAULT_POOL_SIZE),
   HOST: requiredText.default('0.0.0.0'),
   PORT: port.default(3000),
-  SERVER_ROLES: serverRoles.default([...SERVER_ROLES]),
+  SERVER_ROLES: serverRoles,
   MIGRATE_ON_START: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   METRICS_HOST: requiredText.default('127.0.0.1'),
@@ -55,21 +58,43 @@ export const serverSettingsSchema = migrationSettingsSchema.extend({
   MIN_APP_VERSION: appVersionSchema.optional(),
   // No default: a wrong count either merges all clients into one rate limit or lets them forge addresses.
   TRUSTED_PROXY_COUNT: requiredInteger,
-  PROVIDER_API_KEY: apiKeys,
-  PAYMENT_GATEWAY_URL: gatewayUrl,
-  PAYMENT_GATEWAY_API_KEY: requiredText,
   SMS_GATEWAY_URL: gatewayUrl,
   SMS_GATEWAY_API_KEY: requiredText,
 });
 
-export type ServerSettings = z.infer<typeof serverSettingsSchema>;
+export type ServerSettings = ReturnType<typeof parseServerSettings>;
 
-/** Throws one error that names every missing or invalid variable. */
-export function parseSettings<Settings>(
+export function parseMigrationSettings(environment: NodeJS.ProcessEnv) {
+  return parseSettings(migrationSettingsSchema, environment);
+}
+
+/** The keys that can move money are required only by the role that uses them. */
+export function parseServerSettings(environment: NodeJS.ProcessEnv) {
+  const { SERVER_ROLES: roles } = parseSettings(
+    serverSettingsSchema.pick({ SERVER_ROLES: true }),
+    environment
+  );
+  const requireForRole = (role: ServerRole, schema: z.ZodType<string>) =>
+    roles.includes(role) ? schema : schema.optional();
+  return parseSettings(
+    serverSettingsSchema.extend({
+      PROVIDER_API_KEY: requireForRole('provider-api', apiKeys),
+      PAYMENT_GATEWAY_URL: requireForRole('workers', gatewayUrl),
+      PAYMENT_GATEWAY_API_KEY: requireForRole('workers', requiredText),
+    }),
+    environment
+  );
+}
+
+/** Throws one error that names every missing or invalid variable. A blank one counts as unset. */
+function parseSettings<Settings>(
   schema: z.ZodType<Settings>,
   environment: NodeJS.ProcessEnv
 ): Settings {
-  const result = schema.safeParse(environment);
+  const entries = Object.entries(environment).filter(([, value]) =>
+    value?.trim()
+  );
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (result.success) return result.data;
   const lines = result.error.issues.map(
     ({ path, message }) => `  ${String(path[0])}: ${message}`

@@ -14,9 +14,9 @@ function startServer(settingOverrides) {
 /** Maps each series, written with its labels, to its value. */
 async function readMetrics(server) {
   const [, port] = server.output.match(/"metricsPort":(\d+)/);
-  const { text } = await createHttpClient(`http://127.0.0.1:${port}`).get(
-    '/metrics'
-  );
+  const { text } = await createHttpClient(`http://127.0.0.1:${port}`)
+    .get('/metrics')
+    .timeout(10_000);
   return Object.fromEntries(
     [...text.matchAll(/^(\w\S*) (\S+)$/gm)].map(([, series, value]) => [
       series,
@@ -43,6 +43,24 @@ test('request durations are labelled by route pattern', async () => {
     'folego_http_request_duration_seconds_count{method="GET",route="/advances/:id",status="401"}': 2,
     'folego_http_request_duration_seconds_count{method="GET",route="unmatched",status="404"}': 1,
   });
+});
+
+test('a request whose client gave up is counted as aborted', async () => {
+  const server = await startServer();
+  const series =
+    'folego_http_request_duration_seconds_count{method="POST",route="/auth/login",status="aborted"}';
+
+  // The announced body never arrives.
+  await createHttpClient(server.url)
+    .post('/auth/login')
+    .type('json')
+    .set('Content-Length', '2')
+    .timeout(500)
+    .catch(() => {});
+
+  expect(await waitUntil(async () => (await readMetrics(server))[series])).toBe(
+    1
+  );
 });
 
 test.each(['advances', 'boletos', 'sms'])(
@@ -116,4 +134,19 @@ test('with the database unreachable, only its own gauges are NaN', async () => {
   const metrics = await readMetrics(server);
   expect(metrics.folego_payment_queue_depth).toBeNaN();
   expect(metrics.process_resident_memory_bytes).toBeGreaterThan(0);
+});
+
+test("with the database silent, a scrape answers within Prometheus' default timeout", async () => {
+  const proxy = await startDatabaseProxy(environment.settings.DATABASE_URL);
+  const server = await startServer({
+    DATABASE_URL: proxy.databaseUrl,
+    SERVER_ROLES: 'employee-api',
+  });
+  // Opens the connection that the next scrape uses.
+  await readMetrics(server);
+
+  proxy.silenceConnections();
+  const metrics = await readMetrics(server).finally(proxy.stop);
+
+  expect(metrics.folego_payment_queue_depth).toBeNaN();
 });

@@ -23,6 +23,17 @@ test.each([
   }
 );
 
+test('the employee API starts without the provider and payment settings', async () => {
+  const { url } = await environment.startServer({
+    SERVER_ROLES: 'employee-api',
+    PROVIDER_API_KEY: undefined,
+    PAYMENT_GATEWAY_URL: undefined,
+    PAYMENT_GATEWAY_API_KEY: undefined,
+  });
+
+  expect((await createHttpClient(url).get('/health')).status).toBe(204);
+});
+
 describe('an advance accepted by a process without the workers role', () => {
   let employee, advance;
 

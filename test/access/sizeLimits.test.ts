@@ -1,6 +1,10 @@
 import { employeeEndpoints } from '@folego/core';
 import { providerEndpoints } from '@folego/core/provider';
-import { createAccount, createEmployee } from '../support/factories';
+import {
+  createAccount,
+  createEmployee,
+  createEmployer,
+} from '../support/factories';
 import { PROVIDER_API_KEY, setUpTestServer } from '../support/testServer';
 import { sendEndpointRequest } from './endpointRequest';
 
@@ -84,6 +88,30 @@ test.each([
     413,
     'The request body exceeds 1000000 JSON values',
   ]);
+});
+
+test('a refusal of 1,001 unknown employments lists 1,000', async () => {
+  const employer = await createEmployer(server);
+
+  const { body } = await employer.openRun('run', {
+    kind: 'termination',
+    month: '2027-09',
+    employmentIds: Array.from({ length: 1001 }, (_, index) => String(index)),
+  });
+
+  expect(body.errors).toHaveLength(1000);
+});
+
+test('a reason that quotes a long unknown field is cut at 500 characters', async () => {
+  const employer = await createEmployer(server);
+
+  const { body } = await employer.openRun('run', {
+    kind: 'monthly',
+    month: '2027-09',
+    ['a'.repeat(10_000)]: 1,
+  });
+
+  expect(body.errors[0].reason).toHaveLength(500);
 });
 
 test.each([

@@ -68,7 +68,7 @@ describe('after 2,400 advances on two servers under faults', () => {
     ).toEqual([]);
   });
 
-  test('the gateway paid each paid advance once, net of the fee, and nothing else', () => {
+  test("the gateway's payments are exactly the paid advances, net of the fee", () => {
     const expectedPayments = filterRows('paid').map(
       ({ id, amountCents, reference }) => ({
         id,
@@ -81,7 +81,7 @@ describe('after 2,400 advances on two servers under faults', () => {
     );
   });
 
-  test("the ledger has one payout for each of the gateway's payments, and no other entry", async () => {
+  test("the ledger's entries are exactly the gateway's payments", async () => {
     const entries = await listLedgerEntries();
 
     expect(

@@ -13,9 +13,9 @@ beforeEach(async () => {
 });
 
 /** Returns a batch request once the server has received its headers. */
-async function startUpload(headers) {
+async function startUpload(employerId, headers) {
   const request = sendRequest(
-    `${server.url}/provider/employers/${employer.id}/employments`,
+    `${server.url}/provider/employers/${employerId}/employments`,
     {
       method: 'PUT',
       headers: {
@@ -31,7 +31,7 @@ async function startUpload(headers) {
 }
 
 test('on SIGTERM during an upload that never ends, the server exits with 0', async () => {
-  const request = await startUpload();
+  const request = await startUpload(employer.id);
   // One byte a second avoids the upload's idle timeout. The server's own deadline exits with 1.
   const interval = setInterval(() => request.write(' '), 1000);
 
@@ -41,16 +41,25 @@ test('on SIGTERM during an upload that never ends, the server exits with 0', asy
   expect(exitStatus).toEqual({ exitCode: 0, signal: null });
 });
 
-test("a stalled upload delays the employer's next write by under 30 s", async () => {
-  await startUpload();
+test("a stalled upload delays the employer's next batch by under 30 s", async () => {
+  await startUpload(employer.id);
 
-  expect((await employer.putAgreement().timeout(30_000)).ok).toBe(true);
+  expect((await employer.putWorkDays([]).timeout(30_000)).ok).toBe(true);
 });
 
-test("an aborted gzip upload does not block the employer's next write", async () => {
-  const request = await startUpload({ 'Content-Encoding': 'gzip' });
+test("an aborted gzip upload does not block the employer's next batch", async () => {
+  const request = await startUpload(employer.id, {
+    'Content-Encoding': 'gzip',
+  });
 
   request.destroy();
 
-  expect((await employer.putAgreement().timeout(10_000)).ok).toBe(true);
+  expect((await employer.putWorkDays([]).timeout(10_000)).ok).toBe(true);
+});
+
+test("stalled uploads of six employers do not delay another employer's batch", async () => {
+  for (let index = 0; index < 6; index += 1)
+    await startUpload(`other-${index}`);
+
+  expect((await employer.putWorkDays([]).timeout(10_000)).ok).toBe(true);
 });

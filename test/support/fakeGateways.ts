@@ -28,7 +28,8 @@ export async function startFakeGateways() {
  *
  * A test replaces `chooseBehavior(order, request)`, which may be async, to inject faults with:
  * - `outcome`: 'paid' (default), 'rejected', or 'pending' to leave the order undecided.
- * - `delivery`: 'response' (default), 'serverError', 'disconnect', or 'timeout' to never respond.
+ * - `delivery`: 'response' (default), 'serverError', 'disconnect', 'stalledBody', or 'timeout' to
+ *   never respond.
  */
 async function startFakePaymentGateway() {
   const outcomeByKey = new Map();
@@ -68,6 +69,7 @@ async function startFakePaymentGateway() {
     );
     if (delivery === 'response') response.end(JSON.stringify(body));
     if (delivery === 'serverError') response.writeHead(500).end();
+    if (delivery === 'stalledBody') response.write('{"status":');
     if (delivery === 'disconnect') response.destroy();
   }
 

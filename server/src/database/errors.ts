@@ -1,6 +1,5 @@
 import { DatabaseError } from 'pg';
 
-const UNIQUE_VIOLATION = '23505';
 /** Connection, authorization, missing database, deadlock, resource, timeout and shutdown SQLSTATEs. */
 const UNAVAILABLE_SQLSTATE = /^(08|25P03|28|3D|40P01|53|55|57)/;
 const SOCKET_ERROR_CODE =
@@ -8,10 +7,6 @@ const SOCKET_ERROR_CODE =
 /** pg gives its own connection errors no code. */
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
-
-export function isUniqueViolation(error: unknown): error is DatabaseError {
-  return error instanceof DatabaseError && error.code === UNIQUE_VIOLATION;
-}
 
 /** A request can outlive the account that authenticated it. */
 export function isDeletedAccountReference(error: unknown): boolean {

@@ -1,4 +1,10 @@
-import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
+import {
+  Pool,
+  TypeOverrides,
+  types,
+  type PoolClient,
+  type QueryResultRow,
+} from 'pg';
 import type { Logger } from 'pino';
 import { isConnectionFailure } from './errors';
 
@@ -8,6 +14,8 @@ export const LOCK_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
 /** PostgreSQL would have reported its own timeout by now, so the connection is dead. */
 const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2_000;
+/** With the wait for a connection, still under Prometheus' default scrape timeout of 10 s. */
+const MONITORING_TIMEOUT_MS = 3_000;
 
 /** The pool, or the client of an open transaction. */
 export type Queryable = Pick<PoolClient, 'query'>;
@@ -43,6 +51,16 @@ export function createPool(
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** For a health check or a metrics scrape, whose caller does not wait for the pool's own timeout. */
+export function runMonitoringQuery<Row extends QueryResultRow>(
+  pool: Pool,
+  text: string,
+  values?: unknown[]
+) {
+  const query = { text, values, query_timeout: MONITORING_TIMEOUT_MS };
+  return pool.query<Row>(query);
 }
 
 export async function runInTransaction<Result>(

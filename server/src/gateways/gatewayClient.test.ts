@@ -30,3 +30,11 @@ test('a 500 is refused without waiting for its body', async () => {
     postToServer((_request, response) => response.writeHead(500).write('a'))
   ).rejects.toThrow('The gateway responded with status 500');
 });
+
+test('a redirect is not followed', async () => {
+  await expect(
+    postToServer((_request, response) =>
+      response.writeHead(307, { Location: '/other' }).end()
+    )
+  ).rejects.toThrow('The gateway responded with status 307');
+});

@@ -36,7 +36,8 @@ export async function postToGateway(
       'Content-Type': 'application/json',
     },
     body: JSON.stringify(body),
-    redirect: 'error',
+    // With 'error', Node 20's fetch does not abort a response body that has stalled.
+    redirect: 'manual',
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   });
   if (response.ok) return readResponseText(response);

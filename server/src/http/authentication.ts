@@ -19,9 +19,10 @@ export function splitApiKeys(commaSeparatedKeys: string): string[] {
 
 /** Returns a function that throws unless its token is one of the keys. */
 export function createProviderAuthenticator(
-  commaSeparatedKeys: string
+  commaSeparatedKeys: string | undefined
 ): (token: string) => void {
-  const keyHashes = splitApiKeys(commaSeparatedKeys).map(computeSha256);
+  const keys = commaSeparatedKeys ? splitApiKeys(commaSeparatedKeys) : [];
+  const keyHashes = keys.map(computeSha256);
   return (token) => {
     const tokenHash = computeSha256(token);
     if (keyHashes.some((keyHash) => timingSafeEqual(keyHash, tokenHash)))

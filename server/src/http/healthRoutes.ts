@@ -1,6 +1,7 @@
 import { healthEndpoints } from '@folego/core';
 import type { Express } from 'express';
 import type { ServerContext } from '../context';
+import { runMonitoringQuery } from '../database/pool';
 
 export function registerHealthRoutes(
   app: Express,
@@ -8,7 +9,7 @@ export function registerHealthRoutes(
 ): void {
   const { getHealth, getLiveness } = healthEndpoints;
   app.get(getHealth.path, async (_request, response) => {
-    await pool.query('SELECT 1');
+    await runMonitoringQuery(pool, 'SELECT 1');
     response.status(getHealth.status).end();
   });
   app.get(getLiveness.path, (_request, response) => {

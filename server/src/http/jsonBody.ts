@@ -1,3 +1,4 @@
+import type { Endpoint } from '@folego/core';
 import express, { type Request, type Response } from 'express';
 import { ApiError } from '../errors/apiError';
 
@@ -7,38 +8,47 @@ const UPLOAD_IDLE_TIMEOUT_MS = 15_000;
 /** The largest valid body, a close with 100,000 results, has 400,000 values. */
 const MAX_VALUE_COUNT = 1_000_000;
 /** Every JSON value but the outermost follows one of these. */
-const VALUE_DELIMITERS = Buffer.from('[{,');
+const VALUE_DELIMITERS = ['[', '{', ','];
 
-/** Resolves to undefined if the request has no JSON body. */
-export async function readJsonBody(
+/** Stores the text of a JSON body in `request.body`, if the endpoint takes one. */
+export async function receiveBody(
+  { body, bodyLimit = DEFAULT_BODY_LIMIT }: Endpoint,
   request: Request,
-  response: Response,
-  limit = DEFAULT_BODY_LIMIT
-): Promise<unknown> {
-  const parseBody = express.json({
-    limit,
-    verify: (_request, _response, bytes) => assertValueCountInLimit(bytes),
-  });
+  response: Response
+): Promise<void> {
+  if (!body) return;
+  const readText = express.text({ type: 'json', limit: bodyLimit });
   request.socket.setTimeout(UPLOAD_IDLE_TIMEOUT_MS);
   await new Promise<void>((resolve, reject) => {
-    parseBody(request, response, (error) =>
-      error ? reject(error) : resolve()
-    );
-    // The parser never calls back when a compressed upload is aborted.
+    readText(request, response, (error) => (error ? reject(error) : resolve()));
+    // readText never calls back when a compressed upload is aborted.
     response.once('close', resolve);
   });
   request.socket.setTimeout(0);
-  return request.body;
+}
+
+/** Returns undefined for a missing or empty body. */
+export function parseJsonBody(text: string | undefined): unknown {
+  if (!text) return undefined;
+  assertValueCountInLimit(text);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new ApiError(
+      'VALIDATION_FAILED',
+      `body: is not JSON: ${(error as Error).message}`
+    );
+  }
 }
 
 /** A byte limit alone does not bound memory: `JSON.parse` turns each `[` into a 50-byte array. */
-function assertValueCountInLimit(bytes: Buffer): void {
+function assertValueCountInLimit(text: string): void {
   let valueCount = 0;
   for (const delimiter of VALUE_DELIMITERS) {
-    let index = bytes.indexOf(delimiter);
+    let index = text.indexOf(delimiter);
     while (index !== -1 && valueCount <= MAX_VALUE_COUNT) {
       valueCount += 1;
-      index = bytes.indexOf(delimiter, index + 1);
+      index = text.indexOf(delimiter, index + 1);
     }
   }
   if (valueCount <= MAX_VALUE_COUNT) return;

@@ -1,52 +1,70 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { providerEndpoints } from '@folego/core/provider';
 import { createProviderQueue } from './providerQueue';
 
-let runInQueue, startedTasks;
+let queue, startedTasks;
 
 beforeEach(() => {
-  runInQueue = createProviderQueue({ options: { max: 6 } });
+  queue = createProviderQueue({ options: { max: 6 } });
   startedTasks = new Map();
 });
 
-/** Queues one task for each name, such as "PUT a 1": the method, the employer and a label. */
+/** Queues one task for each name, such as "putWorkDays a 1": the endpoint, the employer and a label. */
 function queueTasks(...names) {
   for (const name of names) {
-    const [method, employerId] = name.split(' ');
+    const [endpointName, employerId] = name.split(' ');
+    const endpoint = providerEndpoints[endpointName];
     const task = () =>
       new Promise((resolve, reject) =>
         startedTasks.set(name, { resolve, reject })
       );
-    runInQueue({ method, params: { employerId } }, task).catch(() => {});
+    queue
+      .runInEmployerOrder(endpoint, employerId, () =>
+        queue.runOnPoolShare(endpoint, task)
+      )
+      .catch(() => {});
   }
   return flushPromises();
 }
 
-const listStartedTasks = () => [...startedTasks.keys()];
+test.each([
+  ['putWorkDays a', 'closePayrollRun a', false],
+  ['putWorkDays a', 'putWorkDays b', true],
+  ['putWorkDays a', 'blockEmployment a', true],
+  ['putWorkDays a', 'getLedger a', true],
+  ['putAdjustment a', 'reverseWithdrawal a', false],
+])('while %s runs, %s starts: %s', async (first, second, expectedIsStarted) => {
+  await queueTasks(first, second);
 
-test("a write delays only its own employer's writes", async () => {
-  await queueTasks('PUT a 1', 'PUT a 2', 'DELETE a 3', 'GET a', 'PUT b');
-
-  expect(listStartedTasks().sort()).toEqual(['GET a', 'PUT a 1', 'PUT b']);
+  expect(startedTasks.has(second)).toBe(expectedIsStarted);
 });
+
+test.each([
+  ['putWorkDays', 'putWorkDays c', false],
+  ['putWorkDays', 'blockEmployment c', true],
+  ['putWorkDays', 'searchEmployments', true],
+  ['getLedger', 'getLedger c', false],
+])(
+  'while two of %s use a third of the pool, %s starts: %s',
+  async (endpointName, third, expectedIsStarted) => {
+    await queueTasks(`${endpointName} a`, `${endpointName} b`, third);
+
+    expect(startedTasks.has(third)).toBe(expectedIsStarted);
+  }
+);
 
 test.each(['resolve', 'reject'])(
   "after a write's promise gets %s, only the oldest waiting write starts",
   async (settle) => {
-    await queueTasks('PUT a 1', 'PUT a 2');
+    await queueTasks('putWorkDays a 1', 'putWorkDays a 2');
 
-    startedTasks.get('PUT a 1')[settle]();
+    startedTasks.get('putWorkDays a 1')[settle]();
     await flushPromises();
-    await queueTasks('PUT a 3');
+    await queueTasks('putWorkDays a 3');
 
-    expect(listStartedTasks()).toEqual(['PUT a 1', 'PUT a 2']);
-  }
-);
-
-test.each(['PUT', 'GET'])(
-  'with 6 connections, 3 %s requests run at once',
-  async (method) => {
-    await queueTasks(...['a', 'b', 'c', 'd'].map((id) => `${method} ${id}`));
-
-    expect(listStartedTasks()).toHaveLength(3);
+    expect([...startedTasks.keys()]).toEqual([
+      'putWorkDays a 1',
+      'putWorkDays a 2',
+    ]);
   }
 );

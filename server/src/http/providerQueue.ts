@@ -1,32 +1,52 @@
-import type { Request } from 'express';
+// These queues only share out one process's memory and connections. Correctness across processes is
+// the job of the employer's lock in PostgreSQL.
+import type { Endpoint } from '@folego/core';
 import createLimiter, { type Limit } from 'p-limit';
 import type { Pool } from 'pg';
 
-type Task = () => Promise<void>;
+type Task<Result> = () => Promise<Result>;
 
-/**
- * Returns a function that runs a provider request's `task` in its turn: one write per employer at a
- * time, and on at most half of the pool in all. Until then the request holds no connection, and its
- * body stays unread. Correctness across processes is the job of the employer's lock in PostgreSQL.
- */
+/** Each kind has its own queues, so that a block or a lookup never waits behind batches. */
+function getRequestKind({ method, path, bodyLimit }: Endpoint) {
+  if (method === 'get' || !path.includes(':employerId')) return 'read';
+  return bodyLimit ? 'bulkWrite' : 'smallWrite';
+}
+
 export function createProviderQueue(pool: Pool) {
-  const runOnPoolShare = createLimiter(Math.ceil(pool.options.max / 2));
-  const writeLimiterByEmployerId = new Map<string, Limit>();
+  const shareSize = Math.max(1, Math.floor(pool.options.max / 3));
+  const poolShares = {
+    read: createLimiter(shareSize),
+    bulkWrite: createLimiter(shareSize),
+  };
+  const writeLimiterByKey = new Map<string, Limit>();
 
-  async function runWrite(employerId: string, task: Task): Promise<void> {
-    const limiter =
-      writeLimiterByEmployerId.get(employerId) ?? createLimiter(1);
-    writeLimiterByEmployerId.set(employerId, limiter);
-    await limiter(() =>
-      runOnPoolShare(task).finally(() => {
-        if (limiter.pendingCount === 0)
-          writeLimiterByEmployerId.delete(employerId);
-      })
-    );
-  }
+  return {
+    /** Runs one write of each kind per employer at a time. */
+    runInEmployerOrder(
+      endpoint: Endpoint,
+      employerId: unknown,
+      task: Task<void>
+    ): Promise<void> {
+      const kind = getRequestKind(endpoint);
+      if (kind === 'read') return task();
 
-  return ({ method, params }: Request, task: Task): Promise<void> =>
-    method !== 'GET' && typeof params.employerId === 'string'
-      ? runWrite(params.employerId, task)
-      : runOnPoolShare(task);
+      const key = `${kind} ${employerId}`;
+      const limiter = writeLimiterByKey.get(key) ?? createLimiter(1);
+      writeLimiterByKey.set(key, limiter);
+      return limiter(() =>
+        task().finally(() => {
+          if (limiter.pendingCount === 0) writeLimiterByKey.delete(key);
+        })
+      );
+    },
+
+    /** Limits the reads, and the bulk writes, of all employers to a third of the pool each. */
+    runOnPoolShare<Result>(
+      endpoint: Endpoint,
+      task: Task<Result>
+    ): Promise<Result> {
+      const kind = getRequestKind(endpoint);
+      return kind === 'smallWrite' ? task() : poolShares[kind](task);
+    },
+  };
 }

@@ -4,11 +4,11 @@ import type { Express, Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
 import { authenticateAccessToken, type Session } from '../sessions/session';
 import { createProviderAuthenticator, getBearerToken } from './authentication';
-import { readJsonBody } from './jsonBody';
+import { parseJsonBody, receiveBody } from './jsonBody';
 import { createProviderQueue } from './providerQueue';
 import { parseRequestBody, parseRequestPart } from './validation';
 
-/** A stalled download would otherwise keep its slot in the provider queue. */
+/** A stalled download would otherwise keep its file in memory. */
 const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 export const API_NAMES = ['employee-api', 'provider-api'] as const;
@@ -46,11 +46,11 @@ export type RouteRegistry = ReturnType<typeof createRouteRegistry>;
 export function createRouteRegistry(
   app: Express,
   context: ServerContext,
-  providerApiKey: string,
+  providerApiKey: string | undefined,
   apiNames: readonly ApiName[] = API_NAMES
 ) {
   const authenticateProvider = createProviderAuthenticator(providerApiKey);
-  const runInProviderQueue = createProviderQueue(context.pool);
+  const providerQueue = createProviderQueue(context.pool);
 
   function addRoute(
     apiName: ApiName,
@@ -66,8 +66,8 @@ export function createRouteRegistry(
       handler: RouteHandler<E, void>
     ): void {
       addRoute('employee-api', endpoint, async (request, response) => {
-        const input = await readInput(endpoint, request, response);
-        const result = await handler({ ...input, session: undefined });
+        await receiveBody(endpoint, request, response);
+        const result = await handler(parseInput(endpoint, request, undefined));
         await sendResult(endpoint, response, result);
       });
     },
@@ -80,8 +80,9 @@ export function createRouteRegistry(
         const receivedAtMs = performance.now();
         const token = getBearerToken(request);
         const session = await authenticateAccessToken(context, token);
-        const input = await readInput(endpoint, request, response);
-        const result = await handler({ ...input, session, receivedAtMs });
+        await receiveBody(endpoint, request, response);
+        const input = parseInput(endpoint, request, session);
+        const result = await handler({ ...input, receivedAtMs });
         await sendResult(endpoint, response, result);
       });
     },
@@ -92,28 +93,35 @@ export function createRouteRegistry(
     ): void {
       addRoute('provider-api', endpoint, async (request, response) => {
         authenticateProvider(getBearerToken(request));
-        await runInProviderQueue(request, async () => {
-          const input = await readInput(endpoint, request, response);
-          const result = await handler({ ...input, session: undefined });
-          await sendResult(endpoint, response, result);
-        });
+        const { employerId } = request.params;
+        await providerQueue.runInEmployerOrder(
+          endpoint,
+          employerId,
+          async () => {
+            // A slow upload or download must not hold a share of the pool.
+            await receiveBody(endpoint, request, response);
+            const result = await providerQueue.runOnPoolShare(endpoint, () =>
+              handler(parseInput(endpoint, request, undefined))
+            );
+            await sendResult(endpoint, response, result);
+          }
+        );
       });
     },
   };
 }
 
-async function readInput<E extends Endpoint>(
-  endpoint: E,
+function parseInput<E extends Endpoint, Caller>(
+  { params, query, body, requiresIdempotencyKey }: E,
   request: Request,
-  response: Response
+  session: Caller
 ) {
-  const { params, query, body, bodyLimit, requiresIdempotencyKey } = endpoint;
-  const json = body && (await readJsonBody(request, response, bodyLimit));
   return {
+    session,
     request,
     params: params && parseRequestPart(params, request.params, 'path'),
     query: query && parseRequestPart(query, request.query, 'query'),
-    body: body && parseRequestBody(body, json),
+    body: body && parseRequestBody(body, parseJsonBody(request.body)),
     idempotencyKey:
       requiresIdempotencyKey &&
       parseRequestPart(
@@ -121,7 +129,7 @@ async function readInput<E extends Endpoint>(
         request.get('Idempotency-Key'),
         'Idempotency-Key'
       ),
-  } as Omit<RouteInput<E, unknown>, 'session'>;
+  } as RouteInput<E, Caller>;
 }
 
 async function sendResult(

@@ -2,6 +2,7 @@
 import { MAX_REPORT_AGE_DAYS } from '@folego/core';
 import { Gauge } from 'prom-client';
 import type { ServerContext } from '../context';
+import { runMonitoringQuery } from '../database/pool';
 
 const GAUGES = {
   paymentQueueDepth: new Gauge({
@@ -45,7 +46,8 @@ async function selectGaugeValues(
   { pool, clock }: ServerContext,
   overdueAfterMs: number
 ): Promise<GaugeValues> {
-  const { rows } = await pool.query<GaugeValues>(
+  const { rows } = await runMonitoringQuery<GaugeValues>(
+    pool,
     `WITH unsettled AS (
        SELECT date_part('epoch', $1::timestamptz - created_at) AS age_seconds
        FROM withdrawals WHERE settled_at IS NULL

@@ -5,7 +5,7 @@ import { Counter, Gauge, Histogram } from 'prom-client';
 
 const requestDuration = new Histogram({
   name: 'folego_http_request_duration_seconds',
-  help: 'Time from receiving a request to sending its response',
+  help: 'Time from receiving a request to its response or abort',
   labelNames: ['method', 'route', 'status'],
   buckets: [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10, 30],
 });
@@ -22,11 +22,11 @@ export const recordRequestDuration: RequestHandler = (
   next
 ) => {
   const stopTimer = requestDuration.startTimer();
-  response.on('finish', () =>
+  response.on('close', () =>
     stopTimer({
       method: request.method,
       route: request.route?.path ?? 'unmatched',
-      status: response.statusCode,
+      status: response.writableFinished ? response.statusCode : 'aborted',
     })
   );
   next();
