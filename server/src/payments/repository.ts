@@ -29,7 +29,6 @@ export interface LockedPayment extends Payment {
   type: WithdrawalType;
   status: WithdrawalStatus;
   failureCode: FailureCode | null;
-  /** The bill whose status follows this payment. A corrected payment no longer has one. */
   billId: string | null;
   employeePhone: string | null;
 }
@@ -93,7 +92,7 @@ export async function lockPayment(
     name: 'lock-payment',
     text: `
       SELECT ${PAYMENT_COLUMNS}, type, withdrawal.status, failure_code AS "failureCode",
-             CASE WHEN NOT was_corrected THEN bill_id END AS "billId", employment.phone AS "employeePhone"
+             bill_id AS "billId", employment.phone AS "employeePhone"
       FROM withdrawals withdrawal
       JOIN employments employment ON employment.id = withdrawal.employment_id
       WHERE withdrawal.employer_id = $1 AND withdrawal.id = $2
