@@ -1,5 +1,4 @@
 import {
-  estimateDueDate,
   formatMoney,
   getYear,
   type Deduction,
@@ -8,7 +7,6 @@ import {
 } from '@folego/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import { useHomeToday } from '../../../hooks/useHome';
 import { useWithdrawalTexts } from '../../withdrawal';
 
 /** Names and due dates of the payrolls of `home`. No text gives a due date that has passed. */
@@ -16,17 +14,14 @@ export function usePayrollTexts(home: Home) {
   const { t } = useTranslation('balance');
   const { formatMonth, formatMonthAndYear } = useDateFormatter();
   const texts = useWithdrawalTexts();
-  const today = useHomeToday(home);
-  const { agreement } = home;
+  const { today, agreement } = home;
 
   const isPastDue = (payroll: PayrollReference) =>
-    estimateDueDate(payroll, agreement) < today;
+    texts.isPastDue(payroll, agreement);
 
   /** "na folha de setembro (em 05/10)", for use inside a sentence. */
   const formatPayrollPhrase = (payroll: PayrollReference) =>
-    isPastDue(payroll)
-      ? texts.formatPayrollPhrase(payroll)
-      : texts.formatDatedPayrollPhrase(payroll, agreement);
+    texts.formatDatedPayrollPhrase(payroll, agreement);
 
   return {
     isPastDue,
