@@ -2,6 +2,7 @@ import { createAuthClient, generateCredentials } from '../support/authClient';
 import { createEmployee, generateIdentity } from '../support/factories';
 import { createHttpClient } from '../support/httpClient';
 import { PROVIDER_API_KEY } from '../support/testServer';
+import { waitForLockWaiter } from '../support/waitForLockWaiter';
 import { waitUntil } from '../support/waitUntil';
 import { startDatabaseProxy } from './databaseProxy';
 import { setUpProductionEnvironment } from './productionEnvironment';
@@ -166,12 +167,7 @@ test('on SIGTERM the server exits with 0 after answering its request in progress
   const pendingResponse = Promise.resolve(
     createAuthClient(server).requestCode(generateIdentity())
   );
-  await waitUntil(async () => {
-    const { rowCount } = await lockClient.query(
-      `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`
-    );
-    return rowCount > 0;
-  });
+  await waitForLockWaiter(environment);
 
   const exitStatus = server.sendSignal('SIGTERM');
   await waitUntil(() =>

@@ -1,5 +1,6 @@
 import { createEmployee } from '../../../test/support/factories';
 import { setUpTestServer } from '../../../test/support/testServer';
+import { waitForLockWaiter } from '../../../test/support/waitForLockWaiter';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { openRun } from '../payroll/openRun';
 import {
@@ -20,13 +21,6 @@ async function sendAdvancesUntilBlocked(employee, advanceCount) {
   await waitUntil(() => lockSpy.mock.calls.length === advanceCount);
   lockSpy.mockRestore();
   return { pendingResponses };
-}
-
-async function countAdvisoryLockWaiters() {
-  const { rowCount } = await server.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'"
-  );
-  return rowCount;
 }
 
 test('an advance sent while a run is being opened gets PAYROLL_CUTOFF', async () => {
@@ -104,7 +98,7 @@ test('opening a run waits for a withdrawal in progress', async () => {
       const pendingResponse = Promise.resolve(
         employer.openRun('run', SEPTEMBER)
       );
-      await waitUntil(countAdvisoryLockWaiters);
+      await waitForLockWaiter(server);
       return { pendingResponse };
     }
   );
