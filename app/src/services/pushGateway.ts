@@ -87,8 +87,12 @@ export function createPushGateway({
       return observer.subscribe(({ data, dataUpdatedAt }) => {
         if (!data) return;
         const clockOffsetMs = dataUpdatedAt - Date.parse(data.serverTime);
+        const correctionIds = data.corrections.map(({ id }) => id);
+        const otherAlerts = data.alerts.filter(
+          ({ id }) => !correctionIds.includes(id)
+        );
         listener(
-          [...data.alerts, ...data.creditAlerts].map((alert) => ({
+          [...otherAlerts, ...data.corrections].map((alert) => ({
             ...alert,
             timestamp: Date.parse(alert.triggerAt) + clockOffsetMs,
           }))

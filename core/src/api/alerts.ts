@@ -19,6 +19,17 @@ const withdrawalAlertSchema = baseAlertSchema.extend({
   type: withdrawalTypeSchema,
 });
 
+const outcomeAlertSchema = withdrawalAlertSchema.extend({
+  kind: z.literal('withdrawalOutcome'),
+  outcome: z.enum(['paid', 'failed']),
+  isCorrection: z
+    .boolean()
+    .describe(
+      'It replaces the opposite outcome: the bank returned the payment, or a failed one was paid'
+    ),
+  netCents: z.int(),
+});
+
 const alertSchema = z.discriminatedUnion('kind', [
   baseAlertSchema.extend({
     kind: z.literal('billReminder'),
@@ -29,16 +40,7 @@ const alertSchema = z.discriminatedUnion('kind', [
     daysUntilDue: z.int().describe('Counted from the day of triggerAt'),
     isBeingPaid: z.boolean().describe('A payment of the bill is processing'),
   }),
-  withdrawalAlertSchema.extend({
-    kind: z.literal('withdrawalOutcome'),
-    outcome: z.enum(['paid', 'failed']),
-    isCorrection: z
-      .boolean()
-      .describe(
-        'It replaces the opposite outcome: the bank returned the payment, or a failed one was paid'
-      ),
-    netCents: z.int(),
-  }),
+  outcomeAlertSchema,
 ]);
 export type Alert = z.infer<typeof alertSchema>;
 
@@ -52,7 +54,14 @@ const alertScheduleSchema = z.object({
   currency: currencySchema,
   serverTime: timestampSchema,
   alerts: z.array(alertSchema),
-  creditAlerts: z.array(creditAlertSchema).default([]),
+  corrections: z
+    .array(
+      z.discriminatedUnion('kind', [outcomeAlertSchema, creditAlertSchema])
+    )
+    .default([])
+    .describe(
+      'The outcomes with isCorrection and the credits, whatever the notification settings'
+    ),
 });
 export type AlertSchedule = z.infer<typeof alertScheduleSchema>;
 

@@ -141,8 +141,8 @@ describe('3 months after an advance was deducted', () => {
     server.clock.setTime(new Date('2027-12-10T12:00:00Z'));
   });
 
-  async function listCreditAlerts() {
-    return (await requireSuccess(employee.http.get('/alerts'))).creditAlerts;
+  async function listCorrections() {
+    return (await requireSuccess(employee.http.get('/alerts'))).corrections;
   }
 
   test('its outcome is omitted', async () => {
@@ -164,9 +164,23 @@ describe('3 months after an advance was deducted', () => {
     ]);
   });
 
+  test('with paymentUpdates off, a reversal is listed in corrections only', async () => {
+    await requireSuccess(
+      employee.http.put('/account/notifications', {
+        billReminders: true,
+        paymentUpdates: false,
+      })
+    );
+    await employee.employer.reverseWithdrawal(advance);
+    expect(await requireSuccess(employee.http.get('/alerts'))).toMatchObject({
+      alerts: [],
+      corrections: [{ outcome: 'failed' }, { kind: 'credit' }],
+    });
+  });
+
   test('a credit is listed with its amount', async () => {
     await employee.recordAdjustment('repayment', 5000, advance.id);
-    expect(await listCreditAlerts()).toMatchObject([
+    expect(await listCorrections()).toMatchObject([
       { withdrawalId: advance.id, creditCents: 5000 },
     ]);
   });
@@ -174,7 +188,7 @@ describe('3 months after an advance was deducted', () => {
   test('a refunded credit is omitted', async () => {
     await employee.recordAdjustment('repayment', 5000, advance.id);
     await employee.recordAdjustment('refund', 5000);
-    expect(await listCreditAlerts()).toEqual([]);
+    expect(await listCorrections()).toEqual([]);
   });
 
   test('a reversal gives no alerts 2 days later', async () => {
@@ -182,7 +196,7 @@ describe('3 months after an advance was deducted', () => {
     server.clock.setTime(new Date('2027-12-12T12:00:00Z'));
     expect(await requireSuccess(employee.http.get('/alerts'))).toMatchObject({
       alerts: [],
-      creditAlerts: [],
+      corrections: [],
     });
   });
 });

@@ -15,18 +15,18 @@ export function buildSchedule(
   startTime: Date,
   now: Date
 ): AlertSchedule {
-  // Home announces corrections and credits whatever the setting.
-  const outcomeAlerts = withdrawals
-    .map(buildOutcomeAlert)
-    .filter(({ isCorrection }) => hasPaymentUpdates || isCorrection);
+  const outcomeAlerts = withdrawals.map(buildOutcomeAlert);
   return {
     currency: 'BRL',
     serverTime: now.toISOString(),
-    alerts: listAlertsAfter(startTime, [...reminders, ...outcomeAlerts]),
-    creditAlerts: listAlertsAfter(
+    alerts: listAlertsAfter(
       startTime,
-      withdrawals.flatMap(buildCreditAlerts)
+      hasPaymentUpdates ? [...reminders, ...outcomeAlerts] : reminders
     ),
+    corrections: listAlertsAfter(startTime, [
+      ...outcomeAlerts.filter(({ isCorrection }) => isCorrection),
+      ...withdrawals.flatMap(buildCreditAlerts),
+    ]),
   };
 }
 
