@@ -14,40 +14,37 @@ import { calculatePaycheck, calculateUnpaidThirteenth } from './payslips';
 /** A payslip rounds its wages, INSS and IRRF separately. */
 const PAYSLIP_ROUNDING_CENTS = 2;
 
-/** Reads Home, checks every balance and paycheck on it, and returns the available cents by withdrawal type. */
+/** Reads Home, checks every balance and paycheck on it, and returns the balances by withdrawal type. */
 export async function verifyBalances(simulation, { model, getHome }) {
   const home = await getHome();
   const { today, balances, upcomingPayments } = home;
   expect(today).toBe(simulation.today);
 
-  const availableCentsByType = {};
-  for (const balance of balances) {
-    expectBreakdownExplained(model, balance);
-    availableCentsByType[balance.type] = balance.availableCents;
-    for (const { kind } of [
-      ...balance.breakdown.basis,
-      ...balance.breakdown.lines,
-    ])
-      simulation.recordState(`${balance.type} breakdown has ${kind}`);
-  }
-  availableCentsByType.billPayment = availableCentsByType.salary;
+  const balancesByType = Object.fromEntries(
+    balances.map((balance) => [balance.type, balance])
+  );
+  balancesByType.billPayment = balancesByType.salary;
+  for (const balance of balances) expectBreakdownExplained(model, balance);
 
-  for (const [type, cents] of Object.entries(availableCentsByType)) {
+  for (const [type, balance] of Object.entries(balancesByType)) {
     if (getExpectedBlockedReason(model, type)) continue;
-    if (cents > 0) {
-      expectCoveredByPayslips(model, type, cents);
-      for (const payment of previewPayments(home, type, cents))
+    const { availableCents, breakdown } = balance;
+    if (availableCents > 0) {
+      expectCoveredByPayslips(model, type, availableCents);
+      for (const payment of previewPayments(home, type, availableCents))
         expect(payment.shortfallCents).toBe(0);
     }
-    expect({ [type]: cents }).toEqual({
+    expect({ [type]: availableCents }).toEqual({
       [type]: calculateBalance(model, type),
     });
+    for (const { kind } of [...breakdown.basis, ...breakdown.lines])
+      simulation.recordState(`${balance.type} breakdown has ${kind}`);
   }
   if (model.contract.status === 'active') {
     expectPaychecksEstimated(model, upcomingPayments);
     expectInstalmentsEstimated(model, upcomingPayments);
   }
-  return availableCentsByType;
+  return balancesByType;
 }
 
 /** Invariants 2 and 5: each payslip that would deduct `offeredCents` is not calculated yet, and can. */

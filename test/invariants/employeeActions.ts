@@ -21,7 +21,7 @@ export async function requestWithdrawals(simulation, event, employee) {
   const { type, balancePct, concurrentCount, isSentTwice } = event;
   const { model } = employee;
   const availableCents =
-    (await verifyBalances(simulation, employee))[type] ?? 0;
+    (await verifyBalances(simulation, employee))[type]?.availableCents ?? 0;
   const blockedReason = getExpectedBlockedReason(model, type);
   const amountCents = Math.max(
     MIN_ADVANCE_CENTS,
@@ -71,7 +71,8 @@ export async function requestWithdrawals(simulation, event, employee) {
     withdrawal.parts = splitWithdrawal(model, type, amountCents);
     model.withdrawals.push(withdrawal);
   }
-  expect((await verifyBalances(simulation, employee))[type]).toBe(
+  const balances = await verifyBalances(simulation, employee);
+  expect(balances[type].availableCents).toBe(
     availableCents - accepted.length * amountCents
   );
 

@@ -100,7 +100,10 @@ const saleRevision = fc.oneof(
   createEvent('moveSale', { recencyIndex, payrollDelayMonths })
 );
 const absence = createEvent('recordAbsence', { dayCount: createRange(1, 18) });
-const vale = createEvent('payVale', { netPct: createRange(20, 50) });
+const longAbsence = createEvent('recordAbsence', {
+  dayCount: createRange(13, 18),
+});
+const vale = createEvent('payVale', { netPct: createRange(35, 50) });
 const vacation = createEvent('payVacation', {
   netPct: createRange(30, 100),
   runPlan: createRunPlanArbitrary(0, 0),
@@ -145,7 +148,7 @@ export const sequenceArbitrary = createWeightedChoice(
   [12, createSequence([sale, sale, commissionAdvance, saleRevision], [8, 22])],
   [8, createSequence([vale])],
   [6, createSequence([absence])],
-  [6, createSequence([vale, absence, withdrawal], [12, 24])],
+  [6, createSequence([vale, longAbsence, withdrawal], [17, 21])],
   [7, createSequence([thirteenthAdvance, vacation], [8, 22])],
   [10, createSequence([termsChange])],
   [2, createSequence([suspension])],

@@ -18,7 +18,7 @@ export async function openRun(
     month,
     employeeOnVacation
   );
-  if (members.length === 0 || findRun(simulation, runId)) return;
+  if ((isListed && members.length === 0) || findRun(simulation, runId)) return;
   const employmentIds = isListed
     ? members.map(({ externalId }) => externalId)
     : undefined;
