@@ -92,6 +92,12 @@ const sale = createEvent('recordSale', {
   status: fc.constantFrom('confirmed', 'confirmed', 'confirmed', 'pending'),
   payrollDelayMonths,
 });
+const saleForNextPayroll = fc.constant({
+  action: 'recordSale',
+  amountCents: 80_000,
+  status: 'confirmed',
+  payrollDelayMonths: 0,
+});
 const saleRevision = fc.oneof(
   createEvent('changeSaleStatus', {
     recencyIndex,
@@ -145,7 +151,13 @@ export const sequenceArbitrary = createWeightedChoice(
   [10, createSequence([createEvent('repeatRequest', { recencyIndex })])],
   [14, createSequence([sale])],
   [6, createSequence([saleRevision])],
-  [12, createSequence([sale, sale, commissionAdvance, saleRevision], [8, 22])],
+  [
+    12,
+    createSequence(
+      [sale, sale, commissionAdvance, saleRevision, saleForNextPayroll],
+      [8, 22]
+    ),
+  ],
   [8, createSequence([vale])],
   [6, createSequence([absence])],
   [6, createSequence([vale, longAbsence, withdrawal], [17, 21])],
