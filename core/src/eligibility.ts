@@ -18,7 +18,7 @@ import type {
 import {
   getBillCutoffDate,
   getCutoffDate,
-  isFirstInstalmentUnreported,
+  isAwaitingFirstInstalment,
 } from './payroll/calendar';
 
 const MIN_ADVANCE_CENTS = 2000;
@@ -149,7 +149,7 @@ function isCutoff(summary: EmploymentSummary, type: WithdrawalType): boolean {
   if (payroll.isMonthlyRunOpen || today >= getCutoffDate(summary)) return true;
   return (
     type === 'thirteenth' &&
-    (payroll.isThirteenthRunOpen || isFirstInstalmentUnreported(summary))
+    (payroll.isThirteenthRunOpen || isAwaitingFirstInstalment(summary))
   );
 }
 

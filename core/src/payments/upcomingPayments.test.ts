@@ -147,7 +147,8 @@ test.each([
   'in December with nothing reported as paid and hasThirteenthFirstRun %s, the final instalment is %i cents',
   (hasThirteenthFirstRun, expectedCents) => {
     const overrides = {
-      today: '2027-12-10',
+      today: '2027-12-22',
+      workDays: { daysWorked: 22 },
       daysWorkedByMonth: Array(11).fill(30),
       payroll: { hasThirteenthFirstRun },
     };

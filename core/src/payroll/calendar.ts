@@ -92,8 +92,14 @@ export function isFirstInstalmentUnreported(
   return (
     getMonthNumber(today) === DECEMBER &&
     getMonth(employment.admissionDate) < getMonth(today) &&
-    !payroll.hasThirteenthFirstRun &&
-    !hasThirteenthYearEnded(summary)
+    !payroll.hasThirteenthFirstRun
+  );
+}
+
+/** Reporting the first instalment unblocks 13th advances only until the year's 13th ends. */
+export function isAwaitingFirstInstalment(summary: EmploymentSummary): boolean {
+  return (
+    isFirstInstalmentUnreported(summary) && !hasThirteenthYearEnded(summary)
   );
 }
 

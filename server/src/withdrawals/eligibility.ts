@@ -3,7 +3,7 @@ import {
   getBillCutoffDate,
   getCutoffDate,
   getMinimumAdvance,
-  isFirstInstalmentUnreported,
+  isAwaitingFirstInstalment,
   MAX_REPORT_AGE_DAYS,
   type EligibilityRequest,
   type EmploymentSummary,
@@ -47,7 +47,7 @@ function describeCutoff(
 ): string {
   if (type === 'billPayment')
     return `Bill payments are blocked from ${getBillCutoffDate(summary)} until payroll closes`;
-  if (type === 'thirteenth' && isFirstInstalmentUnreported(summary))
+  if (type === 'thirteenth' && isAwaitingFirstInstalment(summary))
     return '13th advances are blocked from 1 December until a thirteenthFirst run covers the employment';
   return `Advances are blocked from ${getCutoffDate(summary)}, or from the opening of a run, until payroll closes`;
 }

@@ -2,7 +2,7 @@ import {
   estimateDueDate,
   getLater,
   getThirteenthDeadline,
-  isFirstInstalmentUnreported,
+  isAwaitingFirstInstalment,
   MAX_REPORT_AGE_DAYS,
   type BlockedReason,
   type Home,
@@ -22,7 +22,7 @@ export function useBlockDescriber(home: Home) {
   const unclosedMonth = payroll.oldestUnclosedMonth;
 
   const awaitsFirstInstalment = (type: WithdrawalType) =>
-    type === 'thirteenth' && isFirstInstalmentUnreported(home);
+    type === 'thirteenth' && isAwaitingFirstInstalment(home);
 
   function describeCutoffEnd(type: WithdrawalType): string | null {
     // After a payday within its own month, no salary accrues until the next month begins.
