@@ -57,5 +57,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
   // A worker can hold a dozen of PostgreSQL's default 100 connections.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker otherwise grows to over 2 GB, and takes longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: '700MB',
   testTimeout: 120_000,
 };
