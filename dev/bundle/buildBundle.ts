@@ -28,11 +28,11 @@ function runCommand(executable: string, commandArguments: string[]) {
   });
 }
 
-/** Writes the release bundle, its source map, assets and bytecode to build/`platform`. */
+/** Writes the release bundle, its source map, assets and bytecode to app/build/`platform`. */
 export function buildBundle(
   platform: 'android' | 'ios'
 ): Bundle & { bytecodeByteCount: number } {
-  const outputDirectory = path.join(ROOT_DIRECTORY, 'build', platform);
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'app/build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(outputDirectory, 'index.hbc');

@@ -19,7 +19,7 @@ for (const platform of ['android', 'ios'] as const) {
   console.log(`Bundling for ${platform}...`);
   const bundle = buildBundle(platform);
   console.log(
-    `build/${platform}: ${formatMegabytes(Buffer.byteLength(bundle.code))} of minified JavaScript`,
+    `app/build/${platform}: ${formatMegabytes(Buffer.byteLength(bundle.code))} of minified JavaScript`,
     `(limit ${formatMegabytes(MAX_BUNDLE_BYTES)}),`,
     `${formatMegabytes(bundle.bytecodeByteCount)} of Hermes bytecode`
   );
