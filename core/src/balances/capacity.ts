@@ -8,6 +8,8 @@ import { getPayrollMonth } from '../payroll/calendar';
 
 export interface PaycheckCapacity {
   month: string;
+  /** What the unclosed paychecks before this one cannot cover. */
+  previousShortfallCents: number;
   commissionCents: number;
   commissionLimitCents: number;
   /** What the commission advances scheduled for this paycheck leave of `commissionLimitCents`. */
@@ -65,6 +67,9 @@ export function listCapacities(summary: EmploymentSummary): PaycheckCapacity[] {
       excessCents = Math.max(0, -capacityCents) - shortfallCents;
       return {
         month,
+        previousShortfallCents: sumAmounts(
+          deductions.filter(({ kind }) => kind === 'previousShortfall')
+        ),
         commissionCents,
         commissionLimitCents,
         unusedCommissionLimitCents: Math.max(

@@ -5,8 +5,7 @@ import {
   createSubtraction,
   prorateCents,
 } from '../money';
-import { listUnclosedPaychecks } from '../payments/paychecks';
-import { getOldestUnopenedMonth, getPayrollMonth } from '../payroll/calendar';
+import { getOldestUnopenedMonth } from '../payroll/calendar';
 import type { FormulaResult, ZeroReason } from './breakdown';
 import { getPayableSalary, getSalaryLimit, listCapacities } from './capacity';
 
@@ -14,6 +13,11 @@ export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
   const { salaryAdvancedCents, billsPaidCents } = summary.withdrawals;
   const { daysWorked, daysInMonth, prepaidCents } = summary.workDays;
   const paycheck = listCapacities(summary)[0]!;
+  // Once this month has closed, what it carries over is already among its advances and bills.
+  const carriedOverCents =
+    paycheck.month === getMonth(summary.today)
+      ? summary.withdrawals.carriedOverCents + paycheck.previousShortfallCents
+      : 0;
   const isPaycheckFixed =
     getOldestUnopenedMonth(summary) > getMonth(summary.today);
 
@@ -37,7 +41,7 @@ export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
       { kind: 'limit', amountCents: getSalaryLimit(summary) },
       createSubtraction('advanced', salaryAdvancedCents),
       ...createOptionalSubtraction('billsPaid', billsPaidCents),
-      ...createOptionalSubtraction('carriedOver', getCarriedOverCents(summary)),
+      ...createOptionalSubtraction('carriedOver', carriedOverCents),
     ],
     bounds: [
       { kind: 'commissionDebt', maxCents: paycheck.unusedSharedLimitCents },
@@ -46,19 +50,6 @@ export function applySalaryFormula(summary: EmploymentSummary): FormulaResult {
     unavailableReason: isPaycheckFixed ? 'PAYCHECK_FIXED' : null,
     exhaustedReason: getExhaustedReason(summary),
   };
-}
-
-/** Returns the earlier debt that this month's paycheck deducts, with what unclosed ones before it cannot cover. */
-function getCarriedOverCents(summary: EmploymentSummary): number {
-  const currentMonth = getMonth(summary.today);
-  if (getPayrollMonth(summary) > currentMonth) return 0;
-  const earlierPaychecks = listUnclosedPaychecks(summary).filter(
-    ({ month }) => month < currentMonth
-  );
-  return (
-    summary.withdrawals.carriedOverCents +
-    (earlierPaychecks.at(-1)?.shortfallCents ?? 0)
-  );
 }
 
 function getExhaustedReason(summary: EmploymentSummary): ZeroReason {
