@@ -3,7 +3,7 @@ import { createBill } from '../support/billFactories';
 import { enableFakeTimers } from '../support/fakeTimers';
 import { expectScheduledTitles, launchWithBills } from './billSteps';
 
-export const BOTH_REMINDERS = ['Energia vence em 3 dias', 'Energia vence hoje'];
+const BOTH_REMINDERS = ['Energia vence em 3 dias', 'Energia vence hoje'];
 
 /** Returns `time` on 10 September 2027 in the device's time zone. */
 export function getDeviceTime(time) {

@@ -70,6 +70,8 @@ export async function createEmployer(server, agreementOverrides = {}) {
     closeRun: (runId, results) =>
       http.post(`/payroll-runs/${runId}/close`, { results }),
     cancelRun: (runId) => http.delete(`/payroll-runs/${runId}`),
+    getEmployment: (employmentId) =>
+      requireSuccess(http.get(`/employments/${employmentId}`)),
     getOutstanding: () => requireSuccess(http.get('/outstanding')),
     getLedger: (from = '2027-01-01', to = '2029-12-31') =>
       requireSuccess(http.get(`/ledger?from=${from}&to=${to}`)),

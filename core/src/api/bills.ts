@@ -15,7 +15,7 @@ export const MAX_REMIND_DAYS_BEFORE = 10;
 export const DEFAULT_REMIND_DAYS_BEFORE = 3;
 export const MAX_UNPAID_BILL_COUNT = 200;
 
-export const billStatusSchema = z.enum(['open', 'paying', 'paid', 'overdue']);
+const billStatusSchema = z.enum(['open', 'paying', 'paid', 'overdue']);
 export type BillStatus = z.infer<typeof billStatusSchema>;
 
 export const billCategorySchema = z.enum([

@@ -8,10 +8,6 @@ import { setUpTestServer } from '../../../test/support/testServer';
 const server = setUpTestServer();
 const YESTERDAY = '2027-09-09T23:59:59.9999999Z';
 
-async function getStoredRow(employer, id) {
-  return (await employer.http.get(`/employments/${id}`)).body;
-}
-
 test('a mistyped CPF Pix key is left out with a warning', async () => {
   const employee = await createEmployee(server, {
     employment: { cpf: '11987654374' },
@@ -49,7 +45,7 @@ test.each([123456797, '123456797', '123456797.0', '1.234.567-97'])(
     await employer.putEmployments([
       { ...buildEmployment({ id: 'E1' }), cpf, pixKey: null },
     ]);
-    expect((await getStoredRow(employer, 'E1')).cpf).toBe('00123456797');
+    expect((await employer.getEmployment('E1')).cpf).toBe('00123456797');
   }
 );
 
@@ -186,7 +182,7 @@ test.each([
 
     await employer.putEmployments([{ ...row, status }]).expect(200);
 
-    expect((await getStoredRow(employer, 'E1')).status).toBe(expectedStatus);
+    expect((await employer.getEmployment('E1')).status).toBe(expectedStatus);
   }
 );
 

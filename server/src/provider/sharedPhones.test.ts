@@ -7,10 +7,6 @@ import { setUpTestServer } from '../../../test/support/testServer';
 
 const server = setUpTestServer();
 
-async function getStoredRow(employer, id) {
-  return (await employer.http.get(`/employments/${id}`)).body;
-}
-
 describe('a shared phone', () => {
   const PHONE = '+5511988887777';
   const buildRows = (...ids) =>
@@ -43,7 +39,7 @@ describe('a shared phone', () => {
     async (id) => {
       for (const row of buildRows('E1', 'E2', 'E3', 'E4'))
         await employer.putEmployments([row]);
-      expect((await getStoredRow(employer, id)).phone).toBeNull();
+      expect((await employer.getEmployment(id)).phone).toBeNull();
     }
   );
 
@@ -55,7 +51,7 @@ describe('a shared phone', () => {
 
     await employer.putEmployments(buildRows('E2', 'E3'));
 
-    expect((await getStoredRow(employer, 'E1')).balances[0].blockedReason).toBe(
+    expect((await employer.getEmployment('E1')).balances[0].blockedReason).toBe(
       'SECURITY_HOLD'
     );
   });
@@ -83,6 +79,6 @@ describe('a shared phone', () => {
       ...buildRows('E1', 'E2', 'E3'),
       buildEmployment({ id: 'E4', pixKey: PHONE }),
     ]);
-    expect((await getStoredRow(employer, 'E4')).pixKey).toBeNull();
+    expect((await employer.getEmployment('E4')).pixKey).toBeNull();
   });
 });
